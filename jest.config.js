@@ -1,0 +1,26 @@
+const { createScreenProject } = require('./tests/support/screenProject');
+
+function createNodeProject(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    testEnvironment: 'node',
+    transform: { '\\.tsx?$': '<rootDir>/tests/support/esbuildTransformer.js' },
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', [
+      '<rootDir>/{app,components,constants,dev,domain,environment,functions,i18n,scripts,services}/**/*.test.ts',
+      '<rootDir>/tests/unit/**/*.test.ts',
+    ]),
+    createScreenProject('ios'),
+    createScreenProject('android'),
+    createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
+    createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+  ],
+};
