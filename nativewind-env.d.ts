@@ -1,3 +1,4 @@
 /// <reference types="nativewind/types" />
 
 declare module '*.css';
+declare module 'nativewind/preset';

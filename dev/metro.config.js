@@ -1,3 +1,4 @@
+require('../scripts/polyfillNode20');
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
@@ -10,7 +11,7 @@ config.resolver.assetExts.push('wasm');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.js'),
+  configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

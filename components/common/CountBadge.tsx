@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { AppText } from './AppText';
+import { useColors } from './theme/useColors';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number;
+  foreground?: ColorName;
+  background?: ColorName;
+}
+
+/** Renders nothing when `count` is 0. */
+export function CountBadge({
+  count,
+  foreground = 'onPrimary',
+  background = 'dangerSolid',
+}: CountBadgeProps): ReactElement | null {
+  const colors = useColors();
+  if (count === 0) return null;
+  return (
+    <View
+      className="h-5 min-w-5 items-center justify-center rounded-pill px-[5px]"
+      style={{ backgroundColor: colors[background] }}
+    >
+      <AppText
+        variant="caption"
+        weight="semibold"
+        color={foreground}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}

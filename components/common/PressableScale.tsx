@@ -1,0 +1,50 @@
+import { cssInterop } from 'nativewind';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type ViewProps } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { DURATIONS_MS, PRESSED_SCALE } from '@/constants/motion';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESSED_OPACITY = 0.8;
+
+export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
+  className?: string;
+  style?: ViewProps['style'];
+  children?: ReactNode;
+}
+
+/** A button that shrinks and fades while it is pressed. With reduced motion it only fades. */
+export function PressableScale({
+  style,
+  onPressIn,
+  onPressOut,
+  ...pressableProps
+}: PressableScaleProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isMotionReduced = useReducedMotion();
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      onPressIn={(event) => {
+        setIsPressed(true);
+        onPressIn?.(event);
+      }}
+      onPressOut={(event) => {
+        setIsPressed(false);
+        onPressOut?.(event);
+      }}
+      style={[
+        style,
+        {
+          opacity: isPressed ? PRESSED_OPACITY : 1,
+          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
+          transitionProperty: ['opacity', 'transform'],
+          transitionDuration: DURATIONS_MS.press,
+        },
+      ]}
+    />
+  );
+}
+
+cssInterop(PressableScale, { className: 'style' });

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { ColorName } from '@/constants/colors';
+import { useColors } from './theme/useColors';
+
+export function Spinner({ color = 'accent' }: { color?: ColorName }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} />;
+}

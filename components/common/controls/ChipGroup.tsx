@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Field, type FieldProps } from '@/components/common/forms/Field';
+import { Chip, type ChipProps } from './Chip';
+import type { OptionValue, SelectionProps } from './selection';
+
+interface ChipGroupProps<Value extends OptionValue>
+  extends SelectionProps<Value>, FieldProps, Pick<ChipProps, 'variant' | 'countColor'> {
+  /** Widens the chips to fill each line. */
+  isStretched?: boolean;
+}
+
+export function ChipGroup<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  variant,
+  countColor,
+  isStretched = false,
+  ...fieldProps
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <Field {...fieldProps}>
+      <View
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        className="-my-1 flex-row flex-wrap gap-x-1.5"
+      >
+        {options.map(({ value: optionValue, ...option }) => (
+          <Chip
+            key={optionValue}
+            {...option}
+            role="radio"
+            variant={variant}
+            countColor={countColor}
+            isSelected={optionValue === value}
+            onPress={() => onChange(optionValue)}
+            className={isStretched ? 'grow' : ''}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}

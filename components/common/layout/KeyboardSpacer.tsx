@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Placed at the bottom of the window, takes the height of the keyboard or of the safe area. */
+export function KeyboardSpacer(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  // The library reports the keyboard's height as a negative translation.
+  const { height: keyboardTranslation } = useReanimatedKeyboardAnimation();
+  const style = useAnimatedStyle(() => ({ height: Math.max(-keyboardTranslation.get(), bottom) }));
+  return <Animated.View style={style} />;
+}

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '@/components/common/AppText';
+
+const FOOTER_PADDING = 12;
+
+interface ScreenFooterProps {
+  /** Centred text above the buttons. */
+  hint?: string;
+  children: ReactNode;
+}
+
+/** Holds the main actions at the bottom of a screen, above the safe area. */
+export function ScreenFooter({ hint, children }: ScreenFooterProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View
+      className="gap-2 border-t border-border bg-surface px-4"
+      style={{ paddingTop: FOOTER_PADDING, paddingBottom: bottom + FOOTER_PADDING }}
+    >
+      {!!hint && (
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          aria-live="polite"
+          className="text-center"
+        >
+          {hint}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { SHADOWS } from '@/constants/layout';
+import { TabBarItem } from './TabBarItem';
+import { useTabBarHeight } from './useTabBarHeight';
+
+/** Reads the `title`, `tabBarIcon` and numeric `tabBarBadge` options of each tab screen. */
+export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+  const height = useTabBarHeight();
+  return (
+    <View
+      role="tablist"
+      className="absolute -inset-x-px bottom-0 flex-row rounded-t-header border-x border-t border-border bg-surface px-2"
+      style={[SHADOWS.docked, { height }]}
+    >
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options ?? {};
+        const isFocused = index === state.index;
+        return (
+          <TabBarItem
+            key={route.key}
+            label={options.title ?? route.name}
+            renderIcon={options.tabBarIcon}
+            badgeCount={Number(options.tabBarBadge ?? 0)}
+            isFocused={isFocused}
+            onPress={() => {
+              const event = navigation.emit({
+                type: 'tabPress',
+                target: route.key,
+                canPreventDefault: true,
+              });
+              if (!isFocused && !event.defaultPrevented)
+                navigation.navigate(route.name, route.params);
+            }}
+          />
+        );
+      })}
+    </View>
+  );
+}

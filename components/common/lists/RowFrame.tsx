@@ -1,0 +1,52 @@
+import { use, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  RowPositionContext,
+  RowVariantContext,
+  type RowLayout,
+  type RowPosition,
+} from './rowPosition';
+
+const CARD_PADDING = 14;
+
+const CARD_CLASS_NAMES: Record<RowPosition, string> = {
+  only: 'rounded-card border-y',
+  first: 'rounded-t-card border-t',
+  middle: '',
+  last: 'rounded-b-card border-b',
+};
+
+interface RowFrameProps extends Partial<RowLayout> {
+  /** Distance from the start of the content to the start of the divider. */
+  dividerInset?: number;
+  testID?: string;
+  children: ReactNode;
+}
+
+/** One row's part of a rounded card: background, border, horizontal padding and divider. */
+export function RowFrame({
+  dividerInset = 0,
+  testID,
+  children,
+  ...layout
+}: RowFrameProps): ReactElement {
+  const position = layout.position ?? use(RowPositionContext);
+  const isCard = (layout.variant ?? use(RowVariantContext)) === 'card';
+  const padding = isCard ? CARD_PADDING : 0;
+  const hasDivider = position === 'first' || position === 'middle';
+  return (
+    <View
+      testID={testID}
+      className={isCard ? `border-x border-border bg-surface ${CARD_CLASS_NAMES[position]}` : ''}
+      style={{ paddingHorizontal: padding }}
+    >
+      {children}
+      {hasDivider && (
+        <View
+          className="absolute bottom-0 right-0 h-px bg-border"
+          style={{ left: padding + dividerInset }}
+        />
+      )}
+    </View>
+  );
+}

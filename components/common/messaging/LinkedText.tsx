@@ -1,0 +1,60 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import { AppText, type AppTextProps } from '@/components/common/AppText';
+import { showToast } from '@/components/common/overlays/toast';
+import { TextSpan } from '@/components/common/TextSpan';
+import type { ColorName } from '@/constants/colors';
+import { splitTextSegments, type TextRange, type TextSegment } from './textSegments';
+
+interface LinkedTextProps extends Omit<AppTextProps, 'children'> {
+  text: string;
+  mentionRanges?: readonly TextRange[];
+  /** Colour of links and mentions. */
+  linkColor?: ColorName;
+}
+
+export function LinkedText({
+  text,
+  mentionRanges,
+  linkColor = 'accent',
+  ...textProps
+}: LinkedTextProps): ReactElement {
+  const { t } = useTranslation();
+  const segments = useMemo(
+    () => splitTextSegments(text, mentionRanges ?? []),
+    [mentionRanges, text],
+  );
+
+  function openLink(url: string): void {
+    Linking.openURL(url).catch(() => showToast({ message: t('linkFailed'), tone: 'danger' }));
+  }
+
+  function renderSegment(segment: TextSegment): ReactNode {
+    const segmentText = text.slice(segment.start, segment.end);
+    switch (segment.type) {
+      case 'plain':
+        return segmentText;
+      case 'mention':
+        return (
+          <TextSpan key={segment.start} color={linkColor} weight="semibold">
+            {segmentText}
+          </TextSpan>
+        );
+      case 'link':
+        return (
+          <TextSpan
+            key={segment.start}
+            role="link"
+            color={linkColor}
+            className="underline"
+            onPress={() => openLink(segment.url)}
+          >
+            {segmentText}
+          </TextSpan>
+        );
+    }
+  }
+
+  return <AppText {...textProps}>{segments.map(renderSegment)}</AppText>;
+}

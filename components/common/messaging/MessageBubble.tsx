@@ -1,0 +1,87 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Avatar } from '@/components/common/Avatar';
+import { Button } from '@/components/common/Button';
+import { TextSpan } from '@/components/common/TextSpan';
+import { BubbleBody, type BubbleBodyProps } from './BubbleBody';
+import { MessageFooter, type MessageFooterProps } from './MessageFooter';
+
+interface MessageBubbleProps extends BubbleBodyProps, MessageFooterProps {
+  /** For team threads: an incoming message gets an avatar, with `author` and `time` above it. */
+  hasAvatar?: boolean;
+  /** Rendered above the bubble. */
+  attachments?: ReactNode;
+  /** The cause of a failure, shown below the status. */
+  errorMessage?: string;
+  /** Shows the retry button. */
+  onRetry?: () => void;
+  /** Marks the target of a search result or notification. */
+  isHighlighted?: boolean;
+  testID?: string;
+}
+
+export function MessageBubble({
+  author,
+  time,
+  status,
+  statusLabel,
+  hasAvatar = false,
+  attachments,
+  errorMessage,
+  onRetry,
+  isHighlighted = false,
+  testID = 'message',
+  ...bodyProps
+}: MessageBubbleProps): ReactElement {
+  const { t } = useTranslation();
+  const isIncoming = bodyProps.variant === 'incoming';
+  const hasAuthorLine = hasAvatar && isIncoming;
+  return (
+    <View testID={testID} className="flex-row items-end gap-2 py-1">
+      {isHighlighted && (
+        <View className="absolute -inset-x-2 inset-y-0 rounded-input bg-warning-subtle" />
+      )}
+      {hasAuthorLine && <Avatar name={author ?? ''} size={32} />}
+      <View className={`flex-1 gap-[3px] ${isIncoming ? 'items-start pr-6' : 'items-end pl-6'}`}>
+        {hasAuthorLine && (
+          <AppText variant="caption" weight="regular" color="textSecondary" className="px-1">
+            <TextSpan weight="semibold" color="textPrimary">
+              {author}
+            </TextSpan>{' '}
+            {time}
+          </AppText>
+        )}
+        {attachments}
+        <View className="max-w-full flex-row items-center gap-2">
+          {onRetry && (
+            <Button
+              label={t('actions.retry')}
+              icon="refresh"
+              variant="outlined"
+              tone="danger"
+              size="compact"
+              onPress={onRetry}
+            />
+          )}
+          <BubbleBody {...bodyProps} />
+        </View>
+        {!hasAuthorLine && (
+          <MessageFooter
+            author={author}
+            time={time}
+            status={status}
+            statusLabel={statusLabel}
+            isAssistant={bodyProps.variant === 'assistant'}
+          />
+        )}
+        {!!errorMessage && (
+          <AppText variant="caption" color="danger" className="max-w-[292px] px-1 text-right">
+            {errorMessage}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}

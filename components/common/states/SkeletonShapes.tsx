@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import ContentLoader from 'react-content-loader/native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useColors } from '@/components/common/theme/useColors';
+import { useIsDark } from '@/components/common/theme/useIsDark';
+import { DURATIONS_MS } from '@/constants/motion';
+
+export interface SkeletonSize {
+  width?: number | `${number}%`;
+  height: number;
+}
+
+/** Fills `children`, which are react-native-svg shapes, with one animated gradient. */
+export function SkeletonShapes({
+  width = '100%',
+  height,
+  children,
+}: SkeletonSize & { children: ReactNode }): ReactElement {
+  const colors = useColors();
+  const isDark = useIsDark();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <ContentLoader
+      width={width}
+      height={height}
+      animate={!isMotionReduced}
+      speed={DURATIONS_MS.skeleton / 1000}
+      backgroundColor={colors.surfaceMuted}
+      foregroundColor={isDark ? colors.border : colors.background}
+    >
+      {children}
+    </ContentLoader>
+  );
+}
