@@ -11,9 +11,14 @@ const LAYERS = ['app', 'components', 'services', 'native', 'functions', 'dev', '
 /** Limits a top-level directory to importing `domain/`, itself and `allowedLayers`. */
 function restrictImports(layer, allowedLayers, forbiddenPackages = []) {
   const forbiddenLayers = LAYERS.filter((name) => name !== layer && !allowedLayers.includes(name));
-  const forbiddenRoots = [...forbiddenLayers.map((name) => `@/${name}`), ...forbiddenPackages];
+  const message = `Not allowed in ${layer}/.`;
   const patterns = [
-    { regex: `^(${forbiddenRoots.join('|')})(/|$)`, message: `Not allowed in ${layer}/.` },
+    ...forbiddenLayers.map((name) => ({ regex: `^@/${name}/`, message })),
+    ...forbiddenPackages.map((name) => ({
+      regex: `^${name}(/|$)`,
+      message,
+      allowTypeImports: true,
+    })),
     { regex: '^\\.\\./', message: 'Import from another directory through "@/".' },
   ];
   return {
@@ -24,7 +29,15 @@ function restrictImports(layer, allowedLayers, forbiddenPackages = []) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['.cache', '**/.expo', '**/lib', 'ios', 'android', 'screenshots', 'test-results']),
+  globalIgnores([
+    '**/.cache',
+    '**/.expo',
+    '**/lib',
+    'ios',
+    'android',
+    'screenshots',
+    'test-results',
+  ]),
   expoConfig,
   prettierConfig,
   {
@@ -50,6 +63,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // Playwright requires a fixture to destructure its first parameter, even when it uses nothing.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports('app', ['components', 'services']),
   restrictImports('components', ['services'], DATA_PACKAGES),
   restrictImports('services', [], REACT_PACKAGES),

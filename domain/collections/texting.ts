@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { allowNull, idSchema, instantSchema } from '@/domain/fields';
+import { encodeNumberForId } from './customers';
+import { defineCollection } from './defineCollection';
+import { mediaSchema } from './media';
+
+/** `system` marks automatic texts: reminders, missed-call texts and keyword confirmations. */
+const authorSchema = z.enum(['user', 'ai', 'customer', 'system']);
+
+export const conversations = defineCollection({
+  scope: 'line',
+  fields: z.object({
+    line_id: idSchema,
+    customer_id: idSchema,
+    /** The customer's number. */
+    number: z.string(),
+    ai_active: z.boolean().default(false),
+    unread_count: z.int().default(0),
+    last_message_at: instantSchema,
+    last_message: z.object({
+      id: idSchema,
+      author: authorSchema,
+      user_id: allowNull(idSchema),
+      body: z.string(),
+      media_types: z.array(mediaSchema.shape.type).default([]),
+    }),
+  }),
+  indexes: [['last_message_at'], ['line_id', 'last_message_at'], ['customer_id']],
+});
+
+export const messages = defineCollection({
+  scope: 'line',
+  isWindowed: true,
+  fields: z.object({
+    conversation_id: idSchema,
+    line_id: idSchema,
+    client_id: idSchema,
+    direction: z.enum(['in', 'out']),
+    author: authorSchema,
+    user_id: allowNull(idSchema),
+    body: z.string(),
+    media: z.array(mediaSchema).default([]),
+    status: z.enum(['queued', 'sending', 'sent', 'delivered', 'failed']),
+  }),
+  indexes: [['conversation_id', 'created_at']],
+  getSearchValues: (message) => [message.body],
+});
+
+export function getConversationId(lineId: string, number: string): string {
+  return `${lineId}_${encodeNumberForId(number)}`;
+}

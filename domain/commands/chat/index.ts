@@ -1,0 +1,3 @@
+import type { Command } from '@/domain/commands/defineCommand';
+
+export const chatCommands: Command[] = [];

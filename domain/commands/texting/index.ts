@@ -1,0 +1,4 @@
+import type { Command } from '@/domain/commands/defineCommand';
+import { sendMessage } from './sendMessage';
+
+export const textingCommands: Command[] = [sendMessage];
