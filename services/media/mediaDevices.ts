@@ -1,0 +1,1 @@
+export type MediaDevices = Record<string, never>;

@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+import type { Command } from '@/domain/commands/defineCommand';
+import type { Account } from '@/services/auth/account';
+import { OutboxSender, type OutboxSenderDependencies } from './OutboxSender';
+import { applyCommandLocally } from './applyCommandLocally';
+import { deleteEntry, updateEntry } from './outboxEntries';
+
+export interface OutboxDependencies extends OutboxSenderDependencies {
+  account: Account;
+  createId(): string;
+}
+
+/** The durable queue through which every user action reaches the server. */
+export class Outbox {
+  private readonly sender: OutboxSender;
+
+  constructor(private readonly dependencies: OutboxDependencies) {
+    this.sender = new OutboxSender(dependencies);
+  }
+
+  /**
+   * Applies the command locally and queues it, in one transaction. Resolves with its `client_id`
+   * once it is on disk, and rejects with a `DomainError` if the handler refuses the input.
+   */
+  async enqueue<Input extends z.ZodType>(
+    command: Command<Input>,
+    input: z.input<Input>,
+  ): Promise<string> {
+    const { store, account, clock, createId } = this.dependencies;
+    const clientId = createId();
+    await store.write((writer) =>
+      applyCommandLocally(writer, { command, input, account, clientId, nowMs: clock.getNowMs() }),
+    );
+    void this.sender.requestPass();
+    return clientId;
+  }
+
+  /** Queues a failed entry again, or confirms one that waited too long. */
+  async retry(clientId: string): Promise<void> {
+    const { store, clock } = this.dependencies;
+    await store.write((writer) =>
+      updateEntry(writer, clientId, {
+        status: 'pending',
+        attempt_count: 0,
+        error_code: null,
+        confirmed_at: clock.getNowMs(),
+      }),
+    );
+    void this.sender.flush();
+  }
+
+  /** Removes an entry and its patches. It cannot recall a request that has already left the phone. */
+  async discard(clientId: string): Promise<void> {
+    await this.dependencies.store.write((writer) => deleteEntry(writer, clientId));
+    void this.sender.requestPass();
+  }
+
+  flush(): Promise<void> {
+    return this.sender.flush();
+  }
+
+  stop(): void {
+    this.sender.stop();
+  }
+}

@@ -1,0 +1,145 @@
+import type { Attachment } from '@/domain/collections/media';
+import { getCommand } from '@/domain/commands/registry';
+import { COLLECTION_NAMES } from '@/domain/documents';
+import { executeCommand } from '@/domain/requests/sync';
+import type { ApiClient } from '@/services/api/apiClient';
+import { BackoffTimer } from '@/services/common/BackoffTimer';
+import { SerialQueue } from '@/services/common/SerialQueue';
+import type { Clock } from '@/services/common/ServerClock';
+import { logError } from '@/services/common/logError';
+import type { LocalStore } from '@/services/store/LocalStore';
+import { isEntryBlocked } from './entryDependencies';
+import { deleteEntry, listEntries, updateEntry, type OutboxEntry } from './outboxEntries';
+import { getChangesAfterFailure, isConfirmationDue, isConnectionError } from './retryPolicy';
+
+const MAX_RETRY_DELAY_MS = 8000;
+
+export interface OutboxSenderDependencies {
+  store: LocalStore;
+  api: ApiClient;
+  clock: Clock;
+  /** Must be safe to repeat, and rejects with the same error types as `ApiClient.send`. */
+  uploadAttachments(attachments: Attachment[]): Promise<void>;
+}
+
+/** Delivers outbox entries one at a time, in creation order. Uploads run beside the sending. */
+export class OutboxSender {
+  private readonly passes = new SerialQueue();
+  private readonly uploadsByClientId = new Map<string, Promise<void>>();
+  /** Entries whose last attempt failed, and that wait for the retry timer. */
+  private readonly deferredClientIds = new Set<string>();
+  private readonly retryTimer = new BackoffTimer(MAX_RETRY_DELAY_MS, () => void this.flush());
+  private queuedPass: Promise<void> | null = null;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: OutboxSenderDependencies) {}
+
+  /** Attempts every sendable entry now, and resolves when nothing more can be sent. Never rejects. */
+  async flush(): Promise<void> {
+    this.deferredClientIds.clear();
+    await this.requestPass();
+    while (this.uploadsByClientId.size > 0) {
+      await Promise.race(this.uploadsByClientId.values());
+      await this.requestPass();
+    }
+    await this.queuedPass;
+  }
+
+  /** Like `flush`, but leaves deferred entries to the retry timer and does not wait for uploads. */
+  requestPass(): Promise<void> {
+    this.queuedPass ??= this.passes.run(async () => {
+      this.queuedPass = null;
+      try {
+        await this.processEntries();
+      } catch (error) {
+        if (!isConnectionError(error) && !this.isStopped) logError(error);
+        this.scheduleRetry();
+      }
+    });
+    return this.queuedPass;
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.retryTimer.reset();
+  }
+
+  private async processEntries(): Promise<void> {
+    const { store, clock } = this.dependencies;
+    while (!this.isStopped) {
+      const entry = await this.findNextEntry();
+      if (!entry || this.isStopped) return;
+      if (isConfirmationDue(entry, clock.getNowMs())) {
+        await store.write((writer) =>
+          updateEntry(writer, entry.client_id, { status: 'needs_confirmation' }),
+        );
+      } else if (entry.needs_upload) {
+        this.uploadsByClientId.set(entry.client_id, this.uploadEntry(entry));
+      } else {
+        await this.sendEntry(entry);
+      }
+    }
+  }
+
+  private async findNextEntry(): Promise<OutboxEntry | undefined> {
+    const entries = await this.dependencies.store.read(listEntries);
+    return entries.find(
+      (entry, index) =>
+        entry.status === 'pending' &&
+        !this.deferredClientIds.has(entry.client_id) &&
+        !this.uploadsByClientId.has(entry.client_id) &&
+        !isEntryBlocked(entry, index, entries),
+    );
+  }
+
+  private async sendEntry(entry: OutboxEntry): Promise<void> {
+    const { api, store } = this.dependencies;
+    const { client_id, name, input } = entry;
+    let results;
+    try {
+      results = await api.send(executeCommand, { client_id, name, input });
+    } catch (error) {
+      if (isConnectionError(error)) throw error;
+      return this.recordFailure(entry, error);
+    }
+    await store.write(async (writer) => {
+      for (const collection of COLLECTION_NAMES) {
+        const documents = results
+          .filter((result) => result.collection === collection)
+          .map((result) => result.document);
+        await writer.storeServerDocuments(collection, documents);
+      }
+      await deleteEntry(writer, client_id);
+    });
+    if (this.deferredClientIds.size === 0) this.retryTimer.reset();
+  }
+
+  private async uploadEntry(entry: OutboxEntry): Promise<void> {
+    const { store, uploadAttachments } = this.dependencies;
+    try {
+      await uploadAttachments(getCommand(entry.name).getAttachments?.(entry.input) ?? []);
+      await store.write((writer) => updateEntry(writer, entry.client_id, { needs_upload: false }));
+    } catch (error) {
+      await this.recordFailure(entry, error).catch(logError);
+    }
+    this.uploadsByClientId.delete(entry.client_id);
+    void this.requestPass();
+  }
+
+  private async recordFailure(entry: OutboxEntry, error: unknown): Promise<void> {
+    this.deferredClientIds.add(entry.client_id);
+    this.scheduleRetry();
+    if (isConnectionError(error) || this.isStopped) return;
+    const changes = getChangesAfterFailure(entry, error);
+    const isDropped = changes.status === 'failed' && getCommand(entry.name).isAutomatic;
+    await this.dependencies.store.write((writer) =>
+      isDropped
+        ? deleteEntry(writer, entry.client_id)
+        : updateEntry(writer, entry.client_id, changes),
+    );
+  }
+
+  private scheduleRetry(): void {
+    if (!this.isStopped) this.retryTimer.schedule();
+  }
+}

@@ -1,0 +1,48 @@
+import { DocumentTransaction } from '@/domain/DocumentTransaction';
+import type { Command } from '@/domain/commands/defineCommand';
+import { getDocumentPath } from '@/domain/documents';
+import { parseInput } from '@/domain/errors';
+import type { Account } from '@/services/auth/account';
+import type { StoreWriter } from '@/services/store/StoreWriter';
+import { insertEntry } from './outboxEntries';
+
+interface CommandInvocation {
+  command: Command;
+  input: unknown;
+  account: Account;
+  clientId: string;
+  nowMs: number;
+}
+
+/** Runs the command on the local rows, and stores its outbox entry with the resulting patches. */
+export async function applyCommandLocally(
+  store: StoreWriter,
+  invocation: CommandInvocation,
+): Promise<void> {
+  const { command, account, clientId, nowMs } = invocation;
+  const input = parseInput(command.input, invocation.input);
+  const transaction = new DocumentTransaction(store, account.orgId, nowMs);
+  const actor = await transaction.require('users', account.userId);
+  await command.run({ transaction, actor, clientId }, input);
+
+  const { writes } = transaction;
+  const attachments = command.getAttachments?.(input) ?? [];
+  await insertEntry(
+    store,
+    {
+      client_id: clientId,
+      name: command.name,
+      input,
+      status: 'pending',
+      attempt_count: 0,
+      error_code: null,
+      created_at: nowMs,
+      confirmed_at: nowMs,
+      needs_upload: attachments.length > 0,
+      accessed_paths: transaction.getAccessedPaths(),
+      written_paths: writes.map(getDocumentPath),
+      created_paths: writes.filter((write) => write.kind === 'create').map(getDocumentPath),
+    },
+    writes,
+  );
+}

@@ -1,0 +1,24 @@
+import { getCommand } from '@/domain/commands/registry';
+import type { OutboxEntry } from './outboxEntries';
+
+/** True if the entry at `index` must wait for an earlier one in `entries`. */
+export function isEntryBlocked(entry: OutboxEntry, index: number, entries: OutboxEntry[]): boolean {
+  return entries.slice(0, index).some((earlierEntry) => dependsOn(entry, earlierEntry));
+}
+
+function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
+  const usesCreatedDocument = hasCommonPath(entry.accessed_paths, earlierEntry.created_paths);
+  if (earlierEntry.status !== 'failed') {
+    return usesCreatedDocument || hasCommonPath(entry.written_paths, earlierEntry.written_paths);
+  }
+  // An entry that creates the document itself does not need the failed one.
+  const requiredPaths = entry.accessed_paths.filter((path) => !entry.created_paths.includes(path));
+  return (
+    !getCommand(earlierEntry.name).isSkippedOnFailure &&
+    hasCommonPath(requiredPaths, earlierEntry.created_paths)
+  );
+}
+
+function hasCommonPath(paths: string[], otherPaths: string[]): boolean {
+  return paths.some((path) => otherPaths.includes(path));
+}

@@ -1,0 +1,71 @@
+import { getCommand } from '@/domain/commands/registry';
+import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import type { Customer } from '@/domain/documents';
+import type { StoreReader } from '@/services/store/StoreReader';
+import { defineQuery } from '@/services/store/defineQuery';
+import { isEntryBlocked } from './entryDependencies';
+import { listEntries, type OutboxEntry } from './outboxEntries';
+
+const CUSTOMER_LINKED_COLLECTIONS = [
+  'conversations',
+  'phone_contacts',
+  'visits',
+  'cards',
+  'calls',
+  'reviews',
+] as const;
+
+export interface OutboxItem extends OutboxEntry {
+  id: string;
+  userText: string;
+  isBlocked: boolean;
+  /** The customer whom the entry concerns, if there is one. */
+  customer: Customer | null;
+}
+
+/** The user's unsent work, oldest first. */
+export const outboxQuery = defineQuery({
+  name: 'outbox',
+  tables: ['outbox'],
+  async run({ store }): Promise<OutboxItem[]> {
+    const entries = await listEntries(store);
+    const items: OutboxItem[] = [];
+    for (const [index, entry] of entries.entries()) {
+      const command = getCommand(entry.name);
+      if (command.isAutomatic) continue;
+      items.push({
+        ...entry,
+        id: entry.client_id,
+        userText: command.getUserText?.(entry.input) ?? '',
+        isBlocked: isEntryBlocked(entry, index, entries),
+        customer: await findEntryCustomer(store, entry),
+      });
+    }
+    return items;
+  },
+});
+
+export const outboxCountsQuery = defineQuery({
+  name: 'outboxCounts',
+  tables: ['outbox'],
+  async run({ store }) {
+    const entries = await listEntries(store);
+    const visibleEntries = entries.filter((entry) => !getCommand(entry.name).isAutomatic);
+    return {
+      totalCount: visibleEntries.length,
+      textCount: entries.filter((entry) => entry.name === sendMessage.name).length,
+      attentionCount: entries.filter((entry) => entry.status !== 'pending').length,
+    };
+  },
+});
+
+async function findEntryCustomer(store: StoreReader, entry: OutboxEntry): Promise<Customer | null> {
+  for (const path of entry.accessed_paths) {
+    const [collectionName, id = ''] = path.split('/');
+    if (collectionName === 'customers') return store.get('customers', id);
+    const collection = CUSTOMER_LINKED_COLLECTIONS.find((name) => name === collectionName);
+    const customerId = collection && (await store.get(collection, id))?.customer_id;
+    if (customerId) return store.get('customers', customerId);
+  }
+  return null;
+}

@@ -1,0 +1,1 @@
+export type PushDevices = Record<string, never>;

@@ -1,0 +1,3 @@
+export interface NativeViews {
+  hasMap: boolean;
+}

@@ -1,0 +1,71 @@
+import { COLLECTION_NAMES, getCollection, type CollectionName } from '@/domain/documents';
+import { DomainError } from '@/domain/errors';
+import { runInTransaction, type SqlDatabase } from './sqlDatabase';
+
+/** Entry N upgrades format version N to N + 1. Append new entries; never edit a released one. */
+const MIGRATIONS = [
+  `CREATE TABLE server_documents (
+     collection TEXT NOT NULL,
+     id TEXT NOT NULL,
+     version INTEGER NOT NULL,
+     data TEXT NOT NULL,
+     PRIMARY KEY (collection, id)
+   );
+   CREATE TABLE outbox (
+     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+     client_id TEXT NOT NULL UNIQUE,
+     data TEXT NOT NULL
+   );
+   CREATE TABLE patches (
+     sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+     client_id TEXT NOT NULL,
+     collection TEXT NOT NULL,
+     id TEXT NOT NULL,
+     kind TEXT NOT NULL,
+     fields TEXT NOT NULL
+   );
+   CREATE INDEX patches_by_document ON patches (collection, id);
+   CREATE INDEX patches_by_client_id ON patches (client_id);
+   CREATE TABLE sync_cursors (
+     collection TEXT NOT NULL,
+     scope_id TEXT NOT NULL,
+     data TEXT NOT NULL,
+     PRIMARY KEY (collection, scope_id)
+   );
+   CREATE TABLE page_boundaries (
+     collection TEXT NOT NULL,
+     scope_id TEXT NOT NULL,
+     filters TEXT NOT NULL,
+     data TEXT NOT NULL,
+     PRIMARY KEY (collection, scope_id, filters)
+   );
+   CREATE TABLE local_values (key TEXT PRIMARY KEY, data TEXT NOT NULL);`,
+];
+
+/** Upgrades the stored format, then creates any collection table or index that is missing. */
+export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+  const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new DomainError(
+      'unsupported',
+      `Database format version is ${storedVersion}, expected at most ${MIGRATIONS.length}`,
+    );
+  }
+  const upgradeStatements = MIGRATIONS.map(
+    (script, index) => `${script} PRAGMA user_version = ${index + 1};`,
+  ).slice(storedVersion);
+  const script = [...upgradeStatements, ...COLLECTION_NAMES.flatMap(getTableStatements)].join('\n');
+  await runInTransaction(database, () => database.execute(script));
+}
+
+function getTableStatements(name: CollectionName): string[] {
+  const indexStatements = (getCollection(name).indexes ?? []).map((fields) => {
+    const expressions = fields.map((field) => `data ->> '${field}'`).join(', ');
+    return `CREATE INDEX IF NOT EXISTS ${name}_by_${fields.join('_')} ON ${name} (${expressions});`;
+  });
+  return [
+    `CREATE TABLE IF NOT EXISTS ${name} (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, data TEXT NOT NULL);`,
+    ...indexStatements,
+  ];
+}

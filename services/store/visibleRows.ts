@@ -1,0 +1,71 @@
+import type { DocumentWrite } from '@/domain/DocumentTransaction';
+import type { StoredDocument } from '@/domain/collections/defineCollection';
+import { getCollection, parseDocument, type CollectionName } from '@/domain/documents';
+import { normalizeSearchText } from '@/domain/search';
+import { logError } from '@/services/common/logError';
+import type { StoreReader } from './StoreReader';
+
+interface Patch extends Pick<DocumentWrite, 'id' | 'kind'> {
+  fields: string;
+}
+
+/** Sets each row of `ids` to its last server data plus the patches of entries that have not failed. */
+export async function rebuildVisibleRows(
+  store: StoreReader,
+  collection: CollectionName,
+  ids: string[],
+): Promise<void> {
+  // The server document acts as a `create` patch that precedes all others.
+  const patches = await store.query<Patch>(
+    `SELECT 0 AS sequence, id, 'create' AS kind, data AS fields FROM server_documents
+     WHERE collection = ?1 AND id IN (SELECT value FROM json_each(?2)) AND NOT data ->> 'deleted'
+     UNION ALL
+     SELECT patches.sequence, id, kind, fields FROM patches JOIN outbox USING (client_id)
+     WHERE collection = ?1 AND id IN (SELECT value FROM json_each(?2))
+       AND outbox.data ->> 'status' != 'failed'
+     ORDER BY 1`,
+    [collection, JSON.stringify(ids)],
+  );
+  const documents = applyPatches(patches).flatMap((stored) => parseOrSkip(collection, stored));
+  if (documents.length < ids.length) {
+    await store.query(`DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`, [
+      JSON.stringify(ids),
+    ]);
+  }
+  const rows = documents.map((document) => [
+    document.id,
+    getSearchText(collection, document),
+    document,
+  ]);
+  await store.query(
+    `REPLACE INTO ${collection} (id, search_text, data)
+     SELECT value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
+
+function applyPatches(patches: Patch[]): StoredDocument[] {
+  const documentsById = new Map<string, StoredDocument>();
+  for (const { id, kind, fields } of patches) {
+    const current = documentsById.get(id);
+    if (kind === 'create' && !current) documentsById.set(id, JSON.parse(fields));
+    if (kind === 'update' && current) documentsById.set(id, { ...current, ...JSON.parse(fields) });
+    if (kind === 'delete') documentsById.delete(id);
+  }
+  return [...documentsById.values()];
+}
+
+/** An invalid document stays in `server_documents` but is hidden, so it cannot break a screen. */
+function parseOrSkip(collection: CollectionName, stored: StoredDocument): StoredDocument[] {
+  try {
+    return [parseDocument(collection, stored)];
+  } catch (cause) {
+    logError(new Error(`${collection}/${stored.id} does not match its schema`, { cause }));
+    return [];
+  }
+}
+
+function getSearchText(collection: CollectionName, document: StoredDocument): string {
+  const values = getCollection(collection).getSearchValues?.(document) ?? [];
+  return normalizeSearchText(values.join('\n'));
+}
