@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+import { DocumentTransaction, type DocumentReader } from '@/domain/DocumentTransaction';
+import type { StoredDocument } from '@/domain/collections/defineCollection';
+import { getDocumentPath, type User } from '@/domain/documents';
+import { EFFECTS_COLLECTION, type Effect, type EffectRecord } from './effects';
+import type { Server } from './server';
+
+/**
+ * A `DocumentTransaction` on Firestore. It also reaches private documents, which no client reads
+ * and which have no sync metadata. A private document carries `org_id` so that it is deleted with
+ * its organisation, or a `Date` in `expires_at` for Firestore's TTL policy.
+ */
+export class ServerTransaction extends DocumentTransaction {
+  private readonly privateWritesByPath = new Map<string, object | null>();
+  private hookedWriteCount = 0;
+
+  constructor(
+    private readonly server: Server,
+    private readonly transaction: Transaction,
+    orgId: string,
+    private readonly actor: User | null,
+  ) {
+    super(createFirestoreReader(server.firestore, transaction, orgId), orgId, server.getNowMs());
+  }
+
+  async getPrivate<Data extends object>(collection: string, id: string): Promise<Data | null> {
+    const path = `${collection}/${id}`;
+    const data = this.privateWritesByPath.has(path)
+      ? this.privateWritesByPath.get(path)
+      : (await this.transaction.get(this.server.firestore.doc(path))).data();
+    return (data ?? null) as Data | null;
+  }
+
+  setPrivate(collection: string, id: string, data: object): void {
+    this.privateWritesByPath.set(`${collection}/${id}`, data);
+  }
+
+  deletePrivate(collection: string, id: string): void {
+    this.privateWritesByPath.set(`${collection}/${id}`, null);
+  }
+
+  recordEffect<Payload extends z.ZodType>(
+    effect: Pick<Effect<Payload>, 'name' | 'payload'>,
+    payload: z.input<Payload>,
+    delayMs = 0,
+  ): void {
+    const record: EffectRecord = {
+      name: effect.name,
+      org_id: this.orgId,
+      payload,
+      run_at: this.nowMs + delayMs,
+      attempt_count: 0,
+    };
+    this.setPrivate(EFFECTS_COLLECTION, randomUUID(), record);
+  }
+
+  /** Runs the hooks of each write that has not had them yet, including the hooks' own writes. */
+  async runWriteHooks(): Promise<void> {
+    const { server, actor } = this;
+    const hooks = server.features.flatMap((feature) => feature.writeHooks ?? []);
+    while (this.hookedWriteCount < this.writes.length) {
+      const newWrites = this.writes.slice(this.hookedWriteCount);
+      this.hookedWriteCount = this.writes.length;
+      for (const write of newWrites) {
+        for (const hook of hooks.filter(({ collection }) => collection === write.collection)) {
+          await hook.run({ server, transaction: this, actor }, write);
+        }
+      }
+    }
+  }
+
+  /** Hands the buffered writes to Firestore, which requires every read to come first. */
+  flushWrites(): void {
+    for (const { collection, document } of this.getDocumentsToCommit(this.server.getNowMs())) {
+      this.transaction.set(this.server.firestore.collection(collection).doc(document.id), document);
+    }
+    for (const [path, data] of this.privateWritesByPath) {
+      if (data) this.transaction.set(this.server.firestore.doc(path), data);
+      else this.transaction.delete(this.server.firestore.doc(path));
+    }
+  }
+}
+
+function createFirestoreReader(
+  firestore: Firestore,
+  transaction: Transaction,
+  orgId: string,
+): DocumentReader {
+  return {
+    async readDocument(reference) {
+      const snapshot = await transaction.get(firestore.doc(getDocumentPath(reference)));
+      return (snapshot.data() ?? null) as StoredDocument | null;
+    },
+    async readMatching(collection, filters) {
+      let query: Query = firestore.collection(collection).where('org_id', '==', orgId);
+      for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
+      const { docs } = await transaction.get(query);
+      return docs.map((snapshot) => snapshot.data() as StoredDocument);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '@/functions/src/core/server';
+
+export const quotesFeature: Feature = {};
