@@ -1,0 +1,3 @@
+export function NotificationRouter(): null {
+  return null;
+}

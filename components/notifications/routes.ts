@@ -1,0 +1,7 @@
+import type { ScreenDefinition } from '@/components/navigation/routes';
+
+export type NotificationRoutes = {
+  Notifications: undefined;
+};
+
+export const notificationScreens: ScreenDefinition[] = [];

@@ -1,0 +1,99 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { SurfaceCard } from '@/components/common/SurfaceCard';
+import { showToast } from '@/components/common/overlays/toast';
+import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useSession } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
+import { useFormatters } from '@/components/session/useFormatters';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { translateCommandName, translateErrorCode } from '@/i18n/lookups';
+import type { OutboxItem } from '@/services/outbox/outbox.queries';
+import { STATUS_APPEARANCES, getDisplayStatus } from './displayStatus';
+
+export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation(['outbox', 'common']);
+  const { outbox } = useSession();
+  const { isOnline } = useSyncStatus();
+  const { formatListTime, formatCustomerName } = useFormatters();
+  const confirm = useConfirm();
+  const status = getDisplayStatus(item, isOnline);
+  const { icon, tone } = STATUS_APPEARANCES[status];
+  const details = [
+    item.customer && formatCustomerName(item.customer),
+    formatListTime(item.created_at),
+  ];
+
+  async function discardItem(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('common:actions.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.discard(item.id).catch(showErrorToast);
+  }
+
+  async function copyText(): Promise<void> {
+    await setStringAsync(item.userText);
+    showToast({ message: t('common:copied') });
+  }
+
+  return (
+    <SurfaceCard className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={icon} tone={tone} />
+        <View className="flex-1">
+          <AppText variant="headline">{translateCommandName(item.name)}</AppText>
+          <AppText variant="footnote" color="textSecondary">
+            {details.filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+        {item.userText !== '' && (
+          <IconButton icon="copy-outline" label={t('copyText')} onPress={copyText} />
+        )}
+      </View>
+      {item.userText !== '' && (
+        <View className="rounded-input bg-background px-3.5 py-3">
+          <AppText>{item.userText}</AppText>
+        </View>
+      )}
+      {status === 'failed' && (
+        <AppText variant="subhead" color="danger">
+          {translateErrorCode(item.error_code ?? 'unknown')}
+        </AppText>
+      )}
+      {status === 'needsConfirmation' && (
+        <AppText variant="subhead" color="warning">
+          {t('confirmationReason')}
+        </AppText>
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="grow items-start">
+          <Badge tone={tone} label={t(`status.${status}`)} />
+        </View>
+        <Button
+          size="compact"
+          variant="outlined"
+          tone="danger"
+          label={t('common:actions.discard')}
+          onPress={discardItem}
+        />
+        {item.status !== 'pending' && (
+          <Button
+            size="compact"
+            label={status === 'failed' ? t('common:actions.retry') : t('sendAnyway')}
+            onPress={() => outbox.retry(item.id).catch(showErrorToast)}
+          />
+        )}
+      </View>
+    </SurfaceCard>
+  );
+}

@@ -1,0 +1,42 @@
+import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { MINUTE_MS, getDay } from '@/domain/time';
+import { useServices, useWorkspace } from './contexts';
+
+/** Every timezone's midnight falls on a quarter of an hour. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** Returns the time rounded down to `intervalMs`, and renders again whenever that value changes. */
+export function useNow(intervalMs = MINUTE_MS): number {
+  const { clock, devices } = useServices();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      function scheduleTick(): void {
+        clearTimeout(timer);
+        timer = setTimeout(scheduleTick, intervalMs - (clock.getNowMs() % intervalMs));
+        notify();
+      }
+      scheduleTick();
+      const unsubscribes = [
+        devices.isForeground.subscribe(scheduleTick),
+        clock.calibrations.subscribe(scheduleTick),
+      ];
+      return () => {
+        clearTimeout(timer);
+        for (const unsubscribe of unsubscribes) unsubscribe();
+      };
+    },
+    [clock, devices, intervalMs],
+  );
+  return useSyncExternalStore(
+    subscribe,
+    () => Math.floor(clock.getNowMs() / intervalMs) * intervalMs,
+  );
+}
+
+/** Returns the current `YYYY-MM-DD` day in the organisation's timezone. */
+export function useToday(): string {
+  const { timezone } = useWorkspace().organisation;
+  const nowMs = useNow(QUARTER_HOUR_MS);
+  return useMemo(() => getDay(nowMs, timezone), [nowMs, timezone]);
+}

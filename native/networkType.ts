@@ -1,0 +1,12 @@
+import NetInfo from '@react-native-community/netinfo';
+import { ObservableValue, type Observable } from '@/services/common/ObservableValue';
+
+export function watchNetworkType(serverUrl: string): Observable<string | null> {
+  // Probing our own server detects captive portals, and contacts no third party.
+  NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, useNativeReachability: false });
+  const networkType = new ObservableValue<string | null>('unknown');
+  NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+    networkType.set(isConnected === false || isInternetReachable === false ? null : type);
+  });
+  return networkType;
+}
