@@ -5,7 +5,9 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
-    transform: { '\\.tsx?$': '<rootDir>/tests/support/esbuildTransformer.js' },
+    // firebase-admin requires jose, which ships only as an ES module.
+    transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+    transform: { '\\.[jt]sx?$': '<rootDir>/tests/support/esbuildTransformer.js' },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
     modulePathIgnorePatterns: ['<rootDir>/.cache'],
   };

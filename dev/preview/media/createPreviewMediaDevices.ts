@@ -1,0 +1,5 @@
+import type { MediaDevices } from '@/services/media/mediaDevices';
+
+export function createPreviewMediaDevices(): MediaDevices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushDevices } from '@/services/push/pushDevices';
+
+export function createPreviewPushDevices(): PushDevices {
+  return {};
+}

@@ -1,0 +1,17 @@
+import { readDevAddresses } from '@/dev/addresses';
+import { startBackend } from './backend';
+import { runMain, startProcess, waitForExitCode } from './processes';
+
+/** Differs from the base of `npm run dev`, so that tests can run beside it. */
+const TEST_PORT_BASE = '8200';
+
+// Runs the command in the arguments with the emulators and stand-ins, starting them if necessary.
+void runMain(async () => {
+  const [command, ...commandArguments] = process.argv.slice(2);
+  if (!command) throw new Error('Usage: runWithBackend.ts COMMAND [ARGUMENT...]');
+  process.env.PORCHLINE_PORT_BASE ??= TEST_PORT_BASE;
+  const addresses = readDevAddresses();
+  const healthResponse = await fetch(`${addresses.serverUrl}/health`).catch(() => null);
+  if (!healthResponse?.ok) await startBackend(addresses);
+  return waitForExitCode(startProcess(command, commandArguments));
+});

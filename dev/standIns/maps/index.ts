@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { StandIn } from '@/dev/standIns/standIn';
+
+export function createMapsStandIn(): StandIn {
+  return { router: Router() };
+}

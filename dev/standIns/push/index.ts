@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { StandIn, StandInContext } from '@/dev/standIns/standIn';
+
+export function createPushStandIn({ settings }: StandInContext): StandIn {
+  return { router: Router().get('/', (_request, response) => response.send(settings.publicUrl)) };
+}

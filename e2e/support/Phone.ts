@@ -1,0 +1,89 @@
+import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import { readDevAddresses } from '@/dev/addresses';
+
+const { standInsUrl, ports } = readDevAddresses();
+
+/** One phone: a browser context with its own storage, showing the preview. */
+export class Phone {
+  readonly uncaughtErrors: Error[] = [];
+  private isOffline = false;
+
+  private constructor(readonly page: Page) {
+    page.on('pageerror', (error) => this.uncaughtErrors.push(error));
+  }
+
+  static async create(browser: Browser, options: BrowserContextOptions = {}) {
+    const context = await browser.newContext(options);
+    return new Phone(await context.newPage());
+  }
+
+  async requestCode(email: string) {
+    await this.page.getByLabel('Work email').fill(email);
+    await this.tap('Email me a code');
+  }
+
+  /** Signs in with the mailed code, and leaves the screen that opens after a first sign-in. */
+  async signIn(email: string) {
+    await this.requestCode(email);
+    await this.page.getByLabel('Six-digit code').waitFor();
+    await this.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
+    await this.getTab('Home').waitFor();
+  }
+
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Matches visible text only, as screens below the current one stay mounted. */
+  getText(text: string | RegExp) {
+    return this.page
+      .getByText(text)
+      .filter({ visible: true })
+      .and(this.page.locator(':not([aria-hidden="true"] [data-screen] *, [inert] *)'));
+  }
+
+  getTab(name: string) {
+    return this.page.getByRole('tab', { name: new RegExp(`^${name}`) });
+  }
+
+  async tap(buttonName: string | RegExp) {
+    await this.getButton(buttonName).click();
+  }
+
+  async openTab(name: string) {
+    await this.getTab(name).click();
+  }
+
+  async setOffline(isOffline: boolean) {
+    this.isOffline = isOffline;
+    await this.page.context().setOffline(isOffline);
+  }
+
+  /** Kills the app and launches it at the deep link `path`. An offline phone stays offline. */
+  async restart(path = '/') {
+    if (!this.isOffline) {
+      await this.page.goto(path);
+      return;
+    }
+    // A phone has its code installed, so only the preview's own files are reachable while it loads.
+    const context = this.page.context();
+    const isBackendUrl = (url: URL) =>
+      url.protocol === 'http:' && url.port !== String(ports.preview);
+    await context.route(isBackendUrl, (route) => route.abort('internetdisconnected'));
+    await this.page.goto('about:blank');
+    await context.setOffline(false);
+    await this.page.goto(path);
+    await expect(
+      this.page.getByRole('button').or(this.page.getByRole('tab')).first(),
+    ).toBeVisible();
+    await context.setOffline(true);
+    await context.unroute(isBackendUrl);
+  }
+}
+
+export async function fetchSignInCode(email: string) {
+  const mails = await (await fetch(`${standInsUrl}/mail/messages`)).json();
+  return mails
+    .find((mail) => mail.to === email && mail.subject.includes('sign-in code'))
+    .subject.slice(0, 6);
+}
