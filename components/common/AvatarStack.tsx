@@ -16,10 +16,10 @@ export function AvatarStack({ names, size = 30, maxCount = 4 }: AvatarStackProps
       accessible
       role="img"
       aria-label={names.join(', ')}
-      className="flex-row items-center pl-1.5"
+      className="flex-row items-center pl-1"
     >
       {names.slice(0, maxCount).map((name, index) => (
-        <View key={index} className="-ml-1.5 rounded-pill bg-surface p-0.5">
+        <View key={index} className="-ml-1 rounded-pill bg-surface p-0.5">
           <Avatar name={name} size={size} />
         </View>
       ))}

@@ -3,9 +3,13 @@ import type { Tone } from '@/constants/tones';
 import { AppText } from './AppText';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
 import { Icon, type IconName } from './Icon';
+import { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 import { PillBackground } from './PillBackground';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
+
+const TEXT_BUTTON_PADDING = 4;
+const NARROW_WINDOW_PADDING = 9;
 
 const SIZES = {
   large: { minHeight: 54, padding: 18, textVariant: 'headline', iconSize: 20, verticalInset: 0 },
@@ -48,6 +52,7 @@ export function Button({
   const { minHeight, padding, textVariant, iconSize, verticalInset } = SIZES[size];
   const buttonColors = getButtonColors(variant, tone, isDisabled);
   const { foreground } = buttonColors;
+  const pillPadding = useIsNarrowWindow() ? NARROW_WINDOW_PADDING : padding;
   return (
     <PressableScale
       aria-label={accessibleLabel}
@@ -56,7 +61,10 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={`min-w-11 flex-row items-center justify-center gap-1.5 py-2 ${className}`}
-      style={{ minHeight, paddingHorizontal: variant === 'text' ? 4 : padding }}
+      style={{
+        minHeight,
+        paddingHorizontal: variant === 'text' ? TEXT_BUTTON_PADDING : pillPadding,
+      }}
     >
       <PillBackground
         buttonColors={buttonColors}

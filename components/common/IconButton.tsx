@@ -21,6 +21,7 @@ interface IconButtonProps {
   variant?: ButtonVariant;
   tone?: Tone;
   size?: number;
+  iconSize?: number;
   badgeCount?: number;
   isLoading?: boolean;
   isDisabled?: boolean;
@@ -35,6 +36,7 @@ export function IconButton({
   variant = 'subtle',
   tone = 'neutral',
   size = MIN_TOUCH_TARGET,
+  iconSize = Math.round(size * ICON_SIZE_RATIO),
   badgeCount = 0,
   isLoading = false,
   isDisabled = false,
@@ -56,11 +58,7 @@ export function IconButton({
       {isLoading ? (
         <Spinner color={buttonColors.foreground} />
       ) : (
-        <Icon
-          name={icon}
-          size={Math.round(size * ICON_SIZE_RATIO)}
-          color={buttonColors.foreground}
-        />
+        <Icon name={icon} size={iconSize} color={buttonColors.foreground} />
       )}
       {badgeCount > 0 && (
         <View className="absolute -right-1.5 -top-1.5 rounded-pill bg-surface p-0.5">

@@ -1,7 +1,7 @@
 import type { Tone } from '@/constants/tones';
 
 const AVATAR_TONES: Tone[] = ['accent', 'info', 'success', 'warning', 'danger'];
-const HASH_MULTIPLIER = 31;
+const HASH_MULTIPLIER = 1501;
 const HASH_MODULUS = 1_000_003;
 
 /** Returns the first letters of the first and last word, or '' if `name` has no letters. */

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { CountBadge } from '@/components/common/CountBadge';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { DURATIONS_MS } from '@/constants/motion';
 import { ScrollableTabList } from './ScrollableTabList';
 import type { OptionValue, SelectionOption, SelectionProps } from './selection';
@@ -22,17 +23,22 @@ export function SegmentedControl<Value extends OptionValue>({
 }: SelectionProps<Value> & { className?: string }): ReactElement {
   return (
     <View className={`overflow-hidden rounded-pill bg-header-control ${className}`}>
-      <ScrollableTabList<Value> {...selectionProps} renderTab={renderSegment} />
+      <ScrollableTabList<Value>
+        {...selectionProps}
+        renderTab={(option, isSelected) => <Segment {...option} isSelected={isSelected} />}
+      />
     </View>
   );
 }
 
-function renderSegment(
-  { label, count = 0 }: SelectionOption<OptionValue>,
-  isSelected: boolean,
-): ReactElement {
+function Segment({
+  label,
+  count = 0,
+  isSelected,
+}: SelectionOption<OptionValue> & { isSelected: boolean }): ReactElement {
+  const spacingClassName = useIsNarrowWindow() ? 'gap-1 px-2.5' : 'gap-1.5 px-3';
   return (
-    <View className="my-1 min-h-9 flex-row items-center justify-center gap-1.5 px-3">
+    <View className={`my-1 min-h-9 flex-row items-center justify-center ${spacingClassName}`}>
       <Animated.View style={[INDICATOR_STYLE, { opacity: isSelected ? 1 : 0 }]}>
         <View className="flex-1 rounded-pill bg-selected" />
       </Animated.View>

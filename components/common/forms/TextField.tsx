@@ -50,7 +50,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className={`min-w-0 flex-1 px-0 ${heightClassName}`}
+          className={`relative min-w-0 flex-1 px-0 ${heightClassName}`}
         />
       </FieldBox>
     </Field>

@@ -24,6 +24,7 @@ export function FloatingActionButton({
         variant="solid"
         tone="accent"
         size={FLOATING_ACTION_BUTTON_SIZE}
+        iconSize={32}
         onPress={onPress}
       />
     </View>

@@ -11,7 +11,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
   return (
     <View
       role="tablist"
-      className="absolute -inset-x-px bottom-0 flex-row rounded-t-header border-x border-t border-border bg-surface px-2"
+      className="absolute inset-x-0 bottom-0 flex-row rounded-t-header border-t border-border bg-surface px-2"
       style={[SHADOWS.docked, { height }]}
     >
       {state.routes.map((route, index) => {

@@ -15,10 +15,10 @@ import { SHADOWS } from '@/constants/layout';
 import { DaySeparator } from './DaySeparator';
 
 const ANCHORED_TO_NEWEST = {
-  startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.25,
   animateAutoScrollToBottom: false,
 };
+const ABOVE_ITEM = { viewOffset: -96 };
 const CONTENT_STYLE = { paddingBottom: 6 };
 
 export interface MessageListHandle {
@@ -98,7 +98,8 @@ export function MessageList<Item>({
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderRow}
-        initialScrollIndex={initialIndex >= 0 ? initialIndex : undefined}
+        initialScrollIndex={initialIndex >= 0 ? initialIndex : items.length - 1}
+        initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={0.5}

@@ -55,7 +55,7 @@ export function EmptyState({
         <Button
           {...action}
           size={isFullSize ? 'large' : 'medium'}
-          className={isFullSize ? 'mt-4' : 'mt-1'}
+          className={isFullSize ? 'mt-4 min-w-[200px]' : 'mt-1 min-w-[180px]'}
         />
       )}
     </View>
