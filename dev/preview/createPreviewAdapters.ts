@@ -5,6 +5,7 @@ import { watchForegroundState } from '@/native/foregroundState';
 import { watchNetworkType } from '@/native/networkType';
 import type { Adapters } from '@/services/adapters';
 import { createPreviewCallDevices } from './calls/createPreviewCallDevices';
+import { addDatabaseFaults } from './databaseFaults';
 import { createPreviewMediaDevices } from './media/createPreviewMediaDevices';
 import { createPreviewPushDevices } from './push/createPreviewPushDevices';
 import { createPreviewViews } from './views/createPreviewViews';
@@ -15,7 +16,7 @@ const BACKGROUND_TASK_INTERVAL_MS = 15 * 60_000;
 export function createPreviewAdapters(environment: Environment): Adapters {
   return {
     devices: {
-      databases: databaseFiles,
+      databases: addDatabaseFaults(databaseFiles),
       secureStorage: {
         getItem: async (key) => localStorage.getItem(key),
         setItem: async (key, value) => localStorage.setItem(key, value),

@@ -19,6 +19,7 @@ ${logins.join('\n')}
 `);
 }
 
+// Arguments go to `expo start`, as in `npm run dev -- --clear`.
 void runMain(async () => {
   const addresses = readDevAddresses();
   const { host, ports, portBase } = addresses;
@@ -35,6 +36,7 @@ void runMain(async () => {
       hostOption,
       '--port',
       String(ports.preview),
+      ...process.argv.slice(2),
     ],
     {
       env: {

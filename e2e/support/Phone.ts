@@ -36,10 +36,7 @@ export class Phone {
 
   /** Matches visible text only, as screens below the current one stay mounted. */
   getText(text: string | RegExp) {
-    return this.page
-      .getByText(text)
-      .filter({ visible: true })
-      .and(this.page.locator(':not([aria-hidden="true"] [data-screen] *, [inert] *)'));
+    return this.page.getByText(text).filter({ visible: true });
   }
 
   getTab(name: string) {

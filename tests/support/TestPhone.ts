@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { buildTestCompany, type Company } from '@/dev/seed/company';
+import type { Company } from '@/dev/seed/company';
 import { COLLECTION_NAMES, type CollectionName } from '@/domain/documents';
 import { ServerClock } from '@/services/common/ServerClock';
 import { Outbox, type OutboxDependencies } from '@/services/outbox/Outbox';
@@ -12,9 +12,6 @@ import { InMemoryBackend } from './InMemoryBackend';
 import { TestDatabaseFiles } from './testDatabase';
 
 const FILE_NAME = 'test.db';
-const openPhones = new Set<TestPhone>();
-
-afterEach(() => Promise.all([...openPhones].map((phone) => phone.dispose())));
 
 /** The real store, outbox and sync engine on real SQLite. The sync engine runs once a test starts it. */
 export class TestPhone {
@@ -50,7 +47,6 @@ export class TestPhone {
       createId: randomUUID,
       uploadAttachments: (attachments) => this.uploadAttachments(attachments),
     });
-    openPhones.add(this);
   }
 
   /** Kills the app, even in the middle of a transaction, and launches it again. */
@@ -92,17 +88,8 @@ export class TestPhone {
   }
 
   private async kill() {
-    openPhones.delete(this);
     this.outbox.stop();
     this.sync.stop();
     await this.database.close();
   }
-}
-
-/** Returns a phone that already stores everything in `company.seed`, whatever `user` may read. */
-export async function createTestPhone(company = buildTestCompany(), user = company.users.maya) {
-  const phone = new TestPhone(company, user.id);
-  await phone.launch();
-  await phone.storeSeed();
-  return phone;
 }

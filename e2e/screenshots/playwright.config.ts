@@ -1,0 +1,11 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.capture.ts',
+  tsconfig: '../../tsconfig.json',
+  timeout: 400_000,
+  webServer: { ...baseConfig.webServer, cwd: '../..' },
+});

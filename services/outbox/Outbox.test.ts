@@ -1,0 +1,196 @@
+import { updatePreferences } from '@/domain/commands/profile/updatePreferences';
+import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import { DomainError } from '@/domain/errors';
+import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { ServerError, UnreachableError } from '@/services/api/apiClient';
+import { createTestPhone } from '@/tests/support/createTestPhone';
+import { waitUntil } from '@/tests/support/waitUntil';
+
+const PHOTO = {
+  id: 'photo',
+  type: 'image',
+  name: 'leak.jpg',
+  mime: 'image/jpeg',
+  size_bytes: 1000,
+};
+
+let phone;
+beforeEach(async () => {
+  phone = await createTestPhone();
+  phone.backend.isReachable = false;
+});
+
+function enqueueText(body: string, fields = {}) {
+  return phone.outbox.enqueue(sendMessage, {
+    line_id: phone.company.lines.main.id,
+    number: '+13035550142',
+    body,
+    ...fields,
+  });
+}
+
+async function flushOnline(flushCount = 1) {
+  await phone.outbox.flush();
+  phone.backend.isReachable = true;
+  for (let index = 0; index < flushCount; index += 1) await phone.outbox.flush();
+}
+
+function failRequests(error: Error, body: string) {
+  phone.backend.interceptRequest = (_name, { input }, handle) =>
+    input.body === body ? Promise.reject(error) : handle();
+}
+
+function advanceClock(durationMs: number) {
+  phone.clock.calibrate(Date.now() + durationMs, Date.now());
+}
+
+function listServerBodies() {
+  return phone.backend.list('messages').map((message) => message.body);
+}
+
+test('a command is visible locally before it is sent', async () => {
+  await enqueueText('Hello');
+
+  expect(await phone.list('messages')).toMatchObject([
+    { body: 'Hello', status: 'queued', version: 0 },
+  ]);
+});
+
+test('a command that the handler refuses is not queued', async () => {
+  await expect(enqueueText('Hello', { line_id: 'unassigned' })).rejects.toThrow('not assigned');
+
+  expect(await phone.listOutboxEntries()).toEqual([]);
+});
+
+test('three texts queued for an hour are sent in order', async () => {
+  for (const body of ['One', 'Two', 'Three']) await enqueueText(body);
+  advanceClock(HOUR_MS);
+
+  await flushOnline();
+
+  expect(listServerBodies()).toEqual(['One', 'Two', 'Three']);
+});
+
+test('an entry is sent without a tap once the server is reachable', async () => {
+  await enqueueText('Hello');
+  await phone.outbox.flush();
+
+  phone.backend.isReachable = true;
+  await waitUntil(() => listServerBodies().length > 0);
+
+  expect(listServerBodies()).toEqual(['Hello']);
+});
+
+test('no attempt is counted while the server is unreachable', async () => {
+  await enqueueText('Hello');
+  failRequests(new UnreachableError('timeout'), 'Hello');
+
+  await flushOnline(5);
+
+  expect(await phone.listOutboxEntries()).toMatchObject([{ status: 'pending', attempt_count: 0 }]);
+});
+
+test('the third server error fails the entry', async () => {
+  await enqueueText('Hello');
+  failRequests(new ServerError('internal'), 'Hello');
+
+  await flushOnline(5);
+
+  expect(await phone.listOutboxEntries()).toMatchObject([
+    { status: 'failed', attempt_count: 3, error_code: 'server_error' },
+  ]);
+});
+
+test('a text in flight when the app is killed is sent once', async () => {
+  await enqueueText('Hello');
+  phone.backend.interceptRequest = (_name, _input, handle) =>
+    handle().then(() => new Promise(() => {}));
+  void flushOnline();
+  await waitUntil(() => listServerBodies().length > 0);
+  phone.backend.interceptRequest = (_name, _input, handle) => handle();
+
+  await phone.restart();
+  await phone.outbox.flush();
+
+  expect(listServerBodies()).toEqual(['Hello']);
+  expect(await phone.listOutboxEntries()).toEqual([]);
+});
+
+describe('after a permanent refusal', () => {
+  let clientId;
+  beforeEach(async () => {
+    clientId = await enqueueText('Refused');
+    await enqueueText('Later');
+    failRequests(new DomainError('opted_out', 'refused'), 'Refused');
+    await flushOnline();
+  });
+
+  test('the input is kept with the cause', async () => {
+    expect(await phone.listOutboxEntries()).toMatchObject([
+      { status: 'failed', error_code: 'opted_out', input: { body: 'Refused' } },
+    ]);
+  });
+
+  test('the patches are removed', async () => {
+    expect(await phone.list('messages')).toMatchObject([{ body: 'Later' }]);
+  });
+
+  test('a later text in the conversation is sent', () => {
+    expect(listServerBodies()).toEqual(['Later']);
+  });
+
+  test('retry sends the entry', async () => {
+    phone.backend.interceptRequest = (_name, _input, handle) => handle();
+
+    await phone.outbox.retry(clientId);
+    await phone.outbox.flush();
+
+    expect(listServerBodies()).toEqual(['Later', 'Refused']);
+  });
+});
+
+test('discarding an entry undoes its local changes', async () => {
+  await phone.outbox.discard(await enqueueText('Hello'));
+
+  expect(await phone.list('conversations')).toEqual([]);
+});
+
+test('an unfinished upload holds back only its own conversation', async () => {
+  phone.uploadAttachments = () => Promise.reject(new UnreachableError('storage'));
+  await enqueueText('Photo', { attachments: [PHOTO] });
+  await enqueueText('Same conversation');
+  await enqueueText('Other conversation', { number: '+13035550143' });
+
+  await flushOnline();
+
+  expect(listServerBodies()).toEqual(['Other conversation']);
+});
+
+test('flush waits for an upload and then sends its entry', async () => {
+  await enqueueText('Photo', { attachments: [PHOTO] });
+
+  await flushOnline();
+
+  expect(listServerBodies()).toEqual(['Photo']);
+});
+
+test('a time-sensitive text queued for over 15 minutes waits for confirmation', async () => {
+  await enqueueText('On my way', { is_time_sensitive: true });
+  advanceClock(16 * MINUTE_MS);
+
+  await flushOnline();
+
+  expect(await phone.listOutboxEntries()).toMatchObject([{ status: 'needs_confirmation' }]);
+});
+
+test('a pending change stays visible over newer server data for other fields', async () => {
+  const { id } = phone.company.users.maya;
+  await phone.outbox.enqueue(updatePreferences, { appearance: 'dark' });
+
+  phone.company.seed.add('preferences', { id, user_id: id, do_not_disturb: true });
+  await phone.storeSeed();
+
+  expect(await phone.list('preferences')).toMatchObject([
+    { appearance: 'dark', do_not_disturb: true },
+  ]);
+});
