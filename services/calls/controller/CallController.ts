@@ -1,7 +1,12 @@
 import type { SecureStorage } from '@/services/auth/account';
 import type { CallBackend, CallSignIn } from '@/services/calls/callBackend';
 import type { CallDevices, NativeCallEvent } from '@/services/calls/callDevices';
-import type { AudioRoute, CallState, EndedCall } from '@/services/calls/callState';
+import {
+  isCallInProgress,
+  type AudioRoute,
+  type CallState,
+  type EndedCall,
+} from '@/services/calls/callState';
 import { parseRingPush, type Ring } from '@/services/calls/ring';
 import { logError } from '@/services/common/logError';
 import { ObservableValue, type Observable } from '@/services/common/ObservableValue';
@@ -207,7 +212,9 @@ export class CallController {
     }
     switch (event.type) {
       case 'displayFailed':
-        return machine.end('missed');
+        // The refusal of a late duplicate push must not end a call that was answered.
+        if (!isCallInProgress(machine.call)) machine.end('missed');
+        return;
       case 'answered':
         return this.applyAnswer(machine);
       case 'ended':

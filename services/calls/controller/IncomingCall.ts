@@ -112,8 +112,10 @@ export class IncomingCall extends CallMachine {
   }
 
   private startRinging(isDisplayed: boolean): void {
-    if (this.transition('ring') && !isDisplayed)
-      this.context.devices.ui.showIncomingCall(this.call);
+    if (!this.transition('ring')) return;
+    const { ui } = this.context.devices;
+    if (isDisplayed) ui.updateCall(this.call);
+    else ui.showIncomingCall(this.call);
   }
 
   private applyRingStatus(): void {
