@@ -1,3 +1,4 @@
+import './configureRendering';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createApp } from '@/app/createApp';
