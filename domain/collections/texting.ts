@@ -7,6 +7,10 @@ import { mediaSchema } from './media';
 /** `system` marks automatic texts: reminders, missed-call texts and keyword confirmations. */
 const authorSchema = z.enum(['user', 'ai', 'customer', 'system']);
 
+const handoverReasonSchema = z.enum(['person_requested', 'emergency', 'no_answer', 'reply_limit']);
+
+export type HandoverReason = z.output<typeof handoverReasonSchema>;
+
 export const conversations = defineCollection({
   scope: 'line',
   fields: z.object({
@@ -15,7 +19,14 @@ export const conversations = defineCollection({
     /** The customer's number. */
     number: z.string(),
     ai_active: z.boolean().default(false),
+    /** When a member last wrote or took over, or the assistant handed over. */
+    ai_paused_at: allowNull(instantSchema),
+    /** Set from a handover until a member replies or hands the conversation back. */
+    handover_reason: allowNull(handoverReasonSchema),
     unread_count: z.int().default(0),
+    /** The customer's latest text has no answer from a member or the assistant. */
+    needs_reply: z.boolean().default(false),
+    last_inbound_message_id: allowNull(idSchema),
     last_message_at: instantSchema,
     last_message: z.object({
       id: idSchema,
@@ -25,7 +36,13 @@ export const conversations = defineCollection({
       media_types: z.array(mediaSchema.shape.type).default([]),
     }),
   }),
-  indexes: [['last_message_at'], ['line_id', 'last_message_at'], ['customer_id']],
+  indexes: [
+    ['last_message_at'],
+    ['line_id', 'last_message_at'],
+    ['needs_reply', 'last_message_at'],
+    ['unread_count'],
+    ['customer_id'],
+  ],
 });
 
 export const messages = defineCollection({
@@ -41,6 +58,8 @@ export const messages = defineCollection({
     body: z.string(),
     media: z.array(mediaSchema).default([]),
     status: z.enum(['queued', 'sending', 'sent', 'delivered', 'failed']),
+    /** The cause of status `failed`. */
+    error_code: allowNull(z.string()),
   }),
   indexes: [['conversation_id', 'created_at']],
   getSearchValues: (message) => [message.body],

@@ -1,9 +1,9 @@
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
-import { getPhoneContactId } from '@/domain/collections/customers';
+import { getTakeOverChanges } from '@/domain/assistant/assistantPolicy';
 import { getConversationId } from '@/domain/collections/texting';
-import { findOrCreateCustomer } from '@/domain/customers/customerLookup';
 import type { Message, NewFieldsOf } from '@/domain/documents';
-import { DomainError } from '@/domain/errors';
+import { saveConversation, summarizeMessage } from './saveConversation';
+import { assertCanText } from './sendRestriction';
 
 /** In UTF-16 code units, as carriers count. */
 export const MESSAGE_MAX_LENGTH = 1600;
@@ -16,50 +16,26 @@ export interface OutboundMessage extends Pick<
   number: string;
 }
 
-/** Creates a queued text. Every outbound text passes through here, so opt-outs always apply. */
+/**
+ * Creates a queued text. Every outbound text passes through here, so opt-outs always apply.
+ * Throws the code that `findSendRestriction` returns for `number`.
+ */
 export async function queueOutboundMessage(
   transaction: DocumentTransaction,
   { id, number, ...fields }: OutboundMessage,
 ): Promise<Message> {
-  const contact = await transaction.get(
-    'phone_contacts',
-    getPhoneContactId(transaction.orgId, number),
-  );
-  if (contact?.opted_out)
-    throw new DomainError('opted_out', `The recipient of message ${id} has opted out`);
-
-  const conversationId = getConversationId(fields.line_id, number);
+  await assertCanText(transaction, number);
   const message = await transaction.create('messages', id, {
     ...fields,
-    conversation_id: conversationId,
+    conversation_id: getConversationId(fields.line_id, number),
     client_id: id,
     direction: 'out',
     status: 'queued',
   });
-  const summary = {
-    ai_active: message.author === 'user' ? false : undefined,
-    last_message_at: message.created_at,
-    last_message: {
-      id,
-      author: message.author,
-      user_id: message.user_id,
-      body: message.body,
-      media_types: message.media.map((media) => media.type),
-    },
-  };
-  if (await transaction.get('conversations', conversationId)) {
-    await transaction.update('conversations', conversationId, summary);
-  } else {
-    const customer = await findOrCreateCustomer(transaction, `${id}_customer`, {
-      name: '',
-      phone: number,
-    });
-    await transaction.create('conversations', conversationId, {
-      ...summary,
-      line_id: fields.line_id,
-      customer_id: customer.id,
-      number,
-    });
-  }
+  await saveConversation(transaction, message, number, {
+    last_message: summarizeMessage(message),
+    ...(message.author !== 'system' && { needs_reply: false }),
+    ...(message.author === 'user' && getTakeOverChanges(transaction.nowMs)),
+  });
   return message;
 }

@@ -1,4 +1,23 @@
 import type { Command } from '@/domain/commands/defineCommand';
+import {
+  handBackConversation,
+  markConversationRead,
+  markConversationUnread,
+  markNoReplyNeeded,
+  takeOverConversation,
+} from './conversationCommands';
+import { retryMessage } from './retryMessage';
+import { deleteReply, saveReply } from './savedReplies';
 import { sendMessage } from './sendMessage';
 
-export const textingCommands: Command[] = [sendMessage];
+export const textingCommands: Command[] = [
+  deleteReply,
+  handBackConversation,
+  markConversationRead,
+  markConversationUnread,
+  markNoReplyNeeded,
+  retryMessage,
+  saveReply,
+  sendMessage,
+  takeOverConversation,
+];

@@ -1,0 +1,30 @@
+import type { DocumentTransaction } from '@/domain/DocumentTransaction';
+import type { Customer, PhoneLine } from '@/domain/documents';
+import { isTextableNumber } from '@/domain/texting/sendRestriction';
+
+export interface CustomerLine {
+  line: PhoneLine;
+  /** The customer's number. */
+  number: string;
+}
+
+/**
+ * Returns the line and number of the customer's latest conversation, or else the organisation's
+ * first line and the customer's first number. Returns null if there is no line or textable number.
+ */
+export async function findCustomerLine(
+  transaction: DocumentTransaction,
+  customer: Customer,
+): Promise<CustomerLine | null> {
+  const numbers = [customer.phone ?? '', ...customer.additional_phones].filter(isTextableNumber);
+  const conversations = await transaction.find('conversations', { customer_id: customer.id });
+  const [latest] = conversations
+    .filter((conversation) => numbers.includes(conversation.number))
+    .sort((left, right) => right.last_message_at - left.last_message_at);
+  const lines = (await transaction.find('phone_lines', {})).sort(
+    (left, right) => left.created_at - right.created_at || left.label.localeCompare(right.label),
+  );
+  const line = lines.find(({ id }) => id === latest?.line_id) ?? lines[0];
+  const number = latest?.number ?? numbers[0];
+  return line && number ? { line, number } : null;
+}

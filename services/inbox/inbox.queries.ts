@@ -1,0 +1,72 @@
+import type { Conversation, Message } from '@/domain/documents';
+import { defineQuery } from '@/services/store/defineQuery';
+import { listOutboxTexts } from './outboxTexts';
+
+export type ConversationFilter = 'all' | 'unread' | 'needsReply';
+
+export interface ConversationListItem extends Conversation {
+  /** Empty for an unnamed customer. */
+  customerName: string;
+  /** `failed` while a text needs the user's decision; null if the last message is not stored. */
+  lastStatus: Message['status'] | null;
+}
+
+interface ConversationListArgument {
+  /** Null for all of the user's lines. */
+  lineId: string | null;
+  filter: ConversationFilter;
+  limit: number;
+}
+
+const FILTER_CLAUSES: Record<ConversationFilter, string> = {
+  all: 'WHERE true',
+  // Few conversations are unread, so sorting them is cheaper than scanning the date index.
+  unread: `INDEXED BY conversations_by_unread_count WHERE data ->> 'unread_count' > 0`,
+  needsReply: `INDEXED BY conversations_by_needs_reply_last_message_at WHERE data ->> 'needs_reply' = 1`,
+};
+
+function buildFilter(filter: ConversationFilter, lineId: string | null): [string, string[]] {
+  return lineId === null
+    ? [FILTER_CLAUSES[filter], []]
+    : [`${FILTER_CLAUSES[filter]} AND data ->> 'line_id' = ?`, [lineId]];
+}
+
+/** Newest first. The store holds only the conversations of the user's own lines. */
+export const conversationListQuery = defineQuery({
+  name: 'conversationList',
+  tables: ['conversations', 'customers', 'messages', 'outbox'],
+  async run(
+    { store },
+    { lineId, filter, limit }: ConversationListArgument,
+  ): Promise<ConversationListItem[]> {
+    const [clauses, parameters] = buildFilter(filter, lineId);
+    const rows = await store.query<{
+      data: string;
+      name: string | null;
+      status: Message['status'] | null;
+    }>(
+      `SELECT data,
+         (SELECT data ->> 'name' FROM customers WHERE id = conversations.data ->> 'customer_id') AS name,
+         (SELECT data ->> 'status' FROM messages WHERE id = conversations.data ->> '$.last_message.id') AS status
+       FROM conversations ${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT ?`,
+      [...parameters, limit],
+    );
+    const unsentTexts = (await listOutboxTexts(store)).filter(({ status }) => status !== 'pending');
+    return rows.map(({ data, name, status }) => {
+      const conversation: Conversation = JSON.parse(data);
+      const hasUnsentText = unsentTexts.some((text) => text.conversationId === conversation.id);
+      return {
+        ...conversation,
+        customerName: name ?? '',
+        lastStatus: hasUnsentText ? 'failed' : status,
+      };
+    });
+  },
+});
+
+export const conversationCountQuery = defineQuery({
+  name: 'conversationCount',
+  tables: ['conversations'],
+  run: ({ store }, { filter, lineId }: Omit<ConversationListArgument, 'limit'>) =>
+    store.count('conversations', ...buildFilter(filter, lineId)),
+});
