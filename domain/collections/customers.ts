@@ -9,6 +9,8 @@ export const siteSchema = z.object({
   site_notes: z.string().default(''),
 });
 
+export type Site = z.output<typeof siteSchema>;
+
 export const customers = defineCollection({
   scope: 'organisation',
   fields: z.object({
@@ -22,17 +24,24 @@ export const customers = defineCollection({
     lng: allowNull(z.number()),
     site_notes: z.string().default(''),
     additional_addresses: z.array(siteSchema).default([]),
+    /** Other names and e-mail addresses, kept from a merge or from a concurrent entry. */
+    aliases: z.array(z.string()).default([]),
     /** Set on a merged duplicate, which lists hide and references resolve through. */
     merged_into_id: allowNull(idSchema),
   }),
-  getSearchValues: (customer) => [
-    customer.name,
-    customer.phone,
-    ...customer.additional_phones,
-    customer.email,
-    customer.address,
-    ...customer.additional_addresses.map((site) => site.address),
-  ],
+  // The name comes first because the customer list is ordered by `search_text`.
+  getSearchValues: (customer) =>
+    customer.merged_into_id
+      ? []
+      : [
+          customer.name,
+          customer.phone,
+          ...customer.additional_phones,
+          customer.email,
+          customer.address,
+          ...customer.additional_addresses.map((site) => site.address),
+          ...customer.aliases,
+        ],
 });
 
 /** One document per organisation and number, so consent and blocking survive edits and merges. */

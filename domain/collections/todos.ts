@@ -14,6 +14,7 @@ export const todos = defineCollection({
     due: allowNull(daySchema),
     done: z.boolean().default(false),
     done_at: allowNull(instantSchema),
+    done_by_id: allowNull(idSchema),
   }),
-  indexes: [['assignee_id', 'done', 'due'], ['card_id']],
+  indexes: [['assignee_id', 'done', 'done_at'], ['owner_id', 'done'], ['card_id']],
 });

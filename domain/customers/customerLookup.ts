@@ -1,50 +1,93 @@
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
-import { getPhoneContactId } from '@/domain/collections/customers';
+import { customers, encodeNumberForId } from '@/domain/collections/customers';
 import type { Customer, NewFieldsOf } from '@/domain/documents';
+import { DomainError, parseInput } from '@/domain/errors';
+import { getCustomerDetails } from './customerDetails';
+import { addCustomerDetails, insertCustomer } from './customerWrites';
+import { findPhoneContact } from './phoneContacts';
 
-/** Returns the customer with `customerId`, or the one that it was merged into. */
+/** Matches the number that `findOrCreateCustomer` appends to an id. */
+const ID_NUMBER_PATTERN = /_(\+\d+)$/;
+
+/** Returns the customer that `customerId` now refers to, after any merge. */
+export async function findCustomer(
+  transaction: DocumentTransaction,
+  customerId: string,
+): Promise<Customer | null> {
+  const customer = await transaction.get('customers', customerId);
+  if (!customer) return redirectUnsyncedId(transaction, customerId);
+  return customer.merged_into_id ? findCustomer(transaction, customer.merged_into_id) : customer;
+}
+
+/** Like `findCustomer`, but refuses an unknown id with `not_found`. */
 export async function resolveCustomer(
   transaction: DocumentTransaction,
   customerId: string,
 ): Promise<Customer> {
-  const customer = await transaction.require('customers', customerId);
-  return customer.merged_into_id ? resolveCustomer(transaction, customer.merged_into_id) : customer;
+  const customer = await findCustomer(transaction, customerId);
+  if (!customer) throw new DomainError('not_found', `customers/${customerId} does not exist`);
+  return customer;
 }
 
 export async function findCustomerByNumber(
   transaction: DocumentTransaction,
   number: string,
 ): Promise<Customer | null> {
-  const contact = await transaction.get(
-    'phone_contacts',
-    getPhoneContactId(transaction.orgId, number),
-  );
-  return contact?.customer_id ? resolveCustomer(transaction, contact.customer_id) : null;
+  const contact = await findPhoneContact(transaction, number);
+  const customer = contact?.customer_id
+    ? await transaction.get('customers', contact.customer_id)
+    : null;
+  return customer && findCustomer(transaction, customer.id);
 }
 
-/** Returns the customer who has `fields.phone`, or creates one with `newCustomerId`. */
+/** Returns each customer who has one of `numbers`, once. */
+export async function findCustomersByNumbers(
+  transaction: DocumentTransaction,
+  numbers: string[],
+): Promise<Customer[]> {
+  const customersById = new Map<string, Customer>();
+  for (const number of numbers) {
+    const customer = await findCustomerByNumber(transaction, number);
+    if (customer) customersById.set(customer.id, customer);
+  }
+  return [...customersById.values()];
+}
+
+/**
+ * Returns the customer who has `fields.phone`, with the other `fields` added to their details, or
+ * creates one. The new id is `idPrefix` followed by the number; see `redirectUnsyncedId`.
+ */
 export async function findOrCreateCustomer(
   transaction: DocumentTransaction,
-  newCustomerId: string,
-  fields: NewFieldsOf<'customers'>,
+  idPrefix: string,
+  fields: Omit<NewFieldsOf<'customers'>, 'additional_phones'>,
 ): Promise<Customer> {
-  const existingCustomer = fields.phone
-    ? await findCustomerByNumber(transaction, fields.phone)
-    : null;
-  if (existingCustomer) return existingCustomer;
-  if (fields.phone) await assignNumber(transaction, fields.phone, newCustomerId);
-  return transaction.create('customers', newCustomerId, fields);
+  if (!fields.phone) return insertCustomer(transaction, idPrefix, fields);
+  const customer = await findCustomerByNumber(transaction, fields.phone);
+  if (!customer) {
+    return insertCustomer(transaction, `${idPrefix}_${encodeNumberForId(fields.phone)}`, fields);
+  }
+  const details = getCustomerDetails(parseInput(customers.fields, fields));
+  return addCustomerDetails(transaction, customer, details);
 }
 
-async function assignNumber(
+/**
+ * An offline phone creates a customer where the server, running the same command, finds one. The
+ * phone's later commands then carry an id that the server never stored, so it resolves through the
+ * number in it. The redirect is stored, because one of those commands may remove that number.
+ */
+async function redirectUnsyncedId(
   transaction: DocumentTransaction,
-  number: string,
   customerId: string,
-): Promise<void> {
-  const contactId = getPhoneContactId(transaction.orgId, number);
-  if (await transaction.get('phone_contacts', contactId)) {
-    await transaction.update('phone_contacts', contactId, { customer_id: customerId });
-  } else {
-    await transaction.create('phone_contacts', contactId, { number, customer_id: customerId });
+): Promise<Customer | null> {
+  const number = ID_NUMBER_PATTERN.exec(customerId)?.[1];
+  const customer = number ? await findCustomerByNumber(transaction, number) : null;
+  if (customer) {
+    await transaction.create('customers', customerId, {
+      name: customer.name,
+      phone: number,
+      merged_into_id: customer.id,
+    });
   }
+  return customer;
 }
