@@ -18,6 +18,7 @@ test('a message list shows one separator per day', async () => {
       renderItem={({ text }) => <MessageBubble variant="incoming" text={text} />}
     />,
   );
+  await screen.findByText('First');
 
   expect(screen.getAllByRole('heading').flatMap(({ children }) => children)).toEqual([
     'Yesterday',
