@@ -13,7 +13,13 @@ export interface CustomerDetails {
   aliases: string[];
 }
 
-export const EMPTY_DETAILS: CustomerDetails = { name: '', email: null, phones: [], sites: [], aliases: [] };
+export const EMPTY_DETAILS: CustomerDetails = {
+  name: '',
+  email: null,
+  phones: [],
+  sites: [],
+  aliases: [],
+};
 
 export function listCustomerNumbers(
   customer: Pick<CustomerFields, 'phone' | 'additional_phones'>,

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { siteSchema } from '@/domain/collections/customers';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { applyDetailsEdit } from '@/domain/customers/combineDetails';
-import { EMPTY_DETAILS, getCustomerDetails, type CustomerDetails } from '@/domain/customers/customerDetails';
+import {
+  EMPTY_DETAILS,
+  getCustomerDetails,
+  type CustomerDetails,
+} from '@/domain/customers/customerDetails';
 import {
   CUSTOMER_LIST_MAX_LENGTH,
   customerNameSchema,

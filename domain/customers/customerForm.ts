@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import type { Site } from '@/domain/collections/customers';
+import { ADDRESS_MAX_LENGTH, NAME_MAX_LENGTH } from '@/domain/fields';
+import {
+  createParsedField,
+  createPhoneField,
+  createRequiredTextField,
+  createTextField,
+  emailField,
+} from '@/domain/formFields';
+import { isPhoneNumberFragment, formatPhoneNumber, normalizePhoneNumber } from '@/domain/phone';
+import { combineDetails } from './combineDetails';
+import { EMPTY_DETAILS, type CustomerDetails } from './customerDetails';
+import { SITE_NOTES_MAX_LENGTH } from './customerInput';
+
+export type QuickCustomerValues = { name: string; phone: string };
+
+export type CustomerFormValues = {
+  name: string;
+  email: string;
+  phones: { number: string }[];
+  sites: Site[];
+  aliases: string[];
+};
+
+export const BLANK_PHONE = { number: '' };
+export const BLANK_SITE: Site = { address: '', lat: null, lng: null, site_notes: '' };
+
+/** Assigns the text of a search that found nobody to the field that it belongs in. */
+export function parseNameOrPhone(text: string): QuickCustomerValues {
+  return isPhoneNumberFragment(text) ? { name: '', phone: text } : { name: text, phone: '' };
+}
+
+export function createQuickCustomerSchema(
+  region: string,
+): z.ZodType<{ name: string; phone: string | null }, QuickCustomerValues> {
+  return z.object({
+    name: createRequiredTextField(NAME_MAX_LENGTH),
+    phone: createPhoneField(region),
+  });
+}
+
+/** Drops blank and repeated entries. `storedNumbers` stay valid even if they are short codes. */
+export function createCustomerFormSchema(
+  region: string,
+  storedNumbers: string[],
+): z.ZodType<CustomerDetails, CustomerFormValues> {
+  const numberField = createParsedField(
+    (text) =>
+      storedNumbers.find((number) => formatPhoneNumber(number, region) === text) ??
+      normalizePhoneNumber(text, region),
+    'invalid_phone',
+  );
+  const siteField = z
+    .object({
+      address: createTextField(ADDRESS_MAX_LENGTH),
+      lat: z.number().nullable(),
+      lng: z.number().nullable(),
+      site_notes: createTextField(SITE_NOTES_MAX_LENGTH),
+    })
+    .refine((site) => site.address !== '' || site.site_notes === '', {
+      path: ['address'],
+      message: 'site_notes_need_address',
+    });
+  return z
+    .object({
+      name: createTextField(NAME_MAX_LENGTH),
+      email: emailField,
+      phones: z.array(z.object({ number: numberField })),
+      sites: z.array(siteField),
+      aliases: z.array(z.string()),
+    })
+    .refine(({ name, phones }) => name !== '' || phones.some(({ number }) => number !== null), {
+      path: ['name'],
+      message: 'name_or_phone_required',
+    })
+    .transform((values) =>
+      combineDetails(EMPTY_DETAILS, {
+        ...values,
+        phones: values.phones.flatMap(({ number }) => number ?? []),
+        sites: values.sites.filter((site) => site.address !== ''),
+      }),
+    );
+}
+
+export function getCustomerFormValues(
+  details: CustomerDetails,
+  region: string,
+): CustomerFormValues {
+  const phones = details.phones.map((number) => ({ number: formatPhoneNumber(number, region) }));
+  return {
+    name: details.name,
+    email: details.email ?? '',
+    phones: phones.length > 0 ? phones : [BLANK_PHONE],
+    sites: details.sites.length > 0 ? details.sites : [BLANK_SITE],
+    aliases: details.aliases,
+  };
+}
