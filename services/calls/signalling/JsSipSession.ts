@@ -23,6 +23,7 @@ export class JsSipSession implements SignallingSession {
   private isOfferPrepared = false;
   private isMuted = false;
   private isHeld = false;
+  private isInterrupted = false;
   private isClosed = false;
 
   constructor(
@@ -86,6 +87,7 @@ export class JsSipSession implements SignallingSession {
 
   reconnect(): void {
     if (!this.session.isEstablished()) return;
+    this.isInterrupted = true;
     this.emitEvent({ type: 'interrupted' });
     // A socket on a lost network can look open for minutes.
     this.socket.disconnect();
@@ -180,7 +182,8 @@ export class JsSipSession implements SignallingSession {
   }
 
   private reportRecovery(): void {
-    if (this.session.connection.connectionState === 'connected') {
+    if (this.isInterrupted && this.session.connection.connectionState === 'connected') {
+      this.isInterrupted = false;
       this.emitEvent({ type: 'recovered' });
     }
   }
