@@ -34,6 +34,7 @@ export class SyncEngine {
   private connectedAtMs: number | null = null;
   /** Incremented on disconnect, so that an overtaken `reconnect` call has no effect. */
   private generation = 0;
+  private isStopped = false;
 
   constructor(private readonly dependencies: SyncDependencies) {
     this.status = new SyncStatusTracker(dependencies.store, dependencies.clock);
@@ -52,7 +53,9 @@ export class SyncEngine {
   /** Replaces the connection and every subscription. Never rejects; failures show in `status`. */
   async reconnect(): Promise<void> {
     const { api, remote, clock } = this.dependencies;
+    if (this.isStopped) return;
     this.disconnect();
+    this.status.markConnecting();
     const generation = this.generation;
     try {
       const requestedAtMs = Date.now();
@@ -75,6 +78,7 @@ export class SyncEngine {
   }
 
   stop(): void {
+    this.isStopped = true;
     this.unsubscribeFromStore?.();
     this.retryTimer.reset();
     this.disconnect();
@@ -84,7 +88,6 @@ export class SyncEngine {
     this.generation += 1;
     this.connectedAtMs = null;
     this.replaceSubscriptions([]);
-    this.status.markConnecting();
   }
 
   private async reconcileScopes(): Promise<void> {

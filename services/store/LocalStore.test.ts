@@ -1,0 +1,57 @@
+import { SeedData } from '@/dev/seed/SeedData';
+import { createTombstone } from '@/domain/documents';
+import { TestDatabaseFiles } from '@/tests/support/testDatabase';
+import { LocalStore } from './LocalStore';
+
+const customer = new SeedData('org').add('customers', { name: 'Zoë "Z" O’Neil 🔧' });
+
+async function storeVersions(...documents) {
+  const store = await LocalStore.open(await new TestDatabaseFiles().open('test.db'));
+  for (const document of documents)
+    await store.write((writer) => writer.storeServerDocuments('customers', [document]));
+  return store;
+}
+
+function listCustomers(store: LocalStore) {
+  return store.read((reader) => reader.list('customers'));
+}
+
+test('a stored document reads back unchanged', async () => {
+  expect(await listCustomers(await storeVersions(customer))).toEqual([customer]);
+});
+
+test('an older version does not replace a newer one', async () => {
+  const store = await storeVersions({ ...customer, version: 2, name: 'Newer' }, customer);
+
+  expect(await listCustomers(store)).toMatchObject([{ name: 'Newer' }]);
+});
+
+test('an older version does not restore a deleted document', async () => {
+  const store = await storeVersions(
+    customer,
+    { ...createTombstone('customers', customer), version: 2 },
+    customer,
+  );
+
+  expect(await listCustomers(store)).toEqual([]);
+});
+
+test('a transaction that throws changes nothing', async () => {
+  const store = await storeVersions();
+
+  await store
+    .write(async (writer) => {
+      await writer.setLocalValue('key', 'value');
+      throw new Error('interrupted');
+    })
+    .catch(() => {});
+
+  expect(await store.read((reader) => reader.getLocalValue('key'))).toBeNull();
+});
+
+test('a database from a later release is refused', async () => {
+  const database = await new TestDatabaseFiles().open('test.db');
+  await database.execute('PRAGMA user_version = 999');
+
+  await expect(LocalStore.open(database)).rejects.toThrow('format version is 999');
+});
