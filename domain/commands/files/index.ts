@@ -1,3 +1,5 @@
 import type { Command } from '@/domain/commands/defineCommand';
+import { addFile } from './addFile';
+import { deleteFile } from './deleteFile';
 
-export const fileCommands: Command[] = [];
+export const fileCommands: Command[] = [addFile, deleteFile];

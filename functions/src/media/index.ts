@@ -1,3 +1,41 @@
+import {
+  completeUpload,
+  getDownloadUrl,
+  retryInboundMedia,
+  startUpload,
+} from '@/domain/requests/media';
+import { handleRequest } from '@/functions/src/core/requestHandlers';
+import { runUserTransaction } from '@/functions/src/core/runTransaction';
 import type { Feature } from '@/functions/src/core/server';
+import { copyInboundMedia, restartInboundCopy } from '@/functions/src/mms/inboundMedia';
+import { createMediaLinkRouter } from '@/functions/src/mms/mediaLinkRouter';
+import { presignDownload } from '@/functions/src/storage/objectStorage';
+import { deleteStoredMedia, expireUpload } from './cleanupEffects';
+import { deleteVisitPhotos, mediaReferenceHooks } from './mediaHooks';
+import { requireReadableMedia } from './readableMedia';
+import { createUploadUrl, verifyUpload } from './uploads';
 
-export const mediaFeature: Feature = {};
+export const mediaFeature: Feature = {
+  requestHandlers: [
+    handleRequest(startUpload, async (context, attachment) => ({
+      upload_url: await createUploadUrl(context, attachment),
+    })),
+    handleRequest(completeUpload, async (context, attachment) => {
+      await verifyUpload(context, attachment);
+      return null;
+    }),
+    handleRequest(getDownloadUrl, async ({ server, actor }, { parent, media_id }) => {
+      const media = await runUserTransaction(server, actor, (transaction) =>
+        requireReadableMedia(transaction, actor.id, parent, media_id),
+      );
+      return { download_url: await presignDownload(server.settings.storage, media.url) };
+    }),
+    handleRequest(retryInboundMedia, async (context, input) => {
+      await restartInboundCopy(context, input);
+      return null;
+    }),
+  ],
+  writeHooks: [...mediaReferenceHooks, deleteVisitPhotos],
+  effects: [copyInboundMedia, deleteStoredMedia, expireUpload],
+  createRouter: createMediaLinkRouter,
+};

@@ -1,0 +1,117 @@
+import * as logger from 'firebase-functions/logger';
+import type { z } from 'zod';
+import { mediaSchema, type Media } from '@/domain/collections/media';
+import { getMediaType, getSafeFileName, parseMime } from '@/domain/media/mediaTypes';
+import { retryInboundMedia } from '@/domain/requests/media';
+import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
+import { defineEffect } from '@/functions/src/core/effects';
+import type { RequestContext } from '@/functions/src/core/requestHandlers';
+import { runSystemTransaction, runUserTransaction } from '@/functions/src/core/runTransaction';
+import { hasContentSignature } from '@/functions/src/media/contentSignature';
+import { requireReadableMedia } from '@/functions/src/media/readableMedia';
+import { getStoredContentType } from '@/functions/src/media/storedContentType';
+import type { Settings } from '@/functions/src/settings';
+import { putObject } from '@/functions/src/storage/objectStorage';
+import { downloadCarrierMedia } from './downloadCarrierMedia';
+
+/** Private, because a carrier's media URL may need no credentials. */
+const PENDING_COPIES_COLLECTION = 'pending_media_copies';
+
+interface PendingCopy {
+  source_url: string;
+  key: string;
+  mime: string;
+}
+
+type MessageMediaIds = z.output<typeof retryInboundMedia.input>;
+
+export interface InboundMediaSource {
+  url: string;
+  contentType: string;
+}
+
+/** Schedules a copy of each file from the carrier, and returns the message's `media`. */
+export function recordInboundMedia(
+  transaction: ServerTransaction,
+  messageId: string,
+  sources: InboundMediaSource[],
+): Media[] {
+  return sources.map((source, index) => {
+    const id = `${messageId}-${index}`;
+    const key = `${transaction.orgId}/inbound/${id}`;
+    const mime = parseMime(source.contentType);
+    const copy: PendingCopy = { source_url: source.url, key, mime };
+    transaction.setPrivate(PENDING_COPIES_COLLECTION, id, { ...copy, org_id: transaction.orgId });
+    transaction.recordEffect(copyInboundMedia, { message_id: messageId, media_id: id });
+    return mediaSchema.parse({
+      id,
+      url: key,
+      type: getMediaType(mime),
+      name: getSafeFileName({ name: `Attachment ${index + 1}`, mime }),
+      mime,
+      size_bytes: 0,
+      copy_status: 'pending',
+    });
+  });
+}
+
+export const copyInboundMedia = defineEffect({
+  name: 'copyInboundMedia',
+  payload: retryInboundMedia.input,
+  async run({ server, orgId, isLastAttempt }, ids) {
+    const copy = await runSystemTransaction(server, orgId, (transaction) =>
+      transaction.getPrivate<PendingCopy>(PENDING_COPIES_COLLECTION, ids.media_id),
+    );
+    if (!copy) return;
+    try {
+      const changes = await copyFromCarrier(server.settings, copy);
+      await runSystemTransaction(server, orgId, async (transaction) => {
+        await updateMessageMedia(transaction, ids, changes);
+        transaction.deletePrivate(PENDING_COPIES_COLLECTION, ids.media_id);
+      });
+    } catch (error) {
+      if (!isLastAttempt) throw error;
+      logger.error(`The last attempt to copy media ${ids.media_id} failed`, error);
+      await runSystemTransaction(server, orgId, (transaction) =>
+        updateMessageMedia(transaction, ids, { copy_status: 'failed' }),
+      );
+    }
+  },
+});
+
+/** Starts a new series of attempts for a copy that has failed. */
+export function restartInboundCopy(
+  { server, actor }: RequestContext,
+  ids: MessageMediaIds,
+): Promise<void> {
+  return runUserTransaction(server, actor, async (transaction) => {
+    const parent = { collection: 'messages', id: ids.message_id } as const;
+    const media = await requireReadableMedia(transaction, actor.id, parent, ids.media_id);
+    if (media.copy_status !== 'failed') return;
+    await updateMessageMedia(transaction, ids, { copy_status: 'pending' });
+    transaction.recordEffect(copyInboundMedia, ids);
+  });
+}
+
+async function copyFromCarrier(
+  settings: Settings,
+  { source_url, key, mime }: PendingCopy,
+): Promise<Partial<Media>> {
+  const content = await downloadCarrierMedia(settings.carrier, source_url);
+  const declaredType = getMediaType(mime);
+  const type = hasContentSignature(declaredType, content) ? declaredType : 'document';
+  await putObject(settings.storage, key, content, getStoredContentType({ type, mime }));
+  return { type, size_bytes: content.length, copy_status: 'copied' };
+}
+
+async function updateMessageMedia(
+  transaction: ServerTransaction,
+  { message_id, media_id }: MessageMediaIds,
+  changes: Partial<Media>,
+): Promise<void> {
+  const message = await transaction.get('messages', message_id);
+  if (!message) return;
+  await transaction.update('messages', message_id, {
+    media: message.media.map((media) => (media.id === media_id ? { ...media, ...changes } : media)),
+  });
+}
