@@ -1,3 +1,6 @@
 import type { Command } from '@/domain/commands/defineCommand';
+import { addCallNote } from './addCallNote';
+import { markCallReturned } from './markCallReturned';
+import { recordFailedCall } from './recordFailedCall';
 
-export const callCommands: Command[] = [];
+export const callCommands: Command[] = [addCallNote, markCallReturned, recordFailedCall];

@@ -1,0 +1,57 @@
+import type { Call } from '@/domain/documents';
+import { getFirstName } from '@/domain/names';
+import { i18n } from '@/i18n/i18n';
+import type { Workspace } from '@/services/auth/workspace.queries';
+
+/** "0:09", "12:05" or "1:02:03". */
+export function formatTimer(totalSeconds: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
+  const hours = Math.floor(wholeSeconds / 3600);
+  const minutes = String(Math.floor(wholeSeconds / 60) % 60);
+  const seconds = String(wholeSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** "45 sec" or "3 min". */
+export function formatCallDuration(seconds: number): string {
+  return seconds < 60
+    ? i18n.t('calls:duration.seconds', { seconds })
+    : i18n.t('calls:duration.minutes', { minutes: Math.round(seconds / 60) });
+}
+
+function getDisplayStatus(call: Call): Call['status'] {
+  return call.status === 'ringing' && call.has_failed_answer ? 'failed' : call.status;
+}
+
+/** A word or two for a list row: "Missed", "No answer" or "3 min". */
+export function describeCallResult(call: Call): string {
+  const status = getDisplayStatus(call);
+  if (status === 'answered' && call.phase === 'ended') return formatCallDuration(call.duration_s);
+  return i18n.t(`calls:result.${status}`);
+}
+
+/** A title for a timeline: "Missed call", "Voicemail" or "Outgoing call". */
+export function describeCallKind(call: Call): string {
+  const status = getDisplayStatus(call);
+  const isUneventful = status === 'answered' || status === 'ringing';
+  return i18n.t(`calls:kind.${isUneventful ? call.direction : status}`);
+}
+
+/** Who answered, placed or returned `call`; null if nobody has. */
+export function describeCallMember(call: Call, { user, users }: Workspace): string | null {
+  function getName(userId: string): string {
+    if (userId === user.id) return i18n.t('calls:member.you');
+    const member = users.find(({ id }) => id === userId);
+    return member ? getFirstName(member.name) : i18n.t('calls:member.teammate');
+  }
+
+  if (call.returned_by) return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
+  if (call.user_id && call.ring?.transferred_by) {
+    return i18n.t('calls:member.transferred', { from: getName(call.ring.transferred_by), name: getName(call.user_id) });
+  }
+  if (call.user_id && call.direction === 'out') return i18n.t('calls:member.placed', { name: getName(call.user_id) });
+  if (call.status !== 'answered') return call.has_failed_answer ? i18n.t('calls:member.failedAnswer') : null;
+  return call.user_id
+    ? i18n.t('calls:member.answered', { name: getName(call.user_id) })
+    : i18n.t('calls:member.forwarded');
+}

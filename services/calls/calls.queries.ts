@@ -1,0 +1,73 @@
+import { MISSED_STATUSES } from '@/domain/calls/missedCalls';
+import type { Call, Customer } from '@/domain/documents';
+import { defineQuery } from '@/services/store/defineQuery';
+import type { StoreReader } from '@/services/store/StoreReader';
+import { getPageBoundary } from '@/services/sync/olderPages';
+
+const IS_MISSED = `data ->> 'status' IN (${MISSED_STATUSES.map((status) => `'${status}'`).join(', ')})`;
+const IS_UNRETURNED = `${IS_MISSED} AND data ->> 'returned_at' IS NULL`;
+const NEWEST_FIRST = `ORDER BY data ->> 'started_at' DESC`;
+
+export type CallFilter = 'all' | 'missed';
+
+export interface CallEntry {
+  id: string;
+  call: Call;
+  customer: Customer | null;
+}
+
+interface LineFilter {
+  /** Null selects all of the member's lines. */
+  lineId: string | null;
+}
+
+export interface CallHistory {
+  entries: CallEntry[];
+  /** The lines that have older calls on the server than this phone stores. */
+  incompleteLineIds: string[];
+}
+
+export const callHistoryQuery = defineQuery({
+  name: 'callHistory',
+  tables: ['calls', 'customers', 'page_boundaries'],
+  async run(
+    { store, orgId },
+    { lineIds, filter, limit }: { lineIds: string[]; filter: CallFilter; limit: number },
+  ): Promise<CallHistory> {
+    const incompleteLineIds = [];
+    for (const scopeId of lineIds) {
+      const boundary = await getPageBoundary(store, { collection: 'calls', orgId, scopeId, filters: {} });
+      if (boundary?.hasMore) incompleteLineIds.push(scopeId);
+    }
+    // The unary plus keeps SQLite on the started_at index, which needs no sort.
+    const calls = await store.list(
+      'calls',
+      `WHERE +(data ->> 'line_id') IN (SELECT value FROM json_each(?))
+       ${filter === 'missed' ? `AND +(${IS_MISSED})` : ''} ${NEWEST_FIRST} LIMIT ?`,
+      [JSON.stringify(lineIds), limit],
+    );
+    return { entries: await joinCustomers(store, calls), incompleteLineIds };
+  },
+});
+
+export const unreturnedCallsQuery = defineQuery({
+  name: 'unreturnedCalls',
+  tables: ['calls', 'customers'],
+  run: async ({ store }, limit: number) =>
+    joinCustomers(store, await store.list('calls', `WHERE ${IS_UNRETURNED} ${NEWEST_FIRST} LIMIT ?`, [limit])),
+});
+
+/** Without an argument, counts on all of the member's lines. */
+export const unreturnedCallCountQuery = defineQuery({
+  name: 'unreturnedCallCount',
+  tables: ['calls'],
+  run: ({ store }, filter: LineFilter | void) =>
+    filter?.lineId
+      ? store.count('calls', `WHERE ${IS_UNRETURNED} AND +(data ->> 'line_id') = ?`, [filter.lineId])
+      : store.count('calls', `WHERE ${IS_UNRETURNED}`),
+});
+
+async function joinCustomers(store: StoreReader, calls: Call[]): Promise<CallEntry[]> {
+  const customers = await store.getMany('customers', calls.map((call) => call.customer_id));
+  return calls.map((call) => ({ id: call.id, call, customer: customers.get(call.customer_id ?? '') ?? null }));
+}
