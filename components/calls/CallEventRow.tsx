@@ -21,7 +21,10 @@ export const CallEventRow = memo(function CallEventRow({ call }: { call: Call })
   const { formatTime } = useFormatters();
   const startCall = useStartCall();
   const { number } = call;
-  const details = [describeCallMember(call, workspace), call.status === 'answered' && describeCallResult(call)].filter(Boolean);
+  const details = [
+    describeCallMember(call, workspace),
+    call.status === 'answered' && describeCallResult(call),
+  ].filter(Boolean);
 
   return (
     <SurfaceCard className={`my-1 gap-1 px-3.5 ${call.voicemail || call.note ? 'pb-3' : ''}`}>
@@ -45,7 +48,9 @@ export const CallEventRow = memo(function CallEventRow({ call }: { call: Call })
             label={t('actions.callBack')}
             variant="text"
             size="compact"
-            onPress={() => startCall({ number, lineId: call.line_id, customerId: call.customer_id })}
+            onPress={() =>
+              startCall({ number, lineId: call.line_id, customerId: call.customer_id })
+            }
           />
         )}
       </View>

@@ -11,7 +11,11 @@ import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
 import { isUnreturnedCall } from '@/domain/calls/missedCalls';
 import { getDay } from '@/domain/time';
-import { unreturnedCallCountQuery, type CallEntry, type CallFilter } from '@/services/calls/calls.queries';
+import {
+  unreturnedCallCountQuery,
+  type CallEntry,
+  type CallFilter,
+} from '@/services/calls/calls.queries';
 import { CallRow } from './history/CallRow';
 import { EmptyCallList } from './history/EmptyCallList';
 import { useCallHistory } from './history/useCallHistory';
@@ -44,7 +48,9 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
     (entry: CallEntry) => (
       <CallRow
         entry={entry}
-        isExpanded={expansionById[entry.id] ?? (!!entry.call.voicemail && isUnreturnedCall(entry.call))}
+        isExpanded={
+          expansionById[entry.id] ?? (!!entry.call.voicemail && isUnreturnedCall(entry.call))
+        }
         onExpandedChange={setExpanded}
       />
     ),
@@ -96,7 +102,9 @@ function getEntryKey(entry: CallEntry): string {
   return entry.id;
 }
 
-function useDaySections(entries: CallEntry[] | undefined): { key: string; title: string; items: CallEntry[] }[] {
+function useDaySections(
+  entries: CallEntry[] | undefined,
+): { key: string; title: string; items: CallEntry[] }[] {
   const { timezone } = useWorkspace().organisation;
   const { formatDayLabel } = useFormatters();
   return useMemo(() => {
@@ -105,6 +113,10 @@ function useDaySections(entries: CallEntry[] | undefined): { key: string; title:
       const day = getDay(entry.call.started_at, timezone);
       entriesByDay.set(day, [...(entriesByDay.get(day) ?? []), entry]);
     }
-    return [...entriesByDay].map(([day, items]) => ({ key: day, title: formatDayLabel(day), items }));
+    return [...entriesByDay].map(([day, items]) => ({
+      key: day,
+      title: formatDayLabel(day),
+      items,
+    }));
   }, [entries, formatDayLabel, timezone]);
 }

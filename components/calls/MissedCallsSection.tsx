@@ -10,7 +10,11 @@ import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getCallerName } from '@/domain/calls/callerId';
-import { unreturnedCallCountQuery, unreturnedCallsQuery, type CallEntry } from '@/services/calls/calls.queries';
+import {
+  unreturnedCallCountQuery,
+  unreturnedCallsQuery,
+  type CallEntry,
+} from '@/services/calls/calls.queries';
 import { CallBackButton } from './history/CallBackButton';
 import { CallerAvatar } from './history/CallerAvatar';
 
@@ -26,20 +30,31 @@ export function MissedCallsSection(): ReactElement | null {
   if (entries.length === 0) return null;
 
   function openMissedCalls(): void {
-    navigation.navigate('Tabs', { screen: 'Inbox', params: { segment: 'calls', callFilter: 'missed' } });
+    navigation.navigate('Tabs', {
+      screen: 'Inbox',
+      params: { segment: 'calls', callFilter: 'missed' },
+    });
   }
 
   const detail = isOnline ? t('home.waiting', { count }) : t('common:offline.needsConnection');
   return (
     <>
       {count > MAX_ROW_COUNT ? (
-        <SectionHeader title={t('home.title')} action={{ label: t('home.seeAll', { count }), onPress: openMissedCalls }} />
+        <SectionHeader
+          title={t('home.title')}
+          action={{ label: t('home.seeAll', { count }), onPress: openMissedCalls }}
+        />
       ) : (
         <SectionHeader title={t('home.title')} detail={detail} />
       )}
       <RowGroup>
         {entries.map((entry) => (
-          <MissedCallRow key={entry.id} entry={entry} isOnline={isOnline} onPress={openMissedCalls} />
+          <MissedCallRow
+            key={entry.id}
+            entry={entry}
+            isOnline={isOnline}
+            onPress={openMissedCalls}
+          />
         ))}
       </RowGroup>
     </>
@@ -52,12 +67,19 @@ interface MissedCallRowProps {
   onPress: () => void;
 }
 
-function MissedCallRow({ entry: { call, customer }, isOnline, onPress }: MissedCallRowProps): ReactElement {
+function MissedCallRow({
+  entry: { call, customer },
+  isOnline,
+  onPress,
+}: MissedCallRowProps): ReactElement {
   const { t } = useTranslation('calls');
   const { lines, organisation } = useWorkspace();
   const { formatListTime } = useFormatters();
   const name = getCallerName(call.number, customer, organisation.country);
-  const details = [lines.find(({ id }) => id === call.line_id)?.label, call.voicemail && t('kind.voicemail')];
+  const details = [
+    lines.find(({ id }) => id === call.line_id)?.label,
+    call.voicemail && t('kind.voicemail'),
+  ];
   return (
     <ListRow
       title={name}

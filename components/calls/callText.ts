@@ -47,10 +47,15 @@ export function describeCallMember(call: Call, { user, users }: Workspace): stri
 
   if (call.returned_by) return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
   if (call.user_id && call.ring?.transferred_by) {
-    return i18n.t('calls:member.transferred', { from: getName(call.ring.transferred_by), name: getName(call.user_id) });
+    return i18n.t('calls:member.transferred', {
+      from: getName(call.ring.transferred_by),
+      name: getName(call.user_id),
+    });
   }
-  if (call.user_id && call.direction === 'out') return i18n.t('calls:member.placed', { name: getName(call.user_id) });
-  if (call.status !== 'answered') return call.has_failed_answer ? i18n.t('calls:member.failedAnswer') : null;
+  if (call.user_id && call.direction === 'out')
+    return i18n.t('calls:member.placed', { name: getName(call.user_id) });
+  if (call.status !== 'answered')
+    return call.has_failed_answer ? i18n.t('calls:member.failedAnswer') : null;
   return call.user_id
     ? i18n.t('calls:member.answered', { name: getName(call.user_id) })
     : i18n.t('calls:member.forwarded');

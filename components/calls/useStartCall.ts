@@ -38,10 +38,16 @@ export function useStartCall(): (target: CallTarget) => void {
       const line = myLines.find(({ id }) => id === lineId);
       if (!line) return showRefusal('line_not_assigned');
 
-      const customer = customerId ? await store.read((reader) => reader.get('customers', customerId)) : null;
+      const customer = customerId
+        ? await store.read((reader) => reader.get('customers', customerId))
+        : null;
       const result = await calls.controller.placeCall({
         line: { id: line.id, label: line.label, number: line.number },
-        party: { customerId, number, displayName: getCallerName(number, customer, organisation.country) },
+        party: {
+          customerId,
+          number,
+          displayName: getCallerName(number, customer, organisation.country),
+        },
       });
       void calls.permissions.refresh();
       if (result === 'started') return;

@@ -15,5 +15,7 @@ const OTHER_REGION_NUMBERS = ['000', '08', '110', '118', '119', '999'];
 
 /** Emergency calls need the phone's own network and location, so they never use a business line. */
 export function isEmergencyNumber(digits: string, region: string): boolean {
-  return [...UNIVERSAL_NUMBERS, ...(NUMBERS_BY_REGION[region] ?? OTHER_REGION_NUMBERS)].includes(digits);
+  return [...UNIVERSAL_NUMBERS, ...(NUMBERS_BY_REGION[region] ?? OTHER_REGION_NUMBERS)].includes(
+    digits,
+  );
 }

@@ -1,6 +1,12 @@
 import type { SipAccount } from '@/domain/calls/sipAccount';
 import { recordFailedCall } from '@/domain/commands/calls/recordFailedCall';
-import { declineCall, getRingToken, getSipAccount, startOutgoingCall, transferCall } from '@/domain/requests/calls';
+import {
+  declineCall,
+  getRingToken,
+  getSipAccount,
+  startOutgoingCall,
+  transferCall,
+} from '@/domain/requests/calls';
 import type { AppServices } from '@/services/appServices';
 import type { Unsubscribe } from '@/services/common/Emitter';
 import { ObservableValue, observeValue } from '@/services/common/ObservableValue';
@@ -30,7 +36,11 @@ export class ServerCallBackend implements CallBackend {
     return account;
   }
 
-  startOutgoingCall({ documentId, lineId, number }: OutgoingCallRequest): Promise<{ token: string; account: SipAccount }> {
+  startOutgoingCall({
+    documentId,
+    lineId,
+    number,
+  }: OutgoingCallRequest): Promise<{ token: string; account: SipAccount }> {
     return this.send(startOutgoingCall, { call_id: documentId, line_id: lineId, number });
   }
 

@@ -19,7 +19,9 @@ export function createCallService(services: AppServices, devices: CallDevices): 
   const controller = new CallController({ devices, backend, secureStorage, networkType, createId });
 
   watchStoredCalls(services.auth, async ({ store, userId }) => {
-    const rings = await store.read((reader) => listStoredRings(reader, userId, services.clock.getNowMs()));
+    const rings = await store.read((reader) =>
+      listStoredRings(reader, userId, services.clock.getNowMs()),
+    );
     for (const ring of rings) controller.receiveRing(ring);
   });
 

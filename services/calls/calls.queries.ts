@@ -36,7 +36,12 @@ export const callHistoryQuery = defineQuery({
   ): Promise<CallHistory> {
     const incompleteLineIds = [];
     for (const scopeId of lineIds) {
-      const boundary = await getPageBoundary(store, { collection: 'calls', orgId, scopeId, filters: {} });
+      const boundary = await getPageBoundary(store, {
+        collection: 'calls',
+        orgId,
+        scopeId,
+        filters: {},
+      });
       if (boundary?.hasMore) incompleteLineIds.push(scopeId);
     }
     // The unary plus keeps SQLite on the started_at index, which needs no sort.
@@ -54,20 +59,31 @@ export const unreturnedCallsQuery = defineQuery({
   name: 'unreturnedCalls',
   tables: ['calls', 'customers'],
   run: async ({ store }, limit: number) =>
-    joinCustomers(store, await store.list('calls', `WHERE ${IS_UNRETURNED} ${NEWEST_FIRST} LIMIT ?`, [limit])),
+    joinCustomers(
+      store,
+      await store.list('calls', `WHERE ${IS_UNRETURNED} ${NEWEST_FIRST} LIMIT ?`, [limit]),
+    ),
 });
 
-/** Without an argument, counts on all of the member's lines. */
 export const unreturnedCallCountQuery = defineQuery({
   name: 'unreturnedCallCount',
   tables: ['calls'],
-  run: ({ store }, filter: LineFilter | void) =>
-    filter?.lineId
-      ? store.count('calls', `WHERE ${IS_UNRETURNED} AND +(data ->> 'line_id') = ?`, [filter.lineId])
+  run: ({ store }, filter: LineFilter) =>
+    filter.lineId
+      ? store.count('calls', `WHERE ${IS_UNRETURNED} AND +(data ->> 'line_id') = ?`, [
+          filter.lineId,
+        ])
       : store.count('calls', `WHERE ${IS_UNRETURNED}`),
 });
 
 async function joinCustomers(store: StoreReader, calls: Call[]): Promise<CallEntry[]> {
-  const customers = await store.getMany('customers', calls.map((call) => call.customer_id));
-  return calls.map((call) => ({ id: call.id, call, customer: customers.get(call.customer_id ?? '') ?? null }));
+  const customers = await store.getMany(
+    'customers',
+    calls.map((call) => call.customer_id),
+  );
+  return calls.map((call) => ({
+    id: call.id,
+    call,
+    customer: customers.get(call.customer_id ?? '') ?? null,
+  }));
 }

@@ -16,7 +16,11 @@ export function getRingStatus(call: Call | null, ring: Ring, nowMs: number): Rin
 }
 
 /** Returns the rings of the synced calls, so that an open app rings even if its push is lost. */
-export async function listStoredRings(store: StoreReader, userId: string, nowMs: number): Promise<Ring[]> {
+export async function listStoredRings(
+  store: StoreReader,
+  userId: string,
+  nowMs: number,
+): Promise<Ring[]> {
   const rings: Ring[] = [];
   for (const call of await store.list('calls', `WHERE data ->> 'status' = 'ringing'`)) {
     const { ring, number, customer_id: customerId } = call;
@@ -31,7 +35,11 @@ export async function listStoredRings(store: StoreReader, userId: string, nowMs:
       documentId: call.id,
       userId,
       line: { id: line.id, label: line.label, number: line.number },
-      party: { customerId, number, displayName: getCallerName(number, customer, organisation.country) },
+      party: {
+        customerId,
+        number,
+        displayName: getCallerName(number, customer, organisation.country),
+      },
       transferredBy: transferrer?.name ?? null,
       isTest: false,
       token: null,

@@ -5,7 +5,10 @@ import { logError } from '@/services/common/logError';
 import { observeValue } from '@/services/common/ObservableValue';
 
 /** Runs `listener` once a session is open, and after each change to its calls. */
-export function watchStoredCalls(auth: AuthService, listener: (session: Session) => Promise<void>): Unsubscribe {
+export function watchStoredCalls(
+  auth: AuthService,
+  listener: (session: Session) => Promise<void>,
+): Unsubscribe {
   let unsubscribeFromStore: Unsubscribe | undefined;
   const unsubscribeFromSession = observeValue(auth.session, (session) => {
     unsubscribeFromStore?.();

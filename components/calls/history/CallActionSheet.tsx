@@ -45,7 +45,12 @@ export function CallActionSheet({ call, name, ...sheetProps }: CallActionSheetPr
     label: t('actions.newLead'),
     icon: 'person-add',
     onPress: () =>
-      navigation.navigate('NewLead', { customerId, number: call.number ?? undefined, source: 'call', description: call.note }),
+      navigation.navigate('NewLead', {
+        customerId,
+        number: call.number ?? undefined,
+        source: 'call',
+        description: call.note,
+      }),
   });
 
   return (

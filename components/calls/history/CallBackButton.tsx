@@ -11,7 +11,11 @@ interface CallBackButtonProps {
 }
 
 /** Renders nothing for a withheld number. */
-export function CallBackButton({ call, name, isProminent }: CallBackButtonProps): ReactElement | null {
+export function CallBackButton({
+  call,
+  name,
+  isProminent,
+}: CallBackButtonProps): ReactElement | null {
   const { t } = useTranslation('calls');
   const startCall = useStartCall();
   const { number } = call;

@@ -44,9 +44,18 @@ export function CallDetails({ call, name }: { call: Call; name: string }): React
             />
           </>
         )}
-        <IconButton icon="ellipsis-horizontal" label={t('common:actions.more')} onPress={() => setIsSheetVisible(true)} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common:actions.more')}
+          onPress={() => setIsSheetVisible(true)}
+        />
       </View>
-      <CallActionSheet call={call} name={name} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      <CallActionSheet
+        call={call}
+        name={name}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
     </View>
   );
 }

@@ -5,7 +5,11 @@ import { describeCallMember, describeCallResult } from '@/components/calls/callT
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
-import { ROW_CONTENT_CLASS_NAME, RowContent, getTitleInset } from '@/components/common/lists/RowContent';
+import {
+  ROW_CONTENT_CLASS_NAME,
+  RowContent,
+  getTitleInset,
+} from '@/components/common/lists/RowContent';
 import { RowFrame } from '@/components/common/lists/RowFrame';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useWorkspace } from '@/components/session/contexts';
@@ -25,7 +29,11 @@ interface CallRowProps {
   onExpandedChange: (callId: string, isExpanded: boolean) => void;
 }
 
-export const CallRow = memo(function CallRow({ entry: { call, customer }, isExpanded, onExpandedChange }: CallRowProps): ReactElement {
+export const CallRow = memo(function CallRow({
+  entry: { call, customer },
+  isExpanded,
+  onExpandedChange,
+}: CallRowProps): ReactElement {
   const { t } = useTranslation('calls');
   const workspace = useWorkspace();
   const { formatTime } = useFormatters();
@@ -51,7 +59,9 @@ export const CallRow = memo(function CallRow({ entry: { call, customer }, isExpa
             titleLineCount={isExpanded ? 2 : 1}
             titleColor={isUnreturnedCall(call) ? 'danger' : 'textPrimary'}
             leading={<CallerAvatar name={name} isWithheld={!call.number} />}
-            trailing={isExpanded && call.voicemail && <Badge label={t('kind.voicemail')} tone="accent" />}
+            trailing={
+              isExpanded && call.voicemail && <Badge label={t('kind.voicemail')} tone="accent" />
+            }
           >
             <View className="flex-row items-start gap-1">
               <View className="mt-0.5" style={DIAGONAL_STYLE}>
@@ -72,7 +82,9 @@ export const CallRow = memo(function CallRow({ entry: { call, customer }, isExpa
             )}
           </RowContent>
         </PressableScale>
-        {!isExpanded && <CallBackButton call={call} name={name} isProminent={isUnreturnedCall(call)} />}
+        {!isExpanded && (
+          <CallBackButton call={call} name={name} isProminent={isUnreturnedCall(call)} />
+        )}
       </View>
       {isExpanded && <CallDetails key={call.id} call={call} name={name} />}
     </RowFrame>

@@ -16,7 +16,11 @@ export function EmptyCallList({ filter }: { filter: CallFilter }): ReactElement 
       message={t(`history.empty.${reason}.message`)}
       action={
         reason === 'all'
-          ? { label: t('history.empty.all.action'), icon: 'call', onPress: () => navigation.navigate('DialPad') }
+          ? {
+              label: t('history.empty.all.action'),
+              icon: 'call',
+              onPress: () => navigation.navigate('DialPad'),
+            }
           : undefined
       }
     />

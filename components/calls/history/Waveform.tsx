@@ -33,7 +33,9 @@ export function Waveform({ levels, progress, onSeek }: WaveformProps): ReactElem
       }
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }: GestureResponderEvent) => seekTo(nativeEvent.locationX / width)}
+      onResponderRelease={({ nativeEvent }: GestureResponderEvent) =>
+        seekTo(nativeEvent.locationX / width)
+      }
       className="h-11 flex-1"
     >
       <View className="pointer-events-none flex-1 flex-row items-center justify-between gap-px">

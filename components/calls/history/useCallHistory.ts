@@ -2,7 +2,12 @@ import { useEffect, useMemo, useState } from 'react';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
-import { callHistoryQuery, type CallEntry, type CallFilter, type CallHistory } from '@/services/calls/calls.queries';
+import {
+  callHistoryQuery,
+  type CallEntry,
+  type CallFilter,
+  type CallHistory,
+} from '@/services/calls/calls.queries';
 
 const PAGE_SIZE = 50;
 
@@ -23,8 +28,15 @@ export function useCallHistory(lineId: string | null, filter: CallFilter): CallH
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [loadedPageCount, setLoadedPageCount] = useState(0);
   const [failedHistory, setFailedHistory] = useState<CallHistory | null>(null);
-  const lineIds = useMemo(() => (lineId ? [lineId] : myLines.map(({ id }) => id)), [lineId, myLines]);
-  const { data, currentData, isError, refetch } = useLocalQuery(callHistoryQuery, { lineIds, filter, limit });
+  const lineIds = useMemo(
+    () => (lineId ? [lineId] : myLines.map(({ id }) => id)),
+    [lineId, myLines],
+  );
+  const { data, currentData, isError, refetch } = useLocalQuery(callHistoryQuery, {
+    lineIds,
+    filter,
+    limit,
+  });
 
   const needsOlderCalls =
     !!currentData && currentData.entries.length < limit && currentData.incompleteLineIds.length > 0;
@@ -38,7 +50,8 @@ export function useCallHistory(lineId: string | null, filter: CallFilter): CallH
     );
     Promise.all(pages).then(
       // A page with no call that matches `filter` leaves the query's result unchanged.
-      (hasMoreByLine) => isCurrent && hasMoreByLine.includes(true) && setLoadedPageCount(loadedPageCount + 1),
+      (hasMoreByLine) =>
+        isCurrent && hasMoreByLine.includes(true) && setLoadedPageCount(loadedPageCount + 1),
       () => setFailedHistory(currentData),
     );
     return () => {

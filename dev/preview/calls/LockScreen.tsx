@@ -29,7 +29,9 @@ export async function waitUntilUnlocked(): Promise<void> {
 }
 
 function LockScreen({ onUnlock }: { onUnlock: () => void }): ReactElement {
-  const call = getForegroundCall(useSyncExternalStore(previewCallUi.calls.subscribe, previewCallUi.calls.get));
+  const call = getForegroundCall(
+    useSyncExternalStore(previewCallUi.calls.subscribe, previewCallUi.calls.get),
+  );
   return (
     <main aria-label="Lock screen" style={SCREEN_STYLE}>
       {call ? <NativeCall call={call} /> : <h1>Locked</h1>}
@@ -52,12 +54,18 @@ function NativeCall({ call }: { call: PhoneCall }): ReactElement {
         onClick={() => previewCallUi.events.emit({ type: 'ended', callId })}
       />
       {isRinging ? (
-        <LockScreenButton label="Accept" color="green" onClick={() => previewCallUi.pressAnswer(callId)} />
+        <LockScreenButton
+          label="Accept"
+          color="green"
+          onClick={() => previewCallUi.pressAnswer(callId)}
+        />
       ) : (
         <LockScreenButton
           label={isMuted ? 'Unmute' : 'Mute'}
           color="dimgray"
-          onClick={() => previewCallUi.events.emit({ type: 'muteChanged', callId, isMuted: !isMuted })}
+          onClick={() =>
+            previewCallUi.events.emit({ type: 'muteChanged', callId, isMuted: !isMuted })
+          }
         />
       )}
     </section>

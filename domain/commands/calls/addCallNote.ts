@@ -18,7 +18,10 @@ export const addCallNote = defineCommand({
     await assertAssignedToLine(transaction, call.line_id, actor.id);
     const note = call.note ? `${call.note}\n${input.note}` : input.note;
     if (note.length > COMBINED_NOTE_MAX_LENGTH) {
-      throw new DomainError('too_long', `note would have ${note.length} characters, limit ${COMBINED_NOTE_MAX_LENGTH}`);
+      throw new DomainError(
+        'too_long',
+        `note would have ${note.length} characters, limit ${COMBINED_NOTE_MAX_LENGTH}`,
+      );
     }
     await transaction.update('calls', call.id, { note });
   },

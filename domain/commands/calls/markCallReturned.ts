@@ -12,6 +12,9 @@ export const markCallReturned = defineCommand({
     const call = await transaction.require('calls', input.call_id);
     await assertAssignedToLine(transaction, call.line_id, actor.id);
     if (!isUnreturnedCall(call)) return;
-    await transaction.update('calls', call.id, { returned_at: transaction.nowMs, returned_by: actor.id });
+    await transaction.update('calls', call.id, {
+      returned_at: transaction.nowMs,
+      returned_by: actor.id,
+    });
   },
 });

@@ -19,7 +19,9 @@ export const recordFailedCall = defineCommand({
     await assertAssignedToLine(transaction, call?.line_id ?? fields.line_id, actor.id);
 
     if (!call) {
-      const customer = fields.number ? await findCustomerByNumber(transaction, fields.number) : null;
+      const customer = fields.number
+        ? await findCustomerByNumber(transaction, fields.number)
+        : null;
       await transaction.create('calls', callId, {
         ...fields,
         started_at: Math.min(fields.started_at, transaction.nowMs),
@@ -31,7 +33,11 @@ export const recordFailedCall = defineCommand({
       // Teammates can still answer; otherwise the carrier's webhooks make this a missed call.
       await transaction.update('calls', callId, { has_failed_answer: true });
     } else if (call.user_id === actor.id && call.answered_at === null) {
-      await transaction.update('calls', callId, { status: 'failed', phase: 'ended', phase_expires_at: null });
+      await transaction.update('calls', callId, {
+        status: 'failed',
+        phase: 'ended',
+        phase_expires_at: null,
+      });
     }
   },
 });

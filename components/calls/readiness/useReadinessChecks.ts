@@ -1,0 +1,46 @@
+import { useSyncExternalStore } from 'react';
+import type { IconName } from '@/components/common/Icon';
+import { useServices, useWorkspace } from '@/components/session/contexts';
+
+export interface ReadinessCheck {
+  name: 'microphone' | 'notifications' | 'fullScreen' | 'callingAccount' | 'voice' | 'lines';
+  icon: IconName;
+  isPassed: boolean;
+  /** Absent when the member cannot fix it on this phone. */
+  requestFix?: () => Promise<unknown>;
+}
+
+/** What this phone needs in order to ring. Null while the permissions are being read. */
+export function useReadinessChecks(): ReadinessCheck[] | null {
+  const { calls } = useServices();
+  const { myLines } = useWorkspace();
+  const permissions = useSyncExternalStore(calls.permissions.subscribe, calls.permissions.get);
+  const isVoiceConfigured = useSyncExternalStore(
+    calls.isVoiceConfigured.subscribe,
+    calls.isVoiceConfigured.get,
+  );
+  if (!permissions) return null;
+
+  const checks: (ReadinessCheck | false)[] = [
+    !isVoiceConfigured && { name: 'voice', icon: 'cloud', isPassed: false },
+    !permissions.hasCallingAccount && {
+      name: 'callingAccount',
+      icon: 'person-circle',
+      isPassed: false,
+    },
+    {
+      name: 'microphone',
+      icon: 'mic',
+      isPassed: permissions.microphone === 'granted',
+      requestFix: () => calls.permissions.requestMicrophone(),
+    },
+    permissions.fullScreen !== 'not_required' && {
+      name: 'fullScreen',
+      icon: 'lock-open',
+      isPassed: permissions.fullScreen === 'granted',
+      requestFix: () => calls.permissions.requestFullScreen(),
+    },
+    { name: 'lines', icon: 'call', isPassed: myLines.length > 0 },
+  ];
+  return checks.filter((check) => check !== false);
+}
