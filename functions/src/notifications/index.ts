@@ -1,3 +1,26 @@
+import { registerDevice, unregisterDevice } from '@/domain/requests/push';
+import { handlePublicRequest, handleRequest } from '@/functions/src/core/requestHandlers';
 import type { Feature } from '@/functions/src/core/server';
+import { clearRemovedPushToken, deleteRevokedDevices } from '@/functions/src/push/deviceHooks';
+import { deleteRegistration, saveRegistration } from '@/functions/src/push/deviceRegistration';
+import { pushNotifications, retryNotificationPush } from './alertEffects';
+import {
+  removeDeletedMessageNotifications,
+  removeLostChatNotifications,
+  removeLostLineNotifications,
+} from './removalHooks';
 
-export const notificationsFeature: Feature = {};
+export const notificationsFeature: Feature = {
+  requestHandlers: [
+    handleRequest(registerDevice, saveRegistration),
+    handlePublicRequest(unregisterDevice, deleteRegistration),
+  ],
+  writeHooks: [
+    deleteRevokedDevices,
+    clearRemovedPushToken,
+    removeLostLineNotifications,
+    removeLostChatNotifications,
+    removeDeletedMessageNotifications,
+  ],
+  effects: [pushNotifications, retryNotificationPush],
+};
