@@ -31,7 +31,11 @@ export function isPhoneNumberFragment(text: string): boolean {
 
 /** Removes the direction marks and typographic spaces that text copied from a contacts app has. */
 export function getVisibleText(text: string): string {
-  return text.normalize('NFKC').replace(/\p{Cf}/gu, '').replace(/\s+/g, ' ').trim();
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 /** Formats `number` as people in `region` write it. Short codes and sender names are unchanged. */

@@ -3,6 +3,7 @@ import { getPhoneContactId } from '@/domain/collections/customers';
 import { findCustomer, findCustomerByNumber } from '@/domain/customers/customerLookup';
 import { parseCustomerSearchTerms } from '@/domain/customers/searchTerms';
 import type { Customer, PhoneContact } from '@/domain/documents';
+import { normalizeSearchText } from '@/domain/search';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 
 /**
@@ -28,6 +29,30 @@ export const customerSearchQuery = defineQuery({
        ORDER BY rank, sort_text`,
       [terms[0]?.[0] ?? '', ...terms.flat(), limit],
     );
+  },
+});
+
+export const customerCountQuery = defineQuery({
+  name: 'customerCount',
+  tables: ['customers'],
+  run: ({ store }): Promise<number> => store.count('customers', `WHERE search_text != ''`),
+});
+
+/** Another customer with the same name or e-mail address, each of which is a line of `search_text`. */
+export const possibleDuplicateQuery = defineQuery({
+  name: 'possibleDuplicateCustomer',
+  tables: ['customers'],
+  async run({ store }, customerId: string): Promise<Customer | null> {
+    const customer = await store.get('customers', customerId);
+    const searchLines = [customer?.name, customer?.email].map((value) =>
+      value ? `\n${normalizeSearchText(value)}\n` : null,
+    );
+    const [duplicate] = await store.list(
+      'customers',
+      'WHERE (instr(char(10) || search_text, ?) OR instr(search_text, ?)) AND id != ? LIMIT 1',
+      [...searchLines, customerId],
+    );
+    return duplicate ?? null;
   },
 });
 

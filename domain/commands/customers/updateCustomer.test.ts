@@ -1,0 +1,84 @@
+import { addCustomer, buildTestCompany } from '@/dev/seed/company';
+import { customerByNumberQuery, phoneContactsQuery } from '@/services/customers/customers.queries';
+import { createTestPhone } from '@/tests/support/createTestPhone';
+import { setNumbersBlocked } from './setNumbersBlocked';
+import { updateCustomer } from './updateCustomer';
+
+const NUMBER = '+13035550142';
+const SECOND_NUMBER = '+17205558899';
+const THIRD_NUMBER = '+15125550167';
+const SITE = { address: '2214 Larkmoor Ln', site_notes: 'Gate code 4471' };
+
+let phone;
+beforeEach(async () => {
+  const company = buildTestCompany();
+  addCustomer(company.seed, { id: 'dana', name: 'Dana', phone: NUMBER, ...SITE });
+  phone = await createTestPhone(company);
+});
+
+/** Edits the customer from a form that was opened before any other edit. */
+async function editCustomer(changes) {
+  const expected = { name: 'Dana', phones: [NUMBER], sites: [SITE] };
+  await phone.outbox.enqueue(updateCustomer, { customer_id: 'dana', expected, ...changes });
+  return (await phone.list('customers'))[0];
+}
+
+test('a corrected name leaves no alias', async () => {
+  expect(await editCustomer({ name: 'Dana Whitfield' })).toMatchObject({ name: 'Dana Whitfield', aliases: [] });
+});
+
+test('changed site notes replace the ones that the user saw', async () => {
+  const customer = await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 9000' }] });
+
+  expect(customer.site_notes).toBe('Gate code 9000');
+});
+
+test('the first number becomes the primary one', async () => {
+  expect(await editCustomer({ phones: [SECOND_NUMBER, NUMBER] })).toMatchObject({ phone: SECOND_NUMBER, additional_phones: [NUMBER] });
+});
+
+test('a removed number no longer matches the customer', async () => {
+  await editCustomer({ phones: [SECOND_NUMBER] });
+
+  expect(await phone.runQuery(customerByNumberQuery, NUMBER)).toBeNull();
+});
+
+test('a removed number stays blocked', async () => {
+  await phone.outbox.enqueue(setNumbersBlocked, { numbers: [NUMBER], is_blocked: true });
+
+  await editCustomer({ phones: [] });
+
+  expect(await phone.runQuery(phoneContactsQuery, [NUMBER])).toMatchObject([{ blocked: true }]);
+});
+
+test('concurrently added numbers are both kept', async () => {
+  await editCustomer({ phones: [NUMBER, SECOND_NUMBER] });
+
+  const customer = await editCustomer({ phones: [NUMBER, THIRD_NUMBER] });
+
+  expect(customer.additional_phones).toEqual([THIRD_NUMBER, SECOND_NUMBER]);
+});
+
+test('concurrent additions to site notes are both kept', async () => {
+  await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 4471\nDog' }] });
+
+  const customer = await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 4471\nPark behind' }] });
+
+  expect(customer.site_notes).toBe('Gate code 4471\nPark behind\nDog');
+});
+
+test("an edit does not restore what a teammate's edit removed", async () => {
+  await editCustomer({ phones: [], sites: [] });
+
+  const customer = await editCustomer({ name: 'Dana W', phones: [NUMBER], sites: [SITE] });
+
+  expect(customer).toMatchObject({ phone: null, address: null });
+});
+
+test('an invalid number is refused', async () => {
+  await expect(editCustomer({ phones: ['12345'] })).rejects.toMatchObject({ code: 'invalid_input' });
+});
+
+test('a customer must keep a name or a number', async () => {
+  await expect(editCustomer({ name: '', phones: [] })).rejects.toMatchObject({ code: 'name_or_phone_required' });
+});

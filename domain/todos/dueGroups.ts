@@ -1,0 +1,29 @@
+export interface DueGroup<Item> {
+  /** `overdue`, `undated`, or a `YYYY-MM-DD` day that is not in the past. */
+  key: string;
+  items: Item[];
+}
+
+interface DatedItem {
+  due: string | null;
+}
+
+export function isOverdue({ due }: DatedItem, today: string): boolean {
+  return due !== null && due < today;
+}
+
+/** Returns the overdue items, then one group per day, then the undated items. Ties keep their order. */
+export function groupByDueDate<Item extends DatedItem>(items: Item[], today: string): DueGroup<Item>[] {
+  const itemsByKey = new Map<string, Item[]>();
+  for (const item of [...items].sort(compareDueDates)) {
+    const key = isOverdue(item, today) ? 'overdue' : (item.due ?? 'undated');
+    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
+    itemsByKey.get(key)?.push(item);
+  }
+  return [...itemsByKey].map(([key, groupItems]) => ({ key, items: groupItems }));
+}
+
+function compareDueDates(left: DatedItem, right: DatedItem): number {
+  if (left.due === null || right.due === null) return Number(!left.due) - Number(!right.due);
+  return Date.parse(left.due) - Date.parse(right.due);
+}
