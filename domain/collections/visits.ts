@@ -4,6 +4,10 @@ import { defineCollection } from './defineCollection';
 
 export const outcomeSchema = z.enum(['won', 'follow_up', 'no_show', 'lost']);
 
+export type Outcome = z.output<typeof outcomeSchema>;
+
+export const visitStatusSchema = z.enum(['scheduled', 'completed', 'cancelled']);
+
 export const visits = defineCollection({
   scope: 'organisation',
   fields: z.object({
@@ -18,10 +22,12 @@ export const visits = defineCollection({
     lng: allowNull(z.number()),
     start: instantSchema,
     duration_min: z.int(),
-    status: z.enum(['scheduled', 'completed', 'cancelled']).default('scheduled'),
+    status: visitStatusSchema.default('scheduled'),
     outcome: allowNull(outcomeSchema),
     outcome_note: allowNull(z.string()),
     cancel_reason: allowNull(z.string()),
+    /** True once the reminder for the current `start` has been sent or found unsendable. */
+    reminder_handled: z.boolean().default(false),
   }),
   indexes: [['start'], ['assignee_id', 'status', 'start'], ['customer_id', 'start'], ['card_id']],
   getSearchValues: (visit) => [visit.title, visit.address, visit.outcome_note, visit.cancel_reason],
