@@ -1,3 +1,4 @@
 import type { Command } from '@/domain/commands/defineCommand';
+import { markNotificationsRead } from './markNotificationsRead';
 
-export const notificationCommands: Command[] = [];
+export const notificationCommands: Command[] = [markNotificationsRead];

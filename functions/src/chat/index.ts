@@ -1,3 +1,4 @@
 import type { Feature } from '@/functions/src/core/server';
+import { notifyAddedMembers, notifyOfTeamMessage } from './chatNotifications';
 
-export const chatFeature: Feature = {};
+export const chatFeature: Feature = { writeHooks: [notifyOfTeamMessage, notifyAddedMembers] };

@@ -5,7 +5,7 @@ import { clearRemovedPushToken, deleteRevokedDevices } from '@/functions/src/pus
 import { deleteRegistration, saveRegistration } from '@/functions/src/push/deviceRegistration';
 import { pushNotifications, retryNotificationPush } from './alertEffects';
 import {
-  removeDeletedMessageNotifications,
+  removeDeletedSourceNotifications,
   removeLostChatNotifications,
   removeLostLineNotifications,
 } from './removalHooks';
@@ -20,7 +20,7 @@ export const notificationsFeature: Feature = {
     clearRemovedPushToken,
     removeLostLineNotifications,
     removeLostChatNotifications,
-    removeDeletedMessageNotifications,
+    ...removeDeletedSourceNotifications,
   ],
   effects: [pushNotifications, retryNotificationPush],
 };

@@ -21,13 +21,12 @@ export const removeLostChatNotifications = defineWriteHook(
   },
 );
 
-/** The text of a deleted team message must not survive in a notification. */
-export const removeDeletedMessageNotifications = defineWriteHook(
-  'team_messages',
-  async ({ transaction }, { before, after }) => {
-    if (!before || after) return;
-    await deleteNotifications(transaction, { target_id: before.chat_id, source_id: before.id });
-  },
+/** The text of a deleted note or team message must not survive in a notification. */
+export const removeDeletedSourceNotifications = (['notes', 'team_messages'] as const).map(
+  (collection) =>
+    defineWriteHook(collection, async ({ transaction }, { before, after }) => {
+      if (before && !after) await deleteNotifications(transaction, { source_id: before.id });
+    }),
 );
 
 export async function deleteNotifications(

@@ -1,0 +1,107 @@
+import { sendTeamMessage } from '@/domain/commands/chat/messages';
+import type { TeamChat, TeamMessage } from '@/domain/documents';
+import { createMedia } from '@/domain/media/attachments';
+import { listEntries } from '@/services/outbox/outboxEntries';
+import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
+import { getPageBoundary } from '@/services/sync/olderPages';
+
+export interface ThreadMessage extends Pick<TeamMessage, 'id' | 'author_id' | 'created_at' | 'body' | 'media' | 'card_id' | 'event'> {
+  status: 'queued' | 'failed' | 'sent';
+  errorCode: string | null;
+  /** How many of the chat's other members have read this far. */
+  readerCount: number;
+}
+
+export interface ChatThread {
+  chat: TeamChat;
+  /** In the server's order, followed by the user's queued and failed messages. */
+  messages: ThreadMessage[];
+  /** The `sequence` of the newest message that has come from the server. */
+  latestSequence: number;
+  hasMoreStored: boolean;
+  hasMoreOnServer: boolean;
+}
+
+/** The chat with its newest `limit` messages; null if the user is not a member. */
+export const chatThreadQuery = defineQuery({
+  name: 'chatThread',
+  tables: ['team_chats', 'team_messages', 'outbox', 'page_boundaries'],
+  async run(context, { chatId, limit }: { chatId: string; limit: number }): Promise<ChatThread | null> {
+    const { store, userId, orgId } = context;
+    const chat = await store.get('team_chats', chatId);
+    if (!chat?.member_ids.includes(userId)) return null;
+
+    const newestMessages = await store.list(
+      'team_messages',
+      `WHERE data ->> 'chat_id' = ? ORDER BY data ->> 'sequence' DESC LIMIT ?`,
+      [chatId, limit],
+    );
+    const sentMessages = newestMessages.filter(({ version }) => version > 0).reverse();
+    const queuedMessages = newestMessages.filter(({ version }) => version === 0).reverse();
+    const oldestSequence = newestMessages.at(-1)?.sequence ?? chat.last_sequence + 1;
+    const boundary = await getPageBoundary(store, {
+      collection: 'team_messages',
+      orgId,
+      scopeId: chatId,
+      filters: {},
+    });
+    return {
+      chat,
+      messages: [
+        ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
+        ...(await listFailedMessages(context, chatId)),
+      ],
+      latestSequence: sentMessages.at(-1)?.sequence ?? 0,
+      hasMoreStored: newestMessages.length === limit,
+      hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? true),
+    };
+  },
+});
+
+/** The current state of a card that was shared in a chat; null if it has been deleted. */
+export const sharedCardQuery = defineQuery({
+  name: 'sharedCard',
+  tables: ['cards', 'stages'],
+  async run({ store }, cardId: string) {
+    const card = await store.get('cards', cardId);
+    if (!card) return null;
+    const stage = await store.get('stages', card.stage_id);
+    return { title: card.title, stageName: stage?.name ?? null, valueCents: card.value_cents };
+  },
+});
+
+function toThreadMessage(message: TeamMessage, chat: TeamChat): ThreadMessage {
+  if (message.version === 0) return { ...message, status: 'queued', errorCode: null, readerCount: 0 };
+  const readerIds = chat.member_ids.filter(
+    (id) => id !== message.author_id && (chat.read_sequences[id] ?? 0) >= message.sequence,
+  );
+  return { ...message, status: 'sent', errorCode: null, readerCount: readerIds.length };
+}
+
+/** A failed entry has no row, so its message is rebuilt from the command's input. */
+async function listFailedMessages(
+  { store, userId }: QueryContext,
+  chatId: string,
+): Promise<ThreadMessage[]> {
+  const author = await store.get('users', userId);
+  if (!author) return [];
+  return (await listEntries(store)).flatMap((entry): ThreadMessage[] => {
+    if (entry.name !== sendTeamMessage.name || entry.status !== 'failed') return [];
+    const { chat_id, body, attachments, card_id } = sendTeamMessage.input.parse(entry.input);
+    if (chat_id !== chatId) return [];
+    return [
+      {
+        id: entry.client_id,
+        author_id: userId,
+        created_at: entry.created_at,
+        body,
+        media: attachments.map((attachment) => createMedia(attachment, author)),
+        card_id,
+        event: null,
+        status: 'failed',
+        errorCode: entry.error_code,
+        readerCount: 0,
+      },
+    ];
+  });
+}
