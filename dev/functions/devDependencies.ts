@@ -18,5 +18,5 @@ export function createDevDependencies(
     initializeApp({ projectId }, randomUUID()),
     createDevSettings(addresses),
   );
-  return { ...dependencies, pushSender: createDevPushSender(addresses, dependencies.pushSender) };
+  return { ...dependencies, pushSender: createDevPushSender(addresses) };
 }

@@ -48,7 +48,7 @@ export async function startStandIns(requestedAddresses: DevAddresses): Promise<S
     storage: createStorageStandIn(context),
     maps: createMapsStandIn(),
     assistant: createAssistantStandIn(),
-    push: createPushStandIn(context),
+    push: createPushStandIn(),
   };
   // The browser preview is served from another origin.
   app.use((request, response, next) => {

@@ -5,7 +5,10 @@ import { listEntries } from '@/services/outbox/outboxEntries';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 import { getPageBoundary } from '@/services/sync/olderPages';
 
-export interface ThreadMessage extends Pick<TeamMessage, 'id' | 'author_id' | 'created_at' | 'body' | 'media' | 'card_id' | 'event'> {
+export interface ThreadMessage extends Pick<
+  TeamMessage,
+  'id' | 'author_id' | 'created_at' | 'body' | 'media' | 'card_id' | 'event'
+> {
   status: 'queued' | 'failed' | 'sent';
   errorCode: string | null;
   /** How many of the chat's other members have read this far. */
@@ -26,7 +29,10 @@ export interface ChatThread {
 export const chatThreadQuery = defineQuery({
   name: 'chatThread',
   tables: ['team_chats', 'team_messages', 'outbox', 'page_boundaries'],
-  async run(context, { chatId, limit }: { chatId: string; limit: number }): Promise<ChatThread | null> {
+  async run(
+    context,
+    { chatId, limit }: { chatId: string; limit: number },
+  ): Promise<ChatThread | null> {
     const { store, userId, orgId } = context;
     const chat = await store.get('team_chats', chatId);
     if (!chat?.member_ids.includes(userId)) return null;
@@ -53,7 +59,7 @@ export const chatThreadQuery = defineQuery({
       ],
       latestSequence: sentMessages.at(-1)?.sequence ?? 0,
       hasMoreStored: newestMessages.length === limit,
-      hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? true),
+      hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? false),
     };
   },
 });
@@ -71,7 +77,8 @@ export const sharedCardQuery = defineQuery({
 });
 
 function toThreadMessage(message: TeamMessage, chat: TeamChat): ThreadMessage {
-  if (message.version === 0) return { ...message, status: 'queued', errorCode: null, readerCount: 0 };
+  if (message.version === 0)
+    return { ...message, status: 'queued', errorCode: null, readerCount: 0 };
   const readerIds = chat.member_ids.filter(
     (id) => id !== message.author_id && (chat.read_sequences[id] ?? 0) >= message.sequence,
   );

@@ -1,8 +1,8 @@
-import type { DocumentMetadata } from '@/domain/collections/defineCollection';
 import type { TeamChat, UserNotification } from '@/domain/documents';
 import type { AlertData } from '@/domain/push/alertPush';
 import { defineQuery } from '@/services/store/defineQuery';
 import { getPageBoundary } from '@/services/sync/olderPages';
+import { getTombstone } from './getTombstone';
 
 export interface NotificationItem extends UserNotification {
   chat: TeamChat | null;
@@ -27,7 +27,7 @@ export const unreadNotificationCountQuery = defineQuery({
 export const notificationPageQuery = defineQuery({
   name: 'notificationPage',
   tables: ['notifications', 'team_chats', 'cards', 'todos', 'page_boundaries'],
-  async run({ store, userId, orgId }, limit: number): Promise<NotificationPage> {
+  async run({ store, userId, orgId }, { limit }: { limit: number }): Promise<NotificationPage> {
     const notifications = await store.list(
       'notifications',
       `WHERE id IN (SELECT id FROM notifications ORDER BY data ->> 'at' DESC LIMIT ?1)
@@ -81,10 +81,7 @@ export const isAlertObsoleteQuery = defineQuery({
     if (alert.user_id !== userId) return true;
     const notification = await store.get('notifications', alert.id);
     if (notification) return notification.read && notification.at >= alert.at;
-    const [tombstone] = await store.queryData<DocumentMetadata>(
-      `SELECT data FROM server_documents WHERE collection = 'notifications' AND id = ?`,
-      [alert.id],
-    );
-    return tombstone !== undefined && tombstone.updated_at >= alert.at;
+    const tombstone = await getTombstone(store, 'notifications', alert.id);
+    return tombstone !== null && tombstone.updated_at >= alert.at;
   },
 });

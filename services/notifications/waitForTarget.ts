@@ -1,11 +1,12 @@
+import type { StoredDocument } from '@/domain/collections/defineCollection';
 import type { CollectionName } from '@/domain/documents';
 import type { AlertData } from '@/domain/push/alertPush';
 import { SECOND_MS } from '@/domain/time';
+import { UnreachableError } from '@/services/api/apiClient';
 import type { Session } from '@/services/auth/session';
+import { getTombstone } from './getTombstone';
 
 const SYNC_TIMEOUT_MS = 10 * SECOND_MS;
-
-type TargetStatus = 'found' | 'missing' | 'unreachable';
 
 const TARGET_COLLECTIONS: Record<AlertData['target_type'], CollectionName> = {
   chat: 'team_chats',
@@ -18,25 +19,33 @@ const TARGET_COLLECTIONS: Record<AlertData['target_type'], CollectionName> = {
 };
 
 /**
- * A push can arrive before its target has been synced. Resolves with `found` as soon as the target
- * is stored, and with `missing` only once the stored data is current.
+ * A push can arrive before its target has been synced. Resolves with the target as soon as it is
+ * stored, and with null only once it is known to be gone. Rejects if neither happens in time.
  */
 export function waitForTarget(
   { store, sync }: Pick<Session, 'store' | 'sync'>,
   { target_type, target_id }: Pick<AlertData, 'target_type' | 'target_id'>,
-): Promise<TargetStatus> {
+): Promise<StoredDocument | null> {
+  const collection = TARGET_COLLECTIONS[target_type];
   const cleanups: (() => void)[] = [];
-  return new Promise<TargetStatus>((resolve, reject) => {
+
+  return new Promise<StoredDocument | null>((resolve, reject) => {
     function checkTarget(): void {
       const isCurrent = sync.status.get().state === 'live';
       store
-        .read((reader) => reader.get(TARGET_COLLECTIONS[target_type], target_id))
-        .then((target) => {
-          if (target) resolve('found');
-          else if (isCurrent) resolve('missing');
-        }, reject);
+        .read(async (reader) => {
+          const target = await reader.get(collection, target_id);
+          if (target || isCurrent || (await getTombstone(reader, collection, target_id))) {
+            resolve(target);
+          }
+        })
+        .catch(reject);
     }
-    const timer = setTimeout(() => resolve('unreachable'), SYNC_TIMEOUT_MS);
+    const timer = setTimeout(() => {
+      reject(
+        new UnreachableError(`${collection}/${target_id} did not sync in ${SYNC_TIMEOUT_MS} ms`),
+      );
+    }, SYNC_TIMEOUT_MS);
     cleanups.push(
       () => clearTimeout(timer),
       store.changes.subscribe(checkTarget),

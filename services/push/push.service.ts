@@ -30,7 +30,11 @@ export function createPushService(services: AppServices, calls: CallService): Pu
   const pendingTap = new ObservableValue<SystemNotification | null>(null);
   const visibleThreadId = new ObservableValue<string | null>(null);
 
-  void [gateway, calls];
+  gateway.onReceive(async (data) => {
+    calls.controller.receiveRingPush(data);
+    // Android destroys a runtime that a push started, two seconds after this promise settles.
+    await calls.controller.waitUntilIdle();
+  });
 
   notificationCenter.onTap((notification) => pendingTap.set(notification));
   notificationCenter.setForegroundFilter(({ data }) => {

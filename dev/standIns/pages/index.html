@@ -22,4 +22,5 @@
   <iframe title="Mailbox" src="/mail/page/"></iframe>
   <iframe title="Customer’s texts" src="/carrier/page/"></iframe>
   <iframe title="Customer’s calls" src="/voice/page/" allow="microphone; autoplay"></iframe>
+  <iframe title="Pushes" src="/push/page/"></iframe>
 </html>

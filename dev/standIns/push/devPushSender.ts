@@ -2,7 +2,7 @@ import type { DevAddresses } from '@/dev/addresses';
 import type { PushResult, PushSender } from '@/functions/src/push/pushMessage';
 
 /** Sends every push to the push stand-in, because APNs and FCM accept no emulated project. */
-export function createDevPushSender(...[{ standInsUrl }]: [DevAddresses, PushSender?]): PushSender {
+export function createDevPushSender({ standInsUrl }: DevAddresses): PushSender {
   return {
     async send(push) {
       const response = await fetch(`${standInsUrl}/push/messages`, {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { json } from 'express';
 import { createPageRouter } from '@/dev/standIns/pages/createPageRouter';
-import type { StandIn, StandInContext } from '@/dev/standIns/standIn';
+import type { StandIn } from '@/dev/standIns/standIn';
 import type { AddressedPush, PushResult } from '@/functions/src/push/pushMessage';
 import { PreviewConnections } from './PreviewConnections';
 
@@ -12,8 +12,7 @@ export interface PushStandIn extends StandIn {
 }
 
 /** Takes the place of APNs and FCM: records each push, and delivers it to the browser preview. */
-export function createPushStandIn(context?: StandInContext): PushStandIn {
-  void context;
+export function createPushStandIn(): PushStandIn {
   const router = createPageRouter(path.join(__dirname, 'PushPage.tsx')).use(json());
   const standIn: PushStandIn = {
     router,

@@ -1,5 +1,11 @@
 import type { Command } from '@/domain/commands/defineCommand';
-import { addChatMembers, createGroupChat, leaveChat, renameChat, startDirectChat } from './membership';
+import {
+  addChatMembers,
+  createGroupChat,
+  leaveChat,
+  renameChat,
+  startDirectChat,
+} from './membership';
 import { deleteTeamMessage, markChatRead, sendTeamMessage } from './messages';
 
 export const chatCommands: Command[] = [

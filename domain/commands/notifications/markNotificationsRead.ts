@@ -20,7 +20,8 @@ export const markNotificationsRead = defineCommand({
     });
     for (const { id, at } of unreadNotifications) {
       const isSelected = notification_id === undefined || id === notification_id;
-      if (isSelected && at <= seen_at) await transaction.update('notifications', id, { read: true });
+      if (isSelected && at <= seen_at)
+        await transaction.update('notifications', id, { read: true });
     }
   },
 });
