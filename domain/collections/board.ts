@@ -36,7 +36,11 @@ export const cards = defineCollection({
     source: allowNull(z.string()),
     stage_entered_at: instantSchema,
   }),
-  indexes: [['stage_id', 'stage_entered_at'], ['customer_id']],
+  indexes: [
+    ['stage_id', 'stage_entered_at'],
+    ['stage_id', 'owner_id', 'value_cents'],
+    ['customer_id'],
+  ],
   getSearchValues: (card) => [card.title, card.description],
 });
 

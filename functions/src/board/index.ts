@@ -1,3 +1,7 @@
 import type { Feature } from '@/functions/src/core/server';
+import { cascadeCardDeletion } from './cardHooks';
+import { notifyNoteRecipients } from './noteHooks';
 
-export const boardFeature: Feature = {};
+export const boardFeature: Feature = {
+  writeHooks: [cascadeCardDeletion, notifyNoteRecipients],
+};

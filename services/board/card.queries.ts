@@ -1,0 +1,96 @@
+import { getOnboardingCardId } from '@/domain/board/onboarding';
+import { getFirstStage } from '@/domain/board/stages';
+import type { HistoryEvent, Note } from '@/domain/documents';
+import { defineQuery } from '@/services/store/defineQuery';
+import { listBoardRows, type BoardRow } from './boardRows';
+import { joinCardRows, type CardRow } from './cardRows';
+
+export interface CardDetails extends CardRow {
+  board: BoardRow;
+  onboardingCard: CardRow | null;
+  /** True if `startOnboarding` creates a card once this one is won. */
+  canStartOnboarding: boolean;
+}
+
+export interface NoteEntry {
+  type: 'note';
+  id: string;
+  at: number;
+  note: Note;
+  /** Null if the note is not a reply, or its parent has been deleted. */
+  parent: Note | null;
+}
+
+export type ThreadEntry = NoteEntry | { type: 'move'; id: string; at: number; event: HistoryEvent };
+
+/** Null for a null `cardId` or a deleted card. */
+export const cardDetailsQuery = defineQuery({
+  name: 'cardDetails',
+  tables: ['boards', 'stages', 'cards', 'customers'],
+  async run({ store }, cardId: string | null): Promise<CardDetails | null> {
+    if (cardId === null) return null;
+    const cardsById = await store.getMany('cards', [cardId, getOnboardingCardId(cardId)]);
+    const rows = await joinCardRows(store, [...cardsById.values()]);
+    const card = rows.find(({ id }) => id === cardId);
+    const onboardingCard = rows.find(({ id }) => id !== cardId) ?? null;
+    const boards = await listBoardRows(store);
+    const board = boards.find(({ id }) => id === card?.board_id);
+    if (!card || !board) return null;
+
+    const onboardingStages = boards.find(({ kind }) => kind === 'onboarding')?.stages ?? [];
+    const canStartOnboarding =
+      board.kind === 'sales' && !onboardingCard && getFirstStage(onboardingStages) !== null;
+    return { ...card, board, onboardingCard, canStartOnboarding };
+  },
+});
+
+export const cardCountsQuery = defineQuery({
+  name: 'cardCounts',
+  tables: ['todos', 'files'],
+  async run({ store }, cardId: string): Promise<{ openTodoCount: number; fileCount: number }> {
+    const ofCard = `WHERE data ->> 'card_id' = ?`;
+    return {
+      openTodoCount: await store.count('todos', `${ofCard} AND NOT data ->> 'done'`, [cardId]),
+      fileCount: await store.count('files', ofCard, [cardId]),
+    };
+  },
+});
+
+/** The card's notes and stage moves, oldest first. */
+export const cardThreadQuery = defineQuery({
+  name: 'cardThread',
+  tables: ['notes', 'history_events'],
+  async run({ store }, cardId: string): Promise<ThreadEntry[]> {
+    const notes = await store.list(
+      'notes',
+      `WHERE data ->> 'card_id' = ? ORDER BY data ->> 'created_at'`,
+      [cardId],
+    );
+    const moves = await store.list(
+      'history_events',
+      `WHERE data ->> 'card_id' = ? AND data ->> 'kind' IN ('stage_moved', 'stage_move_undone')`,
+      [cardId],
+    );
+    const notesById = new Map(notes.map((note) => [note.id, note]));
+    return [
+      ...moves.map((event): ThreadEntry => ({ type: 'move', id: event.id, at: event.at, event })),
+      ...notes.map((note): ThreadEntry => ({
+        type: 'note',
+        id: note.id,
+        at: note.created_at,
+        note,
+        parent: notesById.get(note.parent_id ?? '') ?? null,
+      })),
+    ].sort((first, second) => first.at - second.at);
+  },
+});
+
+/** Newest first. */
+export const cardHistoryQuery = defineQuery({
+  name: 'cardHistory',
+  tables: ['history_events'],
+  run: ({ store }, cardId: string): Promise<HistoryEvent[]> =>
+    store.list('history_events', `WHERE data ->> 'card_id' = ? ORDER BY data ->> 'at' DESC`, [
+      cardId,
+    ]),
+});
