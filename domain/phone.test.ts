@@ -87,7 +87,9 @@ test('normalizePhoneNumber gives one result for every punctuation of a number', 
   const separators = fc.constantFrom('', ' ', '-', '.', ' - ', '\u00a0', '–');
   fc.assert(
     fc.property(nationalNumberParts, prefixes, separators, (parts, prefix, separator) => {
-      expect(normalizePhoneNumber(prefix + parts.join(separator), 'US')).toBe(`+1${parts.join('')}`);
+      expect(normalizePhoneNumber(prefix + parts.join(separator), 'US')).toBe(
+        `+1${parts.join('')}`,
+      );
     }),
     PROPERTY_OPTIONS,
   );

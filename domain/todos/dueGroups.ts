@@ -13,7 +13,10 @@ export function isOverdue({ due }: DatedItem, today: string): boolean {
 }
 
 /** Returns the overdue items, then one group per day, then the undated items. Ties keep their order. */
-export function groupByDueDate<Item extends DatedItem>(items: Item[], today: string): DueGroup<Item>[] {
+export function groupByDueDate<Item extends DatedItem>(
+  items: Item[],
+  today: string,
+): DueGroup<Item>[] {
   const itemsByKey = new Map<string, Item[]>();
   for (const item of [...items].sort(compareDueDates)) {
     const key = isOverdue(item, today) ? 'overdue' : (item.due ?? 'undated');

@@ -82,7 +82,11 @@ test('lastContactQuery prefers a text to an earlier call', async () => {
   seed.add('calls', { ...call, line_id: lines.main.id, customer_id: 'dana' });
   await phone.storeSeed();
   const expected = { lineId: lines.service.id, number: '+17205558899' };
-  await phone.outbox.enqueue(sendMessage, { line_id: expected.lineId, number: expected.number, body: 'Hi' });
+  await phone.outbox.enqueue(sendMessage, {
+    line_id: expected.lineId,
+    number: expected.number,
+    body: 'Hi',
+  });
 
   expect(await phone.runQuery(lastContactQuery, 'dana')).toEqual(expected);
 });

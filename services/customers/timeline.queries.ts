@@ -23,12 +23,25 @@ export interface Timeline {
 /** Everything that happened with a customer. Texts and calls come only from the user's lines. */
 export const timelineQuery = defineQuery({
   name: 'customerTimeline',
-  tables: ['line_assignments', 'conversations', 'messages', 'calls', 'visits', 'boards', 'cards', 'notes', 'reviews', 'page_boundaries'],
+  tables: [
+    'line_assignments',
+    'conversations',
+    'messages',
+    'calls',
+    'visits',
+    'boards',
+    'cards',
+    'notes',
+    'reviews',
+    'page_boundaries',
+  ],
   async run(
     { store, userId, orgId },
     { customerId, limit }: { customerId: string; limit: number },
   ): Promise<Timeline> {
-    const assignments = await store.list('line_assignments', `WHERE data ->> 'user_id' = ?`, [userId]);
+    const assignments = await store.list('line_assignments', `WHERE data ->> 'user_id' = ?`, [
+      userId,
+    ]);
     const lineIds = assignments.map((assignment) => assignment.line_id);
     const conversations = await listConversations(store, customerId, lineIds);
 
@@ -44,8 +57,18 @@ export const timelineQuery = defineQuery({
     candidates.sort((left, right) => right.at - left.at);
 
     const pagedLists = [
-      ...conversations.map(({ id, line_id }): PagedList => ({ collection: 'messages', orgId, scopeId: line_id, filters: { conversation_id: id } })),
-      ...lineIds.map((lineId): PagedList => ({ collection: 'calls', orgId, scopeId: lineId, filters: { customer_id: customerId } })),
+      ...conversations.map(({ id, line_id }): PagedList => ({
+        collection: 'messages',
+        orgId,
+        scopeId: line_id,
+        filters: { conversation_id: id },
+      })),
+      ...lineIds.map((lineId): PagedList => ({
+        collection: 'calls',
+        orgId,
+        scopeId: lineId,
+        filters: { customer_id: customerId },
+      })),
     ];
     return {
       entries: candidates.slice(0, limit),

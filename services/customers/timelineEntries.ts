@@ -28,8 +28,18 @@ export async function listMessageEntries(
   { id, number }: Conversation,
   limit: number,
 ): Promise<TimelineEntry[]> {
-  const messages = await store.list('messages', `WHERE data ->> 'conversation_id' = ? ${NEWEST_FIRST}`, [id, limit]);
-  return messages.map((message) => ({ kind: 'message', id: `message:${message.id}`, at: message.created_at, message, number }));
+  const messages = await store.list(
+    'messages',
+    `WHERE data ->> 'conversation_id' = ? ${NEWEST_FIRST}`,
+    [id, limit],
+  );
+  return messages.map((message) => ({
+    kind: 'message',
+    id: `message:${message.id}`,
+    at: message.created_at,
+    message,
+    number,
+  }));
 }
 
 export async function listCallEntries(
@@ -47,10 +57,18 @@ export async function listCallEntries(
   return calls.map((call) => ({ kind: 'call', id: `call:${call.id}`, at: call.started_at, call }));
 }
 
-export async function listVisitEntries(store: StoreReader, customerId: string): Promise<TimelineEntry[]> {
+export async function listVisitEntries(
+  store: StoreReader,
+  customerId: string,
+): Promise<TimelineEntry[]> {
   const visits = await store.list('visits', OF_CUSTOMER, [customerId]);
   return visits.flatMap((visit): TimelineEntry[] => {
-    const booked = { kind: 'visit_booked', id: `booked:${visit.id}`, at: visit.created_at, visit } as const;
+    const booked = {
+      kind: 'visit_booked',
+      id: `booked:${visit.id}`,
+      at: visit.created_at,
+      visit,
+    } as const;
     if (visit.status === 'scheduled') return [booked];
     // A visit can be cancelled before its start, and can be entered after it.
     const at = Math.max(visit.created_at, Math.min(visit.start, visit.updated_at));
@@ -64,14 +82,22 @@ export async function listCardEntries(
   limit: number,
 ): Promise<TimelineEntry[]> {
   const cards = await store.list('cards', OF_CUSTOMER, [customerId]);
-  const boards = await store.getMany('boards', cards.map((card) => card.board_id));
+  const boards = await store.getMany(
+    'boards',
+    cards.map((card) => card.board_id),
+  );
   const notes = await store.list(
     'notes',
     `WHERE data ->> 'card_id' IN (SELECT value FROM json_each(?)) ${NEWEST_FIRST}`,
     [JSON.stringify(cards.map((card) => card.id)), limit],
   );
   return [
-    ...notes.map((note): TimelineEntry => ({ kind: 'note', id: `note:${note.id}`, at: note.created_at, note })),
+    ...notes.map((note): TimelineEntry => ({
+      kind: 'note',
+      id: `note:${note.id}`,
+      at: note.created_at,
+      note,
+    })),
     ...cards.map((card): TimelineEntry => ({
       kind: 'card',
       id: `card:${card.id}`,
@@ -82,7 +108,15 @@ export async function listCardEntries(
   ];
 }
 
-export async function listReviewEntries(store: StoreReader, customerId: string): Promise<TimelineEntry[]> {
+export async function listReviewEntries(
+  store: StoreReader,
+  customerId: string,
+): Promise<TimelineEntry[]> {
   const reviews = await store.list('reviews', OF_CUSTOMER, [customerId]);
-  return reviews.map((review) => ({ kind: 'review', id: `review:${review.id}`, at: review.created_at, review }));
+  return reviews.map((review) => ({
+    kind: 'review',
+    id: `review:${review.id}`,
+    at: review.created_at,
+    review,
+  }));
 }

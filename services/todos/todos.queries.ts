@@ -18,7 +18,11 @@ export const myTodosQuery = defineQuery({
   name: 'myTodos',
   tables: TABLES,
   run: ({ store, userId }): Promise<TodoItem[]> =>
-    listTodoItems(store, `WHERE data ->> 'assignee_id' = ? AND data ->> 'done' = 0 ${BY_DUE_DATE}`, [userId]),
+    listTodoItems(
+      store,
+      `WHERE data ->> 'assignee_id' = ? AND data ->> 'done' = 0 ${BY_DUE_DATE}`,
+      [userId],
+    ),
 });
 
 /** The open to-dos that the user gave to teammates. */
@@ -62,10 +66,20 @@ export const todoQuery = defineQuery({
   },
 });
 
-async function listTodoItems(store: StoreReader, clauses: string, parameters: SqlValue[]): Promise<TodoItem[]> {
+async function listTodoItems(
+  store: StoreReader,
+  clauses: string,
+  parameters: SqlValue[],
+): Promise<TodoItem[]> {
   const todos = await store.list('todos', clauses, parameters);
-  const customers = await store.getMany('customers', todos.map((todo) => todo.customer_id));
-  const cards = await store.getMany('cards', todos.map((todo) => todo.card_id));
+  const customers = await store.getMany(
+    'customers',
+    todos.map((todo) => todo.customer_id),
+  );
+  const cards = await store.getMany(
+    'cards',
+    todos.map((todo) => todo.card_id),
+  );
   return todos.map((todo) => ({
     ...todo,
     customer: customers.get(todo.customer_id ?? '') ?? null,

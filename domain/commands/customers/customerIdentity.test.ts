@@ -38,12 +38,20 @@ function listServerCustomers() {
 }
 
 async function createCustomerByText() {
-  await phone.outbox.enqueue(sendMessage, { line_id: phone.company.lines.main.id, number: NUMBER, body: 'Hi' });
+  await phone.outbox.enqueue(sendMessage, {
+    line_id: phone.company.lines.main.id,
+    number: NUMBER,
+    body: 'Hi',
+  });
   return (await phone.runQuery(customerByNumberQuery, NUMBER)).id;
 }
 
 function enqueueTodo(customerId: string) {
-  return phone.outbox.enqueue(createTodo, { text: 'Call back', assignee_id: phone.account.userId, customer_id: customerId });
+  return phone.outbox.enqueue(createTodo, {
+    text: 'Call back',
+    assignee_id: phone.account.userId,
+    customer_id: customerId,
+  });
 }
 
 test('a customer created offline joins the existing one, and both keep what was typed', async () => {
@@ -92,7 +100,13 @@ test('a command queued for a customer that a text created ends on the existing o
 
 test('the local id also resolves when the server already has the conversation', async () => {
   await phone.backend.runTransaction((transaction) =>
-    queueOutboundMessage(transaction, { id: 'earlier', line_id: phone.company.lines.main.id, number: NUMBER, author: 'system', body: 'Hello' }),
+    queueOutboundMessage(transaction, {
+      id: 'earlier',
+      line_id: phone.company.lines.main.id,
+      number: NUMBER,
+      author: 'system',
+      body: 'Hello',
+    }),
   );
   await enqueueTodo(await createCustomerByText());
 
@@ -103,7 +117,11 @@ test('the local id also resolves when the server already has the conversation', 
 
 test('the local id still resolves after a queued edit replaces its number', async () => {
   const localId = await createCustomerByText();
-  await phone.outbox.enqueue(updateCustomer, { customer_id: localId, phones: [OTHER_NUMBER], expected: { phones: [NUMBER] } });
+  await phone.outbox.enqueue(updateCustomer, {
+    customer_id: localId,
+    phones: [OTHER_NUMBER],
+    expected: { phones: [NUMBER] },
+  });
   await enqueueTodo(localId);
 
   await reconnect();
@@ -112,7 +130,11 @@ test('the local id still resolves after a queued edit replaces its number', asyn
 });
 
 test("a queued edit of the local customer overwrites none of the existing one's details", async () => {
-  await phone.outbox.enqueue(updateCustomer, { customer_id: await createCustomerByText(), name: 'Dana', sites: [{ address: '77 Quarry Bend' }] });
+  await phone.outbox.enqueue(updateCustomer, {
+    customer_id: await createCustomerByText(),
+    name: 'Dana',
+    sites: [{ address: '77 Quarry Bend' }],
+  });
 
   await reconnect();
 

@@ -24,7 +24,10 @@ async function editCustomer(changes) {
 }
 
 test('a corrected name leaves no alias', async () => {
-  expect(await editCustomer({ name: 'Dana Whitfield' })).toMatchObject({ name: 'Dana Whitfield', aliases: [] });
+  expect(await editCustomer({ name: 'Dana Whitfield' })).toMatchObject({
+    name: 'Dana Whitfield',
+    aliases: [],
+  });
 });
 
 test('changed site notes replace the ones that the user saw', async () => {
@@ -34,7 +37,10 @@ test('changed site notes replace the ones that the user saw', async () => {
 });
 
 test('the first number becomes the primary one', async () => {
-  expect(await editCustomer({ phones: [SECOND_NUMBER, NUMBER] })).toMatchObject({ phone: SECOND_NUMBER, additional_phones: [NUMBER] });
+  expect(await editCustomer({ phones: [SECOND_NUMBER, NUMBER] })).toMatchObject({
+    phone: SECOND_NUMBER,
+    additional_phones: [NUMBER],
+  });
 });
 
 test('a removed number no longer matches the customer', async () => {
@@ -62,7 +68,9 @@ test('concurrently added numbers are both kept', async () => {
 test('concurrent additions to site notes are both kept', async () => {
   await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 4471\nDog' }] });
 
-  const customer = await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 4471\nPark behind' }] });
+  const customer = await editCustomer({
+    sites: [{ ...SITE, site_notes: 'Gate code 4471\nPark behind' }],
+  });
 
   expect(customer.site_notes).toBe('Gate code 4471\nPark behind\nDog');
 });
@@ -76,9 +84,13 @@ test("an edit does not restore what a teammate's edit removed", async () => {
 });
 
 test('an invalid number is refused', async () => {
-  await expect(editCustomer({ phones: ['12345'] })).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(editCustomer({ phones: ['12345'] })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
 });
 
 test('a customer must keep a name or a number', async () => {
-  await expect(editCustomer({ name: '', phones: [] })).rejects.toMatchObject({ code: 'name_or_phone_required' });
+  await expect(editCustomer({ name: '', phones: [] })).rejects.toMatchObject({
+    code: 'name_or_phone_required',
+  });
 });

@@ -1,21 +1,15 @@
-import { z } from 'zod';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { resolveCustomer } from '@/domain/customers/customerLookup';
-import { allowNull, daySchema, idSchema } from '@/domain/fields';
+import { allowNull, idSchema } from '@/domain/fields';
 import { requireActiveUser } from '@/domain/permissions';
-import { todoTextSchema } from '@/domain/todos/todoInput';
+import { todoFormSchema } from '@/domain/todos/todoInput';
 
-/** The to-do's id is the command's `client_id`. */
+/** The to-do's id is the command's `client_id`. Its customer defaults to the card's. */
 export const createTodo = defineCommand({
   name: 'createTodo',
-  input: z.object({
-    text: todoTextSchema,
-    assignee_id: idSchema,
-    due: allowNull(daySchema),
-    card_id: allowNull(idSchema),
-    /** Defaults to the card's customer. */
-    customer_id: allowNull(idSchema),
-  }),
+  input: todoFormSchema
+    .partial({ due: true, customer_id: true })
+    .extend({ card_id: allowNull(idSchema) }),
   getUserText: (input) => input.text,
   async run({ transaction, actor, clientId }, input) {
     await requireActiveUser(transaction, input.assignee_id);

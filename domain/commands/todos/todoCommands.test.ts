@@ -1,5 +1,10 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
-import { delegatedTodosQuery, myTodosQuery, recentlyDoneTodosQuery, todoQuery } from '@/services/todos/todos.queries';
+import {
+  delegatedTodosQuery,
+  myTodosQuery,
+  recentlyDoneTodosQuery,
+  todoQuery,
+} from '@/services/todos/todos.queries';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { createTodo } from './createTodo';
 import { deleteTodo } from './deleteTodo';
@@ -12,19 +17,38 @@ beforeEach(async () => {
   const { seed, sales } = company;
   users = company.users;
   addCustomer(seed, { id: 'dana', name: 'Dana' });
-  seed.add('cards', { id: 'card', owner_id: users.grace.id, board_id: sales.board.id, stage_id: sales.stages[0].id, customer_id: 'dana', title: 'Water heater', stage_entered_at: 1 });
-  seed.add('todos', { id: 'graces', owner_id: users.grace.id, assignee_id: users.luis.id, text: 'File the permit' });
+  seed.add('cards', {
+    id: 'card',
+    owner_id: users.grace.id,
+    board_id: sales.board.id,
+    stage_id: sales.stages[0].id,
+    customer_id: 'dana',
+    title: 'Water heater',
+    stage_entered_at: 1,
+  });
+  seed.add('todos', {
+    id: 'graces',
+    owner_id: users.grace.id,
+    assignee_id: users.luis.id,
+    text: 'File the permit',
+  });
   phone = await createTestPhone(company);
 });
 
 function addTodo(fields = {}) {
-  return phone.outbox.enqueue(createTodo, { text: 'Measure', assignee_id: users.maya.id, ...fields });
+  return phone.outbox.enqueue(createTodo, {
+    text: 'Measure',
+    assignee_id: users.maya.id,
+    ...fields,
+  });
 }
 
 test("a card's to-do takes the card's customer", async () => {
   await addTodo({ card_id: 'card' });
 
-  expect(await phone.runQuery(myTodosQuery)).toMatchObject([{ cardTitle: 'Water heater', customer: { name: 'Dana' } }]);
+  expect(await phone.runQuery(myTodosQuery)).toMatchObject([
+    { cardTitle: 'Water heater', customer: { name: 'Dana' } },
+  ]);
 });
 
 test("a to-do for a teammate is listed as delegated, not as the user's", async () => {
@@ -54,7 +78,10 @@ test('a completed to-do moves to the recently done list', async () => {
 test("completing another member's to-do records who did it", async () => {
   await phone.outbox.enqueue(setTodoDone, { todo_id: 'graces', done: true });
 
-  expect(await phone.runQuery(todoQuery, 'graces')).toMatchObject({ done: true, done_by_id: users.maya.id });
+  expect(await phone.runQuery(todoQuery, 'graces')).toMatchObject({
+    done: true,
+    done_by_id: users.maya.id,
+  });
 });
 
 test('reopening a to-do clears its completion', async () => {
@@ -62,7 +89,11 @@ test('reopening a to-do clears its completion', async () => {
 
   await phone.outbox.enqueue(setTodoDone, { todo_id: 'graces', done: false });
 
-  expect(await phone.runQuery(todoQuery, 'graces')).toMatchObject({ done: false, done_at: null, done_by_id: null });
+  expect(await phone.runQuery(todoQuery, 'graces')).toMatchObject({
+    done: false,
+    done_at: null,
+    done_by_id: null,
+  });
 });
 
 test('an edit changes only the named fields', async () => {
@@ -70,12 +101,21 @@ test('an edit changes only the named fields', async () => {
 
   await phone.outbox.enqueue(updateTodo, { todo_id: todoId, due: null });
 
-  expect(await phone.runQuery(todoQuery, todoId)).toMatchObject({ text: 'Measure', due: null, customer_id: 'dana' });
+  expect(await phone.runQuery(todoQuery, todoId)).toMatchObject({
+    text: 'Measure',
+    due: null,
+    customer_id: 'dana',
+  });
 });
 
-test.each([updateTodo, deleteTodo])("$name refuses another member's to-do, even for an admin", async (command) => {
-  await expect(phone.outbox.enqueue(command, { todo_id: 'graces', text: 'Changed' })).rejects.toMatchObject({ code: 'not_owner' });
-});
+test.each([updateTodo, deleteTodo])(
+  "$name refuses another member's to-do, even for an admin",
+  async (command) => {
+    await expect(
+      phone.outbox.enqueue(command, { todo_id: 'graces', text: 'Changed' }),
+    ).rejects.toMatchObject({ code: 'not_owner' });
+  },
+);
 
 test('the owner deletes a to-do', async () => {
   const todoId = await addTodo();

@@ -2,7 +2,14 @@ import { findCustomer } from '@/domain/customers/customerLookup';
 import { defineWriteHook, type WriteHook } from '@/functions/src/core/writeHooks';
 
 /** The collections with a `customer_id`, other than `phone_contacts`, which the merge itself moves. */
-const REFERRING_COLLECTIONS = ['conversations', 'calls', 'visits', 'cards', 'todos', 'reviews'] as const;
+const REFERRING_COLLECTIONS = [
+  'conversations',
+  'calls',
+  'visits',
+  'cards',
+  'todos',
+  'reviews',
+] as const;
 
 const repointExistingReferences = defineWriteHook(
   'customers',

@@ -1,3 +1,6 @@
 import type { Feature } from '@/functions/src/core/server';
+import { notifyAssignee, notifyOwnerOfCompletion, retractNotifications } from './todoNotifications';
 
-export const todosFeature: Feature = {};
+export const todosFeature: Feature = {
+  writeHooks: [notifyAssignee, notifyOwnerOfCompletion, retractNotifications],
+};
