@@ -12,10 +12,10 @@ import {
   resetCallKeep,
 } from '@/tests/support/calls/callKeepNativeModule';
 import {
-  createTestPhone,
+  createCallHarness,
   flushPromises,
-  type TestPhone,
-} from '@/tests/support/calls/createTestPhone';
+  type CallHarness,
+} from '@/tests/support/calls/createCallHarness';
 import { AndroidCallUi } from './AndroidCallUi';
 
 // callkeep reads the platform on import, and this file runs under both presets.
@@ -48,10 +48,10 @@ callKeepModule.answerIncomingCall.mockImplementation(async (callUUID) => {
   emitCallKeepEvent(ACTIVATE, null);
 });
 
-const createAndroidPhone = () => createTestPhone({ nativeUi: new AndroidCallUi(callsModule) });
+const createAndroidPhone = () => createCallHarness({ nativeUi: new AndroidCallUi(callsModule) });
 const getDisplayedCalls = () => callsModule.setCalls.mock.lastCall[0];
 
-async function ringPhone(phone: TestPhone, callUUID = RING_ID) {
+async function ringPhone(phone: CallHarness, callUUID = RING_ID) {
   await phone.receiveCall(callUUID);
   emitCallKeepEvent(SHOW_UI, { callUUID });
   return phone;

@@ -12,7 +12,7 @@ import {
   emitCallKeepEvent,
   resetCallKeep,
 } from '@/tests/support/calls/callKeepNativeModule';
-import { createTestPhone, flushPromises } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 import { IosCallUi } from './IosCallUi';
 
 // callkeep reads the platform on import, and this file runs under both presets.
@@ -42,7 +42,7 @@ const callsModule = {
 };
 
 const createIphone = () =>
-  createTestPhone({ nativeUi: new IosCallUi(callsModule), signIn: { status: 'loading' } });
+  createCallHarness({ nativeUi: new IosCallUi(callsModule), signIn: { status: 'loading' } });
 
 function buildDisplayEvent(callUUID = RING_ID, errorCode = '') {
   return {

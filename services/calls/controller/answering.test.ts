@@ -4,7 +4,7 @@ import {
   RING_ID,
   SIP_ACCOUNT,
 } from '@/tests/support/calls/callFixtures';
-import { createTestPhone, flushPromises } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 import { CONNECT_TIMEOUT_MS, REJECTION_TIMEOUT_MS } from './callTransitions';
 
 jest.spyOn(console, 'warn').mockImplementation();
@@ -12,14 +12,14 @@ jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function createPhoneWithPendingInvite() {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
   await phone.answerNatively();
   return phone;
 }
 
 test('an answer before the sign-in has loaded connects with no request to the server', async () => {
-  const phone = createTestPhone({ signIn: { status: 'loading' } });
+  const phone = createCallHarness({ signIn: { status: 'loading' } });
   phone.ui.emit({ type: 'pushDisplayed', callId: RING_ID, payload: buildRingPush() });
 
   await phone.answerNatively();
@@ -29,7 +29,7 @@ test('an answer before the sign-in has loaded connects with no request to the se
 });
 
 test('an answer followed at once by an end connects nothing', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   const answer = phone.answerNatively();
@@ -41,7 +41,7 @@ test('an answer followed at once by an end connects nothing', async () => {
 });
 
 test("an answer on the app's screen and its native echo send one INVITE", async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   phone.controller.answerCall(RING_ID);
@@ -52,7 +52,7 @@ test("an answer on the app's screen and its native echo send one INVITE", async 
 });
 
 test('the microphone stays closed until the audio session is active', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   phone.ui.emit({ type: 'answered', callId: RING_ID });
@@ -62,7 +62,7 @@ test('the microphone stays closed until the audio session is active', async () =
 });
 
 test('a ring from the listener connects with a token fetched after a failed attempt', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.backend.fetchRingToken.mockRejectedValueOnce(new Error('unreachable'));
   phone.controller.receiveRing(buildListenerRing());
 
@@ -73,7 +73,7 @@ test('a ring from the listener connects with a token fetched after a failed atte
 });
 
 test("a failed keychain read falls back to the server's SIP account", async () => {
-  const phone = createTestPhone({ signIn: { status: 'loading' } });
+  const phone = createCallHarness({ signIn: { status: 'loading' } });
   phone.secureStorage.getItem.mockRejectedValue(new Error('User interaction is not allowed'));
   await phone.receiveCall();
 
@@ -94,7 +94,7 @@ test('a refused password is replaced from the server and the INVITE is repeated'
 });
 
 test('answering with unreachable signalling ends as failed and reports it', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.signalling.isReachable = false;
   await phone.receiveCall();
   await phone.answerNatively();
@@ -137,7 +137,7 @@ test('a rejected answer to a call that nobody else took ends as failed', async (
 });
 
 test('answering with the microphone denied declines and names the cause', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.microphone.permission = 'denied';
   await phone.receiveCall();
 
@@ -148,7 +148,7 @@ test('answering with the microphone denied declines and names the cause', async 
 });
 
 test('a network change while ringing replaces the prepared session', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   phone.networkType.set('cellular');

@@ -1,5 +1,5 @@
 import { RING_ID } from '@/tests/support/calls/callFixtures';
-import { createTestPhone, flushPromises } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 import { RECONNECT_TIMEOUT_MS } from './callTransitions';
 
 jest.useFakeTimers();
@@ -8,7 +8,7 @@ afterEach(() => jest.clearAllTimers());
 const HOUR_MS = 3_600_000;
 
 async function createPhoneInCall() {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   return { phone, session: await phone.connectIncomingCall() };
 }
 
@@ -139,7 +139,7 @@ test('signing out hangs up and leaves no summary', async () => {
 });
 
 test('signing out removes the SIP account, also while it is being refreshed', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   phone.backend.signIn.set({ status: 'signed_out' });
   await flushPromises();
@@ -181,7 +181,7 @@ test('waitUntilIdle stays pending until a long call ends', async () => {
 });
 
 test('waitUntilIdle stays pending while a decline is being sent', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.backend.declineRing.mockReturnValue(new Promise(() => {}));
   await phone.receiveCall();
   const onIdle = jest.fn();

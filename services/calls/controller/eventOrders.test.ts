@@ -12,15 +12,15 @@ import {
   USER_ID,
 } from '@/tests/support/calls/callFixtures';
 import {
-  createTestPhone,
+  createCallHarness,
   flushPromises,
-  type TestPhone,
-} from '@/tests/support/calls/createTestPhone';
+  type CallHarness,
+} from '@/tests/support/calls/createCallHarness';
 
 jest.useFakeTimers();
 jest.setTimeout(240_000);
 
-type Action = (phone: TestPhone, callId: string) => unknown;
+type Action = (phone: CallHarness, callId: string) => unknown;
 
 const buildPush = (callId: string) => buildRingPush({ ring_attempt_id: callId });
 
@@ -84,7 +84,7 @@ const stepArbitrary = fc.record({
   shouldFlush: fc.boolean(),
 });
 
-function expectConsistentCalls(phone: TestPhone, endedIds: Set<string>) {
+function expectConsistentCalls(phone: CallHarness, endedIds: Set<string>) {
   const calls = phone.getCalls();
   const callsInProgress = calls.filter(isCallInProgress);
   expect(calls.filter((call) => endedIds.has(call.id))).toEqual([]);
@@ -92,14 +92,14 @@ function expectConsistentCalls(phone: TestPhone, endedIds: Set<string>) {
   expect(callsInProgress.filter((call) => call.holdReason === null).length).toBeLessThan(2);
 }
 
-function expectEverythingReleased(phone: TestPhone) {
+function expectEverythingReleased(phone: CallHarness) {
   expect(phone.ui.callIds.size).toBe(0);
   expect(phone.microphone.openCount).toBe(0);
   expect(phone.signalling.sessions.filter((session) => !session.isClosed)).toEqual([]);
   expect(phone.ringListeners.size).toBe(0);
 }
 
-function recordCallIds(phone: TestPhone) {
+function recordCallIds(phone: CallHarness) {
   const endedIds = new Set<string>();
   const connectedIds = new Set<string>();
   let previousIds: string[] = [];
@@ -119,7 +119,7 @@ test('1,000 event orders leave no ringing after the end, no open microphone and 
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { maxLength: 80, size: 'max' }),
     async (steps) => {
-      const phone = createTestPhone({ signIn: { status: 'loading' } });
+      const phone = createCallHarness({ signIn: { status: 'loading' } });
       const { endedIds, connectedIds } = recordCallIds(phone);
       for (const { actionName, callId, shouldFlush } of steps) {
         ACTIONS[actionName](phone, callId);

@@ -1,13 +1,13 @@
 import { DomainError } from '@/domain/errors';
 import { DESTINATION, OUTGOING_ID, SIP_ACCOUNT } from '@/tests/support/calls/callFixtures';
-import { createTestPhone, flushPromises } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 
 jest.spyOn(console, 'warn').mockImplementation();
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 test("placeCall invites the customer's number with the server's token", async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   await phone.placeCall();
 
@@ -16,7 +16,7 @@ test("placeCall invites the customer's number with the server's token", async ()
 });
 
 test('placeCall starts nothing with the microphone denied', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.microphone.permission = 'denied';
 
   expect(await phone.placeCall()).toBe('microphone_denied');
@@ -24,14 +24,14 @@ test('placeCall starts nothing with the microphone denied', async () => {
 });
 
 test('placeCall refuses on a device without a calling account', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.readiness.isCallingAccountAvailable.mockResolvedValue(false);
 
   expect(await phone.placeCall()).toBe('calling_unavailable');
 });
 
 test('a double tap places one call', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   const results = await Promise.all([phone.placeCall(), phone.placeCall()]);
 
@@ -39,7 +39,7 @@ test('a double tap places one call', async () => {
 });
 
 test('a call placed offline ends as failed and is reported', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.backend.startOutgoingCall.mockRejectedValue(new Error('unreachable'));
 
   await phone.placeCall();
@@ -50,7 +50,7 @@ test('a call placed offline ends as failed and is reported', async () => {
 });
 
 test("a refused call carries the server's error code", async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.backend.startOutgoingCall.mockRejectedValue(
     new DomainError('premium_rate', 'number is premium-rate'),
   );
@@ -63,7 +63,7 @@ test("a refused call carries the server's error code", async () => {
 });
 
 test('hanging up before the server responds sends no INVITE', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   let respond: (response: unknown) => void = () => {};
   phone.backend.startOutgoingCall.mockReturnValue(new Promise((resolve) => (respond = resolve)));
   await phone.placeCall();
@@ -82,7 +82,7 @@ test.each([
 ] as const)(
   "a %s response while the customer's phone rings ends as %s",
   async (cause, expectedReason) => {
-    const phone = createTestPhone();
+    const phone = createCallHarness();
     await phone.placeCall();
     phone.signalling.lastSession.emit({ type: 'remoteRinging', hasEarlyMedia: false });
 
@@ -93,7 +93,7 @@ test.each([
 );
 
 test('the phone plays ringback from the ringing response until the customer answers', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.placeCall();
 
   phone.signalling.lastSession.emit({ type: 'remoteRinging', hasEarlyMedia: false });
@@ -103,7 +103,7 @@ test('the phone plays ringback from the ringing response until the customer answ
 });
 
 test("the phone plays no ringback over the carrier's early media", async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.placeCall();
 
   phone.signalling.lastSession.emit({ type: 'remoteRinging', hasEarlyMedia: true });

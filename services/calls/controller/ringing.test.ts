@@ -5,7 +5,7 @@ import {
   RING_TIMEOUT_MS,
   SECOND_RING_ID,
 } from '@/tests/support/calls/callFixtures';
-import { createTestPhone } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness } from '@/tests/support/calls/createCallHarness';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
@@ -13,7 +13,7 @@ afterEach(() => jest.clearAllTimers());
 const buildExpiredPush = () => buildRingPush({ expires_at: String(Date.now() - 3_600_000) });
 
 test('a push rings natively before the sign-in has loaded', () => {
-  const phone = createTestPhone({ signIn: { status: 'loading' } });
+  const phone = createCallHarness({ signIn: { status: 'loading' } });
 
   phone.controller.receiveRingPush(buildRingPush());
 
@@ -21,7 +21,7 @@ test('a push rings natively before the sign-in has loaded', () => {
 });
 
 test('signalling is prepared while ringing, without the microphone or an INVITE', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   await phone.receiveCall();
 
@@ -35,7 +35,7 @@ test.each([
   ['push', 'listener', 'push'],
   ['listener', 'push', 'push'],
 ])('%s, %s and %s events for one ring show one native call', (...sources) => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   for (const source of sources) {
     if (source === 'push') phone.controller.receiveRingPush(buildRingPush());
@@ -52,7 +52,7 @@ test.each([
 ] as const)(
   'ring status %s stops the ringing as %s, with no decline',
   async (status, expectedReason) => {
-    const phone = createTestPhone();
+    const phone = createCallHarness();
     await phone.receiveCall();
 
     phone.reportRingStatus(status);
@@ -63,7 +63,7 @@ test.each([
 );
 
 test('a final status in a synchronous first snapshot stops the ringing and the watch', () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   const stopWatching = jest.fn();
   phone.backend.watchRing.mockImplementation((_ring, listener) => {
     listener('ended');
@@ -77,7 +77,7 @@ test('a final status in a synchronous first snapshot stops the ringing and the w
 });
 
 test('ringing ends at the timeout when the server is unreachable', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   await jest.advanceTimersByTimeAsync(RING_TIMEOUT_MS);
@@ -86,7 +86,7 @@ test('ringing ends at the timeout when the server is unreachable', async () => {
 });
 
 test('a push that arrives after its call ended does not ring', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.controller.receiveRing(buildListenerRing());
   phone.reportRingStatus('ended');
 
@@ -96,7 +96,7 @@ test('a push that arrives after its call ended does not ring', async () => {
 });
 
 test('an expired push for an ended call never rings', () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   phone.controller.receiveRingPush(buildExpiredPush());
   phone.reportRingStatus('ended');
@@ -105,7 +105,7 @@ test('an expired push for an ended call never rings', () => {
 });
 
 test("a live call rings although the phone's clock is an hour ahead", () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
 
   phone.controller.receiveRingPush(buildExpiredPush());
   phone.reportRingStatus('ringing');
@@ -114,7 +114,7 @@ test("a live call rings although the phone's clock is an hour ahead", () => {
 });
 
 test('a transfer rings a phone that already saw the call', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
   phone.reportRingStatus('answered');
 
@@ -130,7 +130,7 @@ test.each([
   ['for a signed-out phone', { status: 'signed_out' }, buildRingPush()],
   ['for another member', { status: 'signed_in', userId: 'luis' }, buildRingPush()],
 ] as const)('a displayed VoIP push that is %s is ended', (_description, signIn, payload) => {
-  const phone = createTestPhone({ signIn });
+  const phone = createCallHarness({ signIn });
 
   phone.ui.emit({ type: 'pushDisplayed', callId: RING_ID, payload });
 
@@ -138,7 +138,7 @@ test.each([
 });
 
 test('ringing stops when the loaded sign-in belongs to another member', async () => {
-  const phone = createTestPhone({ signIn: { status: 'loading' } });
+  const phone = createCallHarness({ signIn: { status: 'loading' } });
   await phone.receiveCall();
 
   phone.backend.signIn.set({ status: 'signed_in', userId: 'luis' });
@@ -147,11 +147,11 @@ test('ringing stops when the loaded sign-in belongs to another member', async ()
 });
 
 test('receiveRingPush returns false for another kind of push', () => {
-  expect(createTestPhone().controller.receiveRingPush({ type: 'text' })).toBe(false);
+  expect(createCallHarness().controller.receiveRingPush({ type: 'text' })).toBe(false);
 });
 
 test("the native call takes the customer's name from the local store", async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.backend.findCustomerName.mockResolvedValue('Dana Ortiz');
 
   await phone.receiveCall();
@@ -160,7 +160,7 @@ test("the native call takes the customer's name from the local store", async () 
 });
 
 test('declining twice sends one decline', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.receiveCall();
 
   phone.controller.endCall(RING_ID);
@@ -170,7 +170,7 @@ test('declining twice sends one decline', async () => {
 });
 
 test('a test ring ends on answer without signalling', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   phone.controller.receiveRingPush(buildRingPush({ type: 'test_ring', call_token: '' }));
 
   await phone.answerNatively();

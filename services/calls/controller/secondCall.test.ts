@@ -1,19 +1,19 @@
 import { getForegroundCall } from '@/services/calls/callState';
 import { RING_ID, SECOND_RING_ID, THIRD_RING_ID } from '@/tests/support/calls/callFixtures';
-import { createTestPhone } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness } from '@/tests/support/calls/createCallHarness';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
 async function createPhoneWithTwoCalls() {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   const firstSession = await phone.connectIncomingCall(RING_ID);
   const secondSession = await phone.connectIncomingCall(SECOND_RING_ID);
   return { phone, firstSession, secondSession };
 }
 
 test('the first call keeps its audio when a second call arrives and ends', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   const firstSession = await phone.connectIncomingCall();
 
   await phone.receiveCall(SECOND_RING_ID);
@@ -47,7 +47,7 @@ test('the first call resumes when the second ends', async () => {
 });
 
 test('a call that the member held stays held when the second ends', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   const firstSession = await phone.connectIncomingCall();
   phone.controller.setHeld(RING_ID, true);
   await phone.connectIncomingCall(SECOND_RING_ID);
@@ -58,7 +58,7 @@ test('a call that the member held stays held when the second ends', async () => 
 });
 
 test('answering a call cancels an outgoing call that has not connected', async () => {
-  const phone = createTestPhone();
+  const phone = createCallHarness();
   await phone.placeCall();
 
   await phone.connectIncomingCall();

@@ -42,7 +42,7 @@ function createFakeSecureStorage() {
 }
 
 /** The real controller over fakes. `nativeUi` replaces the fake call UI with a real adapter. */
-export function createTestPhone(options: { signIn?: CallSignIn; nativeUi?: NativeCallUi } = {}) {
+export function createCallHarness(options: { signIn?: CallSignIn; nativeUi?: NativeCallUi } = {}) {
   const devices = createFakeCallDevices();
   const { ui, signalling } = devices;
   const { backend, ringListeners } = createFakeBackend(
@@ -101,4 +101,4 @@ export function createTestPhone(options: { signIn?: CallSignIn; nativeUi?: Nativ
   };
 }
 
-export type TestPhone = ReturnType<typeof createTestPhone>;
+export type CallHarness = ReturnType<typeof createCallHarness>;
