@@ -1,5 +1,59 @@
-import type { MediaDevices } from '@/services/media/mediaDevices';
+import { SECOND_MS } from '@/domain/time';
+import { encodeJpeg } from '@/native/media/encodeJpeg';
+import { pickDocument, pickFiles } from '@/native/media/pickers';
+import type { JpegFile, MediaDevices } from '@/services/media/mediaDevices';
+import { openDirectory, readBlob } from './previewDirectories';
+import { downloadFile, uploadFile } from './previewTransfers';
 
+/** To deny a permission, set `permission:camera` or `permission:library` to `denied` in localStorage. */
 export function createPreviewMediaDevices(): MediaDevices {
-  return {};
+  return {
+    listDeniedPermissions: async () =>
+      (['camera', 'library'] as const).filter(
+        (permission) => localStorage.getItem(`permission:${permission}`) === 'denied',
+      ),
+    openAppSettings: async () => alert('On a phone, this opens Porchline’s page in Settings.'),
+    async pickFiles(source, maxCount) {
+      const files = await pickFiles(source, maxCount);
+      // In a browser the picker reports seconds, or Infinity for a recorded stream.
+      return files.map(({ durationMs: durationS, ...file }) => ({
+        ...file,
+        durationMs: durationS && Number.isFinite(durationS) ? durationS * SECOND_MS : null,
+      }));
+    },
+    resizePhoto: encodeJpeg,
+    createPoster,
+    openDirectory,
+    getFileSize: async (uri) => (await readBlob(uri)).size,
+    // Temporary files are object URLs, which end with the page.
+    deleteTemporaryFiles: async () => {},
+    uploadFile,
+    downloadFile,
+    previewFile: saveToDownloads,
+    shareFile: saveToDownloads,
+    shareText: ({ name, mime, text }) =>
+      saveToDownloads({ name, uri: URL.createObjectURL(new Blob([text], { type: mime })) }),
+    async readDocument(options) {
+      const picked = await pickDocument(options);
+      if (!picked) return null;
+      const content = await readBlob(picked.uri);
+      return { name: picked.name, bytes: new Uint8Array(await content.arrayBuffer()) };
+    },
+  };
+}
+
+async function createPoster(videoUri: string): Promise<JpegFile> {
+  const video = document.createElement('video');
+  await new Promise((resolve, reject) => {
+    Object.assign(video, { onseeked: resolve, onerror: reject, src: videoUri, currentTime: 0.01 });
+  });
+  const canvas = document.createElement('canvas');
+  canvas.width = video.videoWidth;
+  canvas.height = video.videoHeight;
+  canvas.getContext('2d')?.drawImage(video, 0, 0);
+  return encodeJpeg(canvas.toDataURL());
+}
+
+async function saveToDownloads({ uri, name }: { uri: string; name: string }): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
 }

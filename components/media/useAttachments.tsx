@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/common/overlays/toast';
+import { useSession } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import type { Attachment } from '@/domain/collections/media';
+import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
+import { attachmentDraftQuery, updateAttachmentDraft } from '@/services/media/attachmentDrafts';
+import { AttachmentStrip } from './AttachmentStrip';
+import { FileSourceSheet } from './FileSourceSheet';
+import { useFilePicker } from './useFilePicker';
+
+export interface AttachmentDraft {
+  attachments: Attachment[];
+  hasAttachments: boolean;
+  /** True while picked files are being resized and copied. */
+  isPreparing: boolean;
+  /** The attachments and the sheet that adds more; render it as a child of the Composer. */
+  strip: ReactElement;
+  onAttach(): void;
+  /** Call after the command that carries `attachments` has been queued. */
+  clear(): Promise<void>;
+  /** Puts the attachments of an unsent message back, for editing. */
+  restore(attachments: Attachment[]): Promise<void>;
+}
+
+/** A composer's attachments, stored under `draftKey` so that they survive a restart. */
+export function useAttachments(draftKey: string): AttachmentDraft {
+  const { t } = useTranslation(['media', 'common']);
+  const { store } = useSession();
+  const attachments = useLocalQuery(attachmentDraftQuery, draftKey).currentData ?? [];
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const remainingCount = MAX_ATTACHMENT_COUNT - attachments.length;
+  const picker = useFilePicker({
+    maxCount: remainingCount,
+    saveAttachment: (attachment) => addAttachments([attachment]),
+  });
+
+  function updateDraft(update: (current: Attachment[]) => Attachment[]): Promise<void> {
+    return updateAttachmentDraft(store, draftKey, update).catch(showErrorToast);
+  }
+
+  function addAttachments(addedAttachments: Attachment[]): Promise<void> {
+    return updateDraft((current) => [...current, ...addedAttachments]);
+  }
+
+  // A photo from the camera exists nowhere else, so its removal can be undone.
+  async function removeAttachment(attachment: Attachment): Promise<void> {
+    await updateDraft((current) => current.filter(({ id }) => id !== attachment.id));
+    showToast({
+      message: t('attach.removed'),
+      action: { label: t('common:actions.undo'), onPress: () => addAttachments([attachment]) },
+    });
+  }
+
+  return {
+    attachments,
+    hasAttachments: attachments.length > 0,
+    isPreparing: picker.isPreparing,
+    strip: (
+      <>
+        {(attachments.length > 0 || picker.isPreparing) && (
+          <AttachmentStrip
+            attachments={attachments}
+            isPreparing={picker.isPreparing}
+            onRemove={removeAttachment}
+          />
+        )}
+        <FileSourceSheet
+          picker={picker}
+          title={t('attach.title')}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
+      </>
+    ),
+    onAttach() {
+      if (remainingCount <= 0)
+        showToast({ tone: 'danger', message: t('errors.too_many_attachments') });
+      else if (!picker.isPreparing) setIsSheetVisible(true);
+    },
+    clear: () => updateDraft(() => []),
+    restore: addAttachments,
+  };
+}
