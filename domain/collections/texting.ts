@@ -60,6 +60,8 @@ export const messages = defineCollection({
     status: z.enum(['queued', 'sending', 'sent', 'delivered', 'failed']),
     /** The cause of status `failed`. */
     error_code: allowNull(z.string()),
+    /** How many times the server has posted the text to the carrier. */
+    attempt_count: z.int().default(0),
   }),
   indexes: [['conversation_id', 'created_at']],
   getSearchValues: (message) => [message.body],

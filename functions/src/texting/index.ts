@@ -1,3 +1,13 @@
 import type { Feature } from '@/functions/src/core/server';
+import { reconcileStalledSends } from './reconcileSends';
+import { updateSendQueue } from './sendQueue';
+import { sendText } from './sendText';
+import { notifyFailedDelivery } from './textNotifications';
+import { createTextingRouter } from './webhooks';
 
-export const textingFeature: Feature = {};
+export const textingFeature: Feature = {
+  writeHooks: [updateSendQueue, notifyFailedDelivery],
+  effects: [sendText],
+  scheduledJobs: [reconcileStalledSends],
+  createRouter: createTextingRouter,
+};

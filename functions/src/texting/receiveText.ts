@@ -1,0 +1,68 @@
+import { encodeNumberForId, getPhoneContactId } from '@/domain/collections/customers';
+import { getConversationId } from '@/domain/collections/texting';
+import { parseConsentKeyword, type ConsentKeyword } from '@/domain/consent';
+import type { PhoneContact, PhoneLine } from '@/domain/documents';
+import { normalizePhoneNumber } from '@/domain/phone';
+import { saveConversation, summarizeMessage } from '@/domain/texting/saveConversation';
+import { isTextableNumber } from '@/domain/texting/sendRestriction';
+import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
+import { recordInboundMedia } from '@/functions/src/mms/inboundMedia';
+import { applyConsentKeyword, setOptedOut } from './consentKeywords';
+import { notifyInboundText } from './textNotifications';
+
+export interface InboundText {
+  sid: string;
+  /** An E.164 number, a short code or an alphanumeric sender. */
+  from: string;
+  body: string;
+  media: { url: string; contentType: string }[];
+}
+
+/** Stores a customer's text once per `sid`. A text from a blocked number is dropped. */
+export async function receiveText(
+  transaction: ServerTransaction,
+  line: PhoneLine,
+  { sid, from, body, media }: InboundText,
+): Promise<void> {
+  const id = `in_${encodeNumberForId(sid)}`;
+  if (await transaction.readStored({ collection: 'messages', id })) return;
+
+  const { country } = await transaction.require('organisations', transaction.orgId);
+  const number = normalizePhoneNumber(from, country) ?? from;
+  const conversationId = getConversationId(line.id, number);
+  const [contact, previous] = await Promise.all([
+    transaction.get('phone_contacts', getPhoneContactId(transaction.orgId, number)),
+    transaction.get('conversations', conversationId),
+  ]);
+  const keyword = getEffectiveKeyword(body, contact);
+  if (contact?.blocked) {
+    if (keyword === 'opt_out') await setOptedOut(transaction, number, true);
+    return;
+  }
+
+  const message = await transaction.create('messages', id, {
+    conversation_id: conversationId,
+    line_id: line.id,
+    client_id: id,
+    direction: 'in',
+    author: 'customer',
+    body,
+    media: recordInboundMedia(transaction, id, media),
+    status: 'delivered',
+  });
+  const isConsentChange = keyword === 'opt_out' || keyword === 'opt_in';
+  const conversation = await saveConversation(transaction, message, number, {
+    last_message: summarizeMessage(message),
+    last_inbound_message_id: id,
+    unread_count: (previous?.unread_count ?? 0) + 1,
+    needs_reply: isTextableNumber(number) && !isConsentChange,
+  });
+  await notifyInboundText(transaction, conversation);
+  if (keyword) await applyConsentKeyword(transaction, conversation, keyword);
+}
+
+/** "Yes" and "Start" are ordinary texts from a customer who has not opted out. */
+function getEffectiveKeyword(body: string, contact: PhoneContact | null): ConsentKeyword | null {
+  const keyword = parseConsentKeyword(body);
+  return keyword === 'opt_in' && !contact?.opted_out ? null : keyword;
+}
