@@ -1,8 +1,66 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CallList } from '@/components/calls/CallList';
+import { ChatList } from '@/components/chat/ChatList';
+import { IconButton } from '@/components/common/IconButton';
+import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { Screen } from '@/components/common/layout/Screen';
+import type { TabScreenProps } from '@/components/navigation/routes';
+import { SyncBadge } from '@/components/session/SyncBadge';
+import { useWorkspace } from '@/components/session/contexts';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { LineFilter } from './LineFilter';
+import { ConversationList } from './texts/ConversationList';
+import { SEGMENTS, useSegmentCounts } from './useSegmentCounts';
 
-export function InboxScreen(): ReactElement {
-  const { t } = useTranslation('home');
-  return <GradientHeader variant="large" title={t('tabs.Inbox')} />;
+export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { myLines } = useWorkspace();
+  const { isStale } = useSyncStatus();
+  const { segment = 'texts', callFilter } = route.params ?? {};
+  const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
+  const lineId = myLines.find(({ id }) => id === selectedLineId)?.id ?? null;
+  const counts = useSegmentCounts(lineId);
+
+  return (
+    <Screen>
+      <GradientHeader
+        variant="large"
+        title={t('title')}
+        actions={
+          <>
+            {myLines.length > 1 && segment !== 'chats' && (
+              <LineFilter lineId={lineId} onChange={setSelectedLineId} />
+            )}
+            <IconButton
+              icon="search"
+              tone="header"
+              label={t('common:actions.search')}
+              onPress={() => navigation.navigate('Search')}
+            />
+          </>
+        }
+      >
+        {isStale && (
+          <View className="-mt-1 items-start">
+            <SyncBadge isOnHeader />
+          </View>
+        )}
+        <SegmentedControl
+          options={SEGMENTS.map((value) => ({
+            value,
+            label: t(`segments.${value}`),
+            count: counts[value] || undefined,
+          }))}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value, callFilter: undefined })}
+        />
+      </GradientHeader>
+      {segment === 'texts' && <ConversationList lineId={lineId} />}
+      {segment === 'calls' && <CallList lineId={lineId} initialFilter={callFilter} />}
+      {segment === 'chats' && <ChatList />}
+    </Screen>
+  );
 }

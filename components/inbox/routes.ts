@@ -1,4 +1,6 @@
-import type { ScreenDefinition } from '@/components/navigation/routes';
+import { MODAL_OPTIONS, defineScreen, type ScreenDefinition } from '@/components/navigation/routes';
+import { NewTextScreen } from './NewTextScreen';
+import { ConversationScreen } from './conversation/ConversationScreen';
 
 export type InboxTabParams =
   { segment?: 'texts' | 'calls' | 'chats'; callFilter?: 'all' | 'missed' } | undefined;
@@ -8,4 +10,11 @@ export type InboxRoutes = {
   NewText: undefined;
 };
 
-export const inboxScreens: ScreenDefinition[] = [];
+export const inboxScreens: ScreenDefinition[] = [
+  defineScreen({
+    name: 'Conversation',
+    component: ConversationScreen,
+    path: 'conversations/:lineId/:number',
+  }),
+  defineScreen({ name: 'NewText', component: NewTextScreen, options: MODAL_OPTIONS }),
+];

@@ -1,6 +1,6 @@
-import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { conversationCountQuery } from '@/services/inbox/inbox.queries';
+import { useSegmentCounts } from './useSegmentCounts';
 
 export function useInboxBadgeCount(): number {
-  return useLocalQuery(conversationCountQuery, { filter: 'unread', lineId: null }).data ?? 0;
+  const { texts, calls, chats } = useSegmentCounts(null);
+  return texts + calls + chats;
 }

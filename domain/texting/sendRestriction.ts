@@ -1,5 +1,5 @@
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
-import { getPhoneContactId } from '@/domain/collections/customers';
+import { findPhoneContact } from '@/domain/customers/phoneContacts';
 import type { PhoneContact } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
 import { phoneNumberSchema } from '@/domain/fields';
@@ -25,8 +25,7 @@ export async function findSendRestriction(
   transaction: DocumentTransaction,
   number: string,
 ): Promise<SendRestriction | null> {
-  const contactId = getPhoneContactId(transaction.orgId, number);
-  return getSendRestriction(number, await transaction.get('phone_contacts', contactId));
+  return getSendRestriction(number, await findPhoneContact(transaction, number));
 }
 
 export async function assertCanText(

@@ -1,5 +1,5 @@
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
-import { getPhoneContactId } from '@/domain/collections/customers';
+import { savePhoneContact } from '@/domain/customers/phoneContacts';
 import type { ConsentKeyword } from '@/domain/consent';
 import type { Conversation } from '@/domain/documents';
 import { formatPhoneNumber } from '@/domain/phone';
@@ -7,26 +7,15 @@ import { queueOutboundMessage } from '@/domain/texting/queueOutboundMessage';
 import { findSendRestriction } from '@/domain/texting/sendRestriction';
 import { getDay } from '@/domain/time';
 
-export async function setOptedOut(
-  transaction: DocumentTransaction,
-  number: string,
-  isOptedOut: boolean,
-): Promise<void> {
-  const contactId = getPhoneContactId(transaction.orgId, number);
-  if (await transaction.get('phone_contacts', contactId)) {
-    await transaction.update('phone_contacts', contactId, { opted_out: isOptedOut });
-  } else {
-    await transaction.create('phone_contacts', contactId, { number, opted_out: isOptedOut });
-  }
-}
-
 /** Records an opt-out or opt-in, and answers START and HELP. An opt-out gets no answer. */
 export async function applyConsentKeyword(
   transaction: DocumentTransaction,
   { id: conversationId, line_id, number }: Conversation,
   keyword: ConsentKeyword,
 ): Promise<void> {
-  if (keyword !== 'help') await setOptedOut(transaction, number, keyword === 'opt_out');
+  if (keyword !== 'help') {
+    await savePhoneContact(transaction, number, { opted_out: keyword === 'opt_out' });
+  }
   if (await findSendRestriction(transaction, number)) return;
 
   const { name, country, timezone } = await transaction.require('organisations', transaction.orgId);

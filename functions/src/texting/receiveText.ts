@@ -1,13 +1,14 @@
-import { encodeNumberForId, getPhoneContactId } from '@/domain/collections/customers';
+import { encodeNumberForId } from '@/domain/collections/customers';
 import { getConversationId } from '@/domain/collections/texting';
 import { parseConsentKeyword, type ConsentKeyword } from '@/domain/consent';
+import { findPhoneContact, savePhoneContact } from '@/domain/customers/phoneContacts';
 import type { PhoneContact, PhoneLine } from '@/domain/documents';
 import { normalizePhoneNumber } from '@/domain/phone';
 import { saveConversation, summarizeMessage } from '@/domain/texting/saveConversation';
 import { isTextableNumber } from '@/domain/texting/sendRestriction';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { recordInboundMedia } from '@/functions/src/mms/inboundMedia';
-import { applyConsentKeyword, setOptedOut } from './consentKeywords';
+import { applyConsentKeyword } from './consentKeywords';
 import { notifyInboundText } from './textNotifications';
 
 export interface InboundText {
@@ -31,12 +32,12 @@ export async function receiveText(
   const number = normalizePhoneNumber(from, country) ?? from;
   const conversationId = getConversationId(line.id, number);
   const [contact, previous] = await Promise.all([
-    transaction.get('phone_contacts', getPhoneContactId(transaction.orgId, number)),
+    findPhoneContact(transaction, number),
     transaction.get('conversations', conversationId),
   ]);
   const keyword = getEffectiveKeyword(body, contact);
   if (contact?.blocked) {
-    if (keyword === 'opt_out') await setOptedOut(transaction, number, true);
+    if (keyword === 'opt_out') await savePhoneContact(transaction, number, { opted_out: true });
     return;
   }
 

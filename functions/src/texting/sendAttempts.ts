@@ -1,3 +1,4 @@
+import { savePhoneContact } from '@/domain/customers/phoneContacts';
 import type { Message } from '@/domain/documents';
 import { findSendRestriction } from '@/domain/texting/sendRestriction';
 import { DAY_MS } from '@/domain/time';
@@ -6,7 +7,6 @@ import type { CarrierText } from '@/functions/src/carrier/messagesApi';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import type { Server } from '@/functions/src/core/server';
-import { setOptedOut } from './consentKeywords';
 
 export const SEND_ATTEMPTS_COLLECTION = 'send_attempts';
 export const UNCONFIRMED_ERROR_CODE = 'text_unconfirmed';
@@ -64,10 +64,7 @@ export async function claimMessage(
     to: conversation.number,
     body,
   };
-  transaction.setPrivate(SEND_ATTEMPTS_COLLECTION, attempt.id, {
-    ...attempt,
-    expires_at: new Date(transaction.nowMs + ATTEMPT_LIFETIME_MS),
-  });
+  saveSendAttempt(transaction, attempt);
   return attempt;
 }
 
@@ -79,15 +76,20 @@ export function recordAttemptResult(
   sid: string | null,
 ): Promise<void> {
   return runSystemTransaction(server, attempt.org_id, async (transaction) => {
-    if (sid && !attempt.sid) {
-      transaction.setPrivate(SEND_ATTEMPTS_COLLECTION, attempt.id, { ...attempt, sid });
-    }
+    if (sid && !attempt.sid) saveSendAttempt(transaction, { ...attempt, sid });
     const message = await transaction.get('messages', attempt.message_id);
     if (!message || getLatestAttemptId(message) !== attempt.id) return;
     if (!isStatusAdvance(message, result)) return;
     await transaction.update('messages', message.id, result);
-    if (result.error_code === 'opted_out') await setOptedOut(transaction, attempt.to, true);
+    if (result.error_code === 'opted_out') {
+      await savePhoneContact(transaction, attempt.to, { opted_out: true });
+    }
   });
+}
+
+function saveSendAttempt(transaction: ServerTransaction, attempt: SendAttempt): void {
+  const expires_at = new Date(attempt.claimed_at + ATTEMPT_LIFETIME_MS);
+  transaction.setPrivate(SEND_ATTEMPTS_COLLECTION, attempt.id, { ...attempt, expires_at });
 }
 
 function isStatusAdvance(message: Message, result: DeliveryResult): boolean {

@@ -1,0 +1,107 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CallEventRow } from '@/components/calls/CallEventRow';
+import { Screen } from '@/components/common/layout/Screen';
+import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
+import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
+import { EmptyState } from '@/components/common/states/EmptyState';
+import { useFormatters } from '@/components/session/useFormatters';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { getFirstName } from '@/domain/names';
+import type { ThreadItem } from '@/services/inbox/thread.queries';
+import { ConversationBanners } from './ConversationBanners';
+import { ConversationHeader } from './ConversationHeader';
+import { ConversationSkeleton } from './ConversationSkeleton';
+import { OlderTextsNotice } from './OlderTextsNotice';
+import { TextBubble } from './TextBubble';
+import { TextComposer, type TextComposerHandle, type TextComposerProps } from './TextComposer';
+import { TextMenu } from './TextMenu';
+import { useMarkRead } from './useMarkRead';
+import type { ThreadState } from './useThread';
+
+interface ConversationViewProps extends Omit<TextComposerProps, 'onSent' | 'ref'> {
+  thread: ThreadState;
+  /** The text at which the conversation opens. */
+  messageId?: string;
+}
+
+export function ConversationView({
+  thread,
+  messageId,
+  ...composerProps
+}: ConversationViewProps): ReactElement {
+  const { details, line } = composerProps;
+  const { t } = useTranslation('inbox');
+  const { formatDayLabel, formatPhone } = useFormatters();
+  const { isLoaded } = useSyncStatus();
+  const listRef = useRef<MessageListHandle>(null);
+  const composerRef = useRef<TextComposerHandle>(null);
+  const [menuTextId, setMenuTextId] = useState<string | null>(null);
+  const menuItem = thread.items?.find(({ id }) => id === menuTextId);
+  const customerFirstName = getFirstName(details.customer?.name ?? '');
+  useMarkRead(details.conversation);
+
+  function renderItem(item: ThreadItem): ReactElement {
+    if (item.kind === 'call') return <CallEventRow call={item.call} />;
+    return (
+      <TextBubble
+        text={item}
+        customerFirstName={customerFirstName}
+        isHighlighted={item.id === messageId}
+        onOpenMenu={setMenuTextId}
+      />
+    );
+  }
+
+  function renderEmptyState(): ReactElement | null {
+    if (!isLoaded || thread.olderStatus === 'loading') return <ConversationSkeleton />;
+    if (thread.olderStatus !== 'none' || details.restriction) return null;
+    return (
+      <EmptyState
+        isCompact
+        illustration="chat"
+        title={t('conversation.emptyTitle')}
+        message={t('conversation.emptyMessage', {
+          line: line.label,
+          number: formatPhone(line.number),
+        })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ConversationHeader details={details} line={line} />
+      <ConversationBanners details={details} />
+      <ThreadLayout
+        composer={
+          <TextComposer
+            {...composerProps}
+            ref={composerRef}
+            onSent={() => listRef.current?.scrollToNewest()}
+          />
+        }
+      >
+        <MessageList
+          ref={listRef}
+          items={thread.items ?? []}
+          getItemKey={({ id }) => id}
+          getItemType={({ kind }) => kind}
+          getDayLabel={({ created_at }) => formatDayLabel(created_at)}
+          renderItem={renderItem}
+          initialItemKey={messageId}
+          onLoadOlder={thread.loadOlder}
+          isLoadingOlder={thread.olderStatus === 'loading'}
+          header={<OlderTextsNotice status={thread.olderStatus} onRetry={thread.retry} />}
+          emptyState={renderEmptyState()}
+        />
+      </ThreadLayout>
+      <TextMenu
+        text={menuItem?.kind === 'text' ? menuItem : null}
+        canSend={details.restriction === null}
+        onEdit={async (body, attachments) => composerRef.current?.addToDraft(body, attachments)}
+        onClose={() => setMenuTextId(null)}
+      />
+    </Screen>
+  );
+}

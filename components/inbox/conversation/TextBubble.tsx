@@ -1,0 +1,76 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MessageBubble } from '@/components/common/messaging/MessageBubble';
+import type { BubbleVariant } from '@/components/common/messaging/BubbleBody';
+import { describeSender } from '@/components/inbox/messageText';
+import { MediaGrid } from '@/components/media/MediaGrid';
+import { useWorkspace } from '@/components/session/contexts';
+import { useFormatters } from '@/components/session/useFormatters';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { translateErrorCode } from '@/i18n/lookups';
+import type { ThreadText } from '@/services/inbox/threadTexts';
+import { ConfirmTextPrompt } from './ConfirmTextPrompt';
+import { useRetryText } from './useRetryText';
+
+interface TextBubbleProps {
+  text: ThreadText;
+  customerFirstName: string;
+  isHighlighted: boolean;
+  onOpenMenu: (textId: string) => void;
+}
+
+export const TextBubble = memo(function TextBubble({
+  text,
+  customerFirstName,
+  isHighlighted,
+  onOpenMenu,
+}: TextBubbleProps): ReactElement {
+  const { t } = useTranslation('inbox');
+  const workspace = useWorkspace();
+  const { formatTime } = useFormatters();
+  const { isOnline } = useSyncStatus();
+  const retryText = useRetryText();
+  const isFailed = text.status === 'failed';
+  const needsConfirmation = text.outboxStatus === 'needs_confirmation';
+  const openMenu = (): void => onOpenMenu(text.id);
+
+  function getStatusLabel(): string | undefined {
+    if (needsConfirmation) return t('conversation.needsConfirmation');
+    if (text.error_code === 'text_unconfirmed') return t('conversation.unconfirmed');
+    if (isFailed) return t('conversation.failed');
+    return text.outboxStatus && !isOnline ? t('conversation.waitingForSignal') : undefined;
+  }
+
+  return (
+    <>
+      <MessageBubble
+        variant={getVariant(text)}
+        text={text.body || (text.media.length === 0 ? t('preview.empty') : '')}
+        author={describeSender(text, workspace) ?? customerFirstName}
+        time={formatTime(text.created_at)}
+        status={text.author === 'customer' ? undefined : text.status}
+        statusLabel={getStatusLabel()}
+        errorMessage={isFailed ? translateErrorCode(text.error_code ?? 'unknown') : undefined}
+        attachments={
+          <MediaGrid
+            media={text.media}
+            parent={{ collection: 'messages', id: text.id }}
+            onLongPress={text.body || isFailed ? openMenu : undefined}
+          />
+        }
+        isHighlighted={isHighlighted}
+        onRetry={isFailed ? () => retryText(text) : undefined}
+        onPress={isFailed ? openMenu : undefined}
+        onLongPress={openMenu}
+      />
+      {needsConfirmation && <ConfirmTextPrompt text={text} />}
+    </>
+  );
+});
+
+function getVariant({ author, status, outboxStatus }: ThreadText): BubbleVariant {
+  if (author === 'customer') return 'incoming';
+  if (status === 'failed') return 'failed';
+  if (author === 'ai') return 'assistant';
+  return outboxStatus ? 'queued' : 'outgoing';
+}

@@ -1,0 +1,74 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
+import { showToast } from '@/components/common/overlays/toast';
+import { useSession } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
+import { useFormatters } from '@/components/session/useFormatters';
+import type { Attachment } from '@/domain/collections/media';
+import { translateErrorCode } from '@/i18n/lookups';
+import type { ThreadText } from '@/services/inbox/threadTexts';
+import { useDiscardText } from './useDiscardText';
+import { useRetryText } from './useRetryText';
+
+interface TextMenuProps {
+  /** Null hides the sheet. */
+  text: ThreadText | null;
+  /** False while the composer is disabled. */
+  canSend: boolean;
+  onEdit: (body: string, attachments: Attachment[]) => Promise<void>;
+  onClose: () => void;
+}
+
+export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): ReactElement {
+  const { t } = useTranslation(['inbox', 'common']);
+  const { outbox } = useSession();
+  const { formatDayAndTime } = useFormatters();
+  const retryText = useRetryText();
+  const discardText = useDiscardText();
+
+  async function copyText(body: string): Promise<void> {
+    await setStringAsync(body);
+    showToast({ message: t('common:copied') });
+  }
+
+  /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
+  async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
+    await onEdit(body, outboxStatus ? media : []);
+    if (outboxStatus) await outbox.discard(id).catch(showErrorToast);
+  }
+
+  const actions: SheetAction[] = [];
+  if (text?.status === 'failed' && canSend) {
+    actions.push(
+      { label: t('common:actions.tryAgain'), icon: 'refresh', onPress: () => retryText(text) },
+      { label: t('actions.editText'), icon: 'create', onPress: () => editText(text) },
+    );
+  }
+  if (text?.body) {
+    actions.push({
+      label: t('actions.copyText'),
+      icon: 'copy',
+      onPress: () => copyText(text.body),
+    });
+  }
+  if (text?.outboxStatus === 'failed') {
+    actions.push({
+      label: t('common:actions.discard'),
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => discardText(text.id),
+    });
+  }
+
+  return (
+    <ActionSheet
+      isVisible={text !== null}
+      onClose={onClose}
+      title={text ? formatDayAndTime(text.created_at) : ''}
+      subtitle={text?.error_code ? translateErrorCode(text.error_code) : undefined}
+      actions={actions}
+    />
+  );
+}

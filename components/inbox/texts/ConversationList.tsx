@@ -1,0 +1,82 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChipGroup } from '@/components/common/controls/ChipGroup';
+import { SectionedList } from '@/components/common/lists/SectionedList';
+import { ErrorState } from '@/components/common/states/ErrorState';
+import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import {
+  conversationCountQuery,
+  conversationListQuery,
+  type ConversationFilter,
+  type ConversationListItem,
+} from '@/services/inbox/inbox.queries';
+import { ConversationRow } from './ConversationRow';
+import { ConversationRowMenu } from './ConversationRowMenu';
+import { EmptyConversationList } from './EmptyConversationList';
+
+const PAGE_SIZE = 25;
+
+export function ConversationList({ lineId }: { lineId: string | null }): ReactElement {
+  const { t } = useTranslation('inbox');
+  const { isLoaded } = useSyncStatus();
+  const refresh = useRefresh();
+  const [filter, setFilter] = useState<ConversationFilter>('all');
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [menuItem, setMenuItem] = useState<ConversationListItem | null>(null);
+  const { data, isError, refetch } = useLocalQuery(conversationListQuery, {
+    lineId,
+    filter,
+    limit,
+  });
+  const unread = useLocalQuery(conversationCountQuery, { filter: 'unread', lineId });
+  const needsReply = useLocalQuery(conversationCountQuery, { filter: 'needsReply', lineId });
+  const sections = useMemo(() => [{ key: 'conversations', items: data ?? [] }], [data]);
+  const renderItem = useCallback(
+    (item: ConversationListItem) => <ConversationRow item={item} onLongPress={setMenuItem} />,
+    [],
+  );
+
+  function renderEmptyState(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (!data || !isLoaded) return <ListSkeleton hasMargin={false} />;
+    return <EmptyConversationList filter={filter} lineId={lineId} />;
+  }
+
+  const isInboxEmpty = filter === 'all' && data?.length === 0 && isLoaded;
+  const filterChips = (
+    <ChipGroup
+      variant="outlined"
+      options={[
+        { value: 'all', label: t('filters.all') },
+        { value: 'unread', label: t('filters.unread'), count: unread.data || undefined },
+        {
+          value: 'needsReply',
+          label: t('filters.needsReply'),
+          count: needsReply.data || undefined,
+        },
+      ]}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
+  return (
+    <>
+      <SectionedList
+        sections={sections}
+        getItemKey={getItemKey}
+        renderItem={renderItem}
+        header={isInboxEmpty ? null : filterChips}
+        emptyState={renderEmptyState()}
+        onRefresh={refresh}
+        onEndReached={() => data?.length === limit && setLimit(limit + PAGE_SIZE)}
+      />
+      <ConversationRowMenu item={menuItem} onClose={() => setMenuItem(null)} />
+    </>
+  );
+}
+
+function getItemKey(item: ConversationListItem): string {
+  return item.id;
+}

@@ -1,0 +1,133 @@
+import { getPhoneContactId } from '@/domain/collections/customers';
+import { getConversationId } from '@/domain/collections/texting';
+import type { Call, Conversation, Customer } from '@/domain/documents';
+import { getSendRestriction, type SendRestriction } from '@/domain/texting/sendRestriction';
+import { customerQuery } from '@/services/customers/customers.queries';
+import type { StoreReader } from '@/services/store/StoreReader';
+import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
+import { getPageBoundary, type PagedList } from '@/services/sync/olderPages';
+import { listOutboxTexts } from './outboxTexts';
+import { mergeOutboxTexts, type ThreadText } from './threadTexts';
+
+/** How many earlier texts are read with the one at which a conversation opens. */
+const ANCHOR_CONTEXT_COUNT = 20;
+
+/** Identifies a conversation, whether or not it exists yet. */
+export interface ConversationKey {
+  lineId: string;
+  number: string;
+}
+
+export interface ConversationDetails extends ConversationKey {
+  /** Null before the first text. */
+  conversation: Conversation | null;
+  customer: Customer | null;
+  restriction: SendRestriction | null;
+  isBlocked: boolean;
+}
+
+export type ThreadItem = ThreadText | { kind: 'call'; id: string; created_at: number; call: Call };
+
+export interface Thread {
+  conversationId: string;
+  /** Oldest first. */
+  items: ThreadItem[];
+  storedMessageCount: number;
+  hasOlderStored: boolean;
+  /** Set when every stored text is in `items`, and the server has texts from before this instant. */
+  serverBoundaryMs: number | null;
+}
+
+interface ThreadArgument extends ConversationKey {
+  limit: number;
+  /** `limit` is raised to include this message. */
+  anchorMessageId?: string;
+}
+
+export function getMessagePagedList({ lineId, number }: ConversationKey): Omit<PagedList, 'orgId'> {
+  const filters = { conversation_id: getConversationId(lineId, number) };
+  return { collection: 'messages', scopeId: lineId, filters };
+}
+
+export const conversationDetailsQuery = defineQuery({
+  name: 'conversationDetails',
+  tables: ['conversations', 'customers', 'phone_contacts'],
+  async run(context, { lineId, number }: ConversationKey): Promise<ConversationDetails> {
+    const [conversation, contact] = await Promise.all([
+      context.store.get('conversations', getConversationId(lineId, number)),
+      context.store.get('phone_contacts', getPhoneContactId(context.orgId, number)),
+    ]);
+    const customerId = contact?.customer_id ?? conversation?.customer_id ?? null;
+    return {
+      lineId,
+      number,
+      conversation,
+      customer: await customerQuery.run(context, customerId),
+      restriction: getSendRestriction(number, contact),
+      isBlocked: contact?.blocked ?? false,
+    };
+  },
+});
+
+/** A conversation's newest texts, with the calls of the same line and number between them. */
+export const threadQuery = defineQuery({
+  name: 'conversationThread',
+  tables: ['messages', 'calls', 'outbox', 'page_boundaries', 'conversations'],
+  async run(context, argument: ThreadArgument): Promise<Thread> {
+    const { store } = context;
+    const conversationId = getConversationId(argument.lineId, argument.number);
+    const limit = Math.max(argument.limit, await getAnchorLimit(store, argument.anchorMessageId));
+    const rows = await store.list(
+      'messages',
+      `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC LIMIT ?`,
+      [conversationId, limit + 1],
+    );
+    const hasOlderStored = rows.length > limit;
+    const messages = rows.slice(0, limit).reverse();
+    const calls = await store.list(
+      'calls',
+      `WHERE data ->> 'number' = ? AND data ->> 'started_at' > ? AND data ->> 'line_id' = ?`,
+      [argument.number, rows[limit]?.created_at ?? 0, argument.lineId],
+    );
+    const outboxTexts = (await listOutboxTexts(store)).filter(
+      (text) => text.conversationId === conversationId,
+    );
+    const items: ThreadItem[] = [
+      ...mergeOutboxTexts(messages, outboxTexts, context),
+      ...calls.map((call) => ({
+        kind: 'call' as const,
+        id: call.id,
+        created_at: call.started_at,
+        call,
+      })),
+    ];
+    return {
+      conversationId,
+      items: items.sort((left, right) => left.created_at - right.created_at),
+      storedMessageCount: messages.length,
+      hasOlderStored,
+      serverBoundaryMs: hasOlderStored ? null : await findServerBoundary(context, argument),
+    };
+  },
+});
+
+async function getAnchorLimit(store: StoreReader, messageId: string | undefined): Promise<number> {
+  const anchor = messageId ? await store.get('messages', messageId) : null;
+  if (!anchor) return 0;
+  const laterCount = await store.count(
+    'messages',
+    `WHERE data ->> 'conversation_id' = ? AND data ->> 'created_at' >= ?`,
+    [anchor.conversation_id, anchor.created_at],
+  );
+  return laterCount + ANCHOR_CONTEXT_COUNT;
+}
+
+async function findServerBoundary(
+  { store, orgId }: QueryContext,
+  key: ConversationKey,
+): Promise<number | null> {
+  const conversation = await store.get('conversations', getConversationId(key.lineId, key.number));
+  const boundary = await getPageBoundary(store, { ...getMessagePagedList(key), orgId });
+  if (!conversation || !boundary?.hasMore) return null;
+  return conversation.created_at < boundary.instantMs ? boundary.instantMs : null;
+}

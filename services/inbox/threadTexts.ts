@@ -1,0 +1,47 @@
+import type { Message } from '@/domain/documents';
+import { createMedia } from '@/domain/media/attachments';
+import type { Account } from '@/services/auth/account';
+import type { OutboxText } from './outboxTexts';
+
+export interface ThreadText extends Pick<
+  Message,
+  'id' | 'created_at' | 'author' | 'user_id' | 'body' | 'media' | 'status' | 'error_code'
+> {
+  kind: 'text';
+  /** Null once the server has the text. */
+  outboxStatus: OutboxText['status'] | null;
+}
+
+/** Adds the texts that failed in the outbox, which have no row in `messages`. */
+export function mergeOutboxTexts(
+  messages: Message[],
+  outboxTexts: OutboxText[],
+  account: Account,
+): ThreadText[] {
+  const storedTexts = messages.map((message): ThreadText => {
+    // After a lost acknowledgement, the server's copy arrives while the entry is still queued.
+    const entry =
+      message.version === 0 ? outboxTexts.find(({ client_id }) => client_id === message.id) : null;
+    return { ...message, kind: 'text', outboxStatus: entry?.status ?? null };
+  });
+  const failedTexts = outboxTexts.filter(
+    ({ status, client_id }) => status === 'failed' && !messages.some(({ id }) => id === client_id),
+  );
+  return [...storedTexts, ...failedTexts.map((entry) => createFailedText(entry, account))];
+}
+
+function createFailedText(entry: OutboxText, { userId, orgId }: Account): ThreadText {
+  const sender = { id: userId, org_id: orgId };
+  return {
+    kind: 'text',
+    id: entry.client_id,
+    created_at: entry.created_at,
+    author: 'user',
+    user_id: userId,
+    body: entry.input.body,
+    media: entry.input.attachments.map((attachment) => createMedia(attachment, sender)),
+    status: 'failed',
+    error_code: entry.error_code,
+    outboxStatus: 'failed',
+  };
+}
