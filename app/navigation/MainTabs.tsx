@@ -6,8 +6,10 @@ import { FloatingBar } from '@/components/common/layout/FloatingBar';
 import { TabBar } from '@/components/common/layout/TabBar';
 import { createTabBarIcon } from '@/components/common/layout/createTabBarIcon';
 import { ErrorBoundary } from '@/components/common/states/ErrorBoundary';
+import { CreateButton } from '@/components/home/CreateButton';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { InboxScreen } from '@/components/inbox/InboxScreen';
+import { useInboxBadgeCount } from '@/components/inbox/useInboxBadgeCount';
 import type { TabRoutes } from '@/components/navigation/routes';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
@@ -25,6 +27,7 @@ const TAB_ICONS = {
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation('home');
+  const inboxBadgeCount = useInboxBadgeCount();
   return (
     <>
       <Tab.Navigator
@@ -37,13 +40,18 @@ export function MainTabs(): ReactElement {
         })}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen name="Inbox" component={InboxScreen} />
+        <Tab.Screen
+          name="Inbox"
+          component={InboxScreen}
+          options={{ tabBarBadge: inboxBadgeCount }}
+        />
         <Tab.Screen name="Schedule" component={ScheduleScreen} />
         <Tab.Screen name="Board" component={BoardScreen} />
         <Tab.Screen name="Tasks" component={TasksScreen} />
       </Tab.Navigator>
       <FloatingBar>
         <OutboxPill />
+        <CreateButton />
       </FloatingBar>
     </>
   );

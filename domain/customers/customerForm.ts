@@ -19,12 +19,29 @@ export type CustomerFormValues = {
   name: string;
   email: string;
   phones: { number: string }[];
-  sites: Site[];
+  sites: { location: Omit<Site, 'site_notes'>; site_notes: string }[];
   aliases: string[];
 };
 
 export const BLANK_PHONE = { number: '' };
-export const BLANK_SITE: Site = { address: '', lat: null, lng: null, site_notes: '' };
+export const BLANK_SITE = { location: { address: '', lat: null, lng: null }, site_notes: '' };
+
+const siteField = z
+  .object({
+    location: z
+      .object({
+        address: z.string().trim(),
+        lat: z.number().nullable(),
+        lng: z.number().nullable(),
+      })
+      .refine(({ address }) => address.length <= ADDRESS_MAX_LENGTH, 'too_long'),
+    site_notes: createTextField(SITE_NOTES_MAX_LENGTH),
+  })
+  .refine(({ location, site_notes }) => location.address !== '' || site_notes === '', {
+    path: ['location'],
+    message: 'site_notes_need_address',
+  })
+  .transform(({ location, site_notes }) => ({ ...location, site_notes }));
 
 /** Assigns the text of a search that found nobody to the field that it belongs in. */
 export function parseNameOrPhone(text: string): QuickCustomerValues {
@@ -51,17 +68,6 @@ export function createCustomerFormSchema(
       normalizePhoneNumber(text, region),
     'invalid_phone',
   );
-  const siteField = z
-    .object({
-      address: createTextField(ADDRESS_MAX_LENGTH),
-      lat: z.number().nullable(),
-      lng: z.number().nullable(),
-      site_notes: createTextField(SITE_NOTES_MAX_LENGTH),
-    })
-    .refine((site) => site.address !== '' || site.site_notes === '', {
-      path: ['address'],
-      message: 'site_notes_need_address',
-    });
   return z
     .object({
       name: createTextField(NAME_MAX_LENGTH),
@@ -88,11 +94,12 @@ export function getCustomerFormValues(
   region: string,
 ): CustomerFormValues {
   const phones = details.phones.map((number) => ({ number: formatPhoneNumber(number, region) }));
+  const sites = details.sites.map(({ site_notes, ...location }) => ({ location, site_notes }));
   return {
     name: details.name,
     email: details.email ?? '',
     phones: phones.length > 0 ? phones : [BLANK_PHONE],
-    sites: details.sites.length > 0 ? details.sites : [BLANK_SITE],
+    sites: sites.length > 0 ? sites : [BLANK_SITE],
     aliases: details.aliases,
   };
 }

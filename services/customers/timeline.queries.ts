@@ -1,6 +1,6 @@
 import { defineQuery } from '@/services/store/defineQuery';
 import type { StoreReader } from '@/services/store/StoreReader';
-import { getPageBoundary, type PagedList } from '@/services/sync/olderPages';
+import { getPageBoundary, type PageBoundary, type PagedList } from '@/services/sync/olderPages';
 import {
   listCallEntries,
   listCardEntries,
@@ -11,13 +11,18 @@ import {
   type TimelineEntry,
 } from './timelineEntries';
 
+interface IncompleteList extends PagedList {
+  /** Moves with each page that is loaded. */
+  boundary: PageBoundary;
+}
+
 export interface Timeline {
   /** Newest first. */
   entries: TimelineEntry[];
   /** A higher `limit` returns more entries. */
   hasMore: boolean;
   /** The lists of texts and calls whose older pages, on the server, may belong among `entries`. */
-  incompleteLists: PagedList[];
+  incompleteLists: IncompleteList[];
 }
 
 /** Everything that happened with a customer. Texts and calls come only from the user's lines. */
@@ -82,11 +87,12 @@ async function filterIncompleteLists(
   store: StoreReader,
   lists: PagedList[],
   sinceMs: number,
-): Promise<PagedList[]> {
-  const incompleteLists: PagedList[] = [];
+): Promise<IncompleteList[]> {
+  const incompleteLists: IncompleteList[] = [];
   for (const list of lists) {
     const boundary = await getPageBoundary(store, list);
-    if (boundary?.hasMore && boundary.instantMs > sinceMs) incompleteLists.push(list);
+    if (boundary?.hasMore && boundary.instantMs > sinceMs)
+      incompleteLists.push({ ...list, boundary });
   }
   return incompleteLists;
 }

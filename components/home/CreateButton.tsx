@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FloatingActionButton } from '@/components/common/layout/FloatingActionButton';
+import { ActionSheet } from '@/components/common/overlays/ActionSheet';
+import { useWorkspace } from '@/components/session/contexts';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
+
+const ACTIONS = [
+  { route: 'NewText', icon: 'chatbubble', tone: 'accent', needsLine: true },
+  { route: 'DialPad', icon: 'call', tone: 'success', needsLine: true },
+  { route: 'NewVisit', icon: 'calendar', tone: 'info', needsLine: false },
+  { route: 'NewLead', icon: 'person-add', tone: 'accent', needsLine: false },
+  { route: 'NewNote', icon: 'document-text', tone: 'warning', needsLine: false },
+  { route: 'NewTodo', icon: 'checkbox', tone: 'success', needsLine: false },
+] as const;
+
+/** The floating "+" and its sheet. */
+export function CreateButton(): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { myLines } = useWorkspace();
+  const { isOnline } = useSyncStatus();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [firstLine, secondLine] = myLines.map((line) => line.label);
+
+  function getSubtitle({ route, needsLine }: (typeof ACTIONS)[number]): string {
+    if (needsLine && myLines.length === 0) return t('create.noLine');
+    if (route === 'DialPad' && !isOnline) return t('create.offline');
+    if (route === 'NewText' && myLines.length === 1) return t('create.fromOneLine', { firstLine });
+    if (route === 'NewText' && myLines.length === 2)
+      return t('create.fromTwoLines', { firstLine, secondLine });
+    return t(`create.actions.${route}.subtitle`);
+  }
+
+  return (
+    <>
+      <FloatingActionButton label={t('create.title')} onPress={() => setIsSheetVisible(true)} />
+      <ActionSheet
+        isLarge
+        isVisible={isSheetVisible}
+        title={t('create.title')}
+        onClose={() => setIsSheetVisible(false)}
+        actions={ACTIONS.map((action) => ({
+          icon: action.icon,
+          tone: action.tone,
+          label: t(`create.actions.${action.route}.label`),
+          subtitle: getSubtitle(action),
+          isDisabled: action.needsLine && myLines.length === 0,
+          onPress: () => navigation.navigate(action.route),
+        }))}
+      />
+    </>
+  );
+}
