@@ -4,6 +4,7 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createApp } from '@/app/createApp';
 import { createDevEnvironment, createEmulatorBackend } from '@/dev/devBackend';
 import { createFirebaseClients } from '@/native/firebaseClients';
+import { waitUntilUnlocked } from './calls/LockScreen';
 import { createPreviewAdapters } from './createPreviewAdapters';
 import { previewAddresses } from './previewAddresses';
 
@@ -13,4 +14,5 @@ const backend = createEmulatorBackend(
   previewAddresses,
 );
 
-registerRootComponent(createApp(environment, backend, createPreviewAdapters(environment)));
+const App = createApp(environment, backend, createPreviewAdapters(environment));
+void waitUntilUnlocked().then(() => registerRootComponent(App));

@@ -1,5 +1,5 @@
 import type { Customer } from '@/domain/documents';
-import { formatPhoneNumber, normalizePhoneNumber } from '@/domain/phone';
+import { formatPhoneNumber } from '@/domain/phone';
 
 const WITHHELD_CALLER_NAME = 'No caller ID';
 
@@ -7,10 +7,10 @@ const WITHHELD_CALLER_NAME = 'No caller ID';
 const WITHHELD_NUMBERS = ['+266696687', '+7378742833', '+86282452253', '+8656696', '+2562533'];
 
 /** Returns the E.164 number in a webhook's `From`, or null if the caller withheld it. */
-export function parseCallerNumber(from: string, region: string): string | null {
+export function parseCallerNumber(from: string): string | null {
   if (WITHHELD_NUMBERS.includes(from)) return null;
-  // A newly assigned range is a real caller before the library's metadata lists it.
-  return normalizePhoneNumber(from, region) ?? (/^\+[1-9]\d{6,14}$/.test(from) ? from : null);
+  // Only the format is checked: a newly assigned range is real before the library's metadata lists it.
+  return /^\+[1-9]\d{6,14}$/.test(from) ? from : null;
 }
 
 /** The name on the native call screen, in notifications and in the call history. */

@@ -8,6 +8,8 @@ const ringAttemptSchema = z.object({
   user_ids: z.array(idSchema),
   declined_user_ids: z.array(idSchema),
   answered_by: allowNull(idSchema),
+  /** The carrier's id of the SIP leg that won, which tells a member's two phones apart. */
+  answered_leg_id: allowNull(z.string()),
   transferred_by: allowNull(idSchema),
   expires_at: instantSchema,
 });
