@@ -28,6 +28,7 @@ export const visits = defineCollection({
     cancel_reason: allowNull(z.string()),
     /** True once the reminder for the current `start` has been sent or found unsendable. */
     reminder_handled: z.boolean().default(false),
+    review_requested_at: allowNull(instantSchema),
   }),
   indexes: [['start'], ['assignee_id', 'status', 'start'], ['customer_id', 'start'], ['card_id']],
   getSearchValues: (visit) => [visit.title, visit.address, visit.outcome_note, visit.cancel_reason],

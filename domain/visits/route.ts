@@ -69,6 +69,17 @@ export function buildRoute<Item extends Visit>(
   });
 }
 
+/** Builds each assignee's route, and returns the stops of all of them. */
+export function buildTeamRoutes<Item extends Visit>(
+  visits: Item[],
+  drives: DrivesByLeg,
+  nowMs: number,
+): RouteStop<Item>[] {
+  return [...groupByAssignee(visits).values()].flatMap((routeVisits) =>
+    buildRoute(routeVisits, drives, nowMs),
+  );
+}
+
 function buildApproach(origin: Visit, visit: Visit, drives: DrivesByLeg, nowMs: number): Approach {
   const drive = findDrive(drives, origin, visit);
   const gapMin = Math.floor((visit.start - getVisitEndMs(origin)) / MINUTE_MS);

@@ -1,5 +1,5 @@
 import type { Visit } from '@/domain/documents';
-import { MINUTE_MS, addDays, getDay, getDayRange, getInstant, type TimeRange } from '@/domain/time';
+import { MINUTE_MS, addDays, getDayRange, getInstant, type TimeRange } from '@/domain/time';
 import { findDrive, getLeg, type Coordinates, type DrivesByLeg, type Leg } from './locations';
 import { listRouteVisits } from './route';
 import { getVisitEndMs, roundUpToMinutes } from './visitTime';
@@ -7,6 +7,7 @@ import { getVisitEndMs, roundUpToMinutes } from './visitTime';
 export const SEARCH_DAY_COUNT = 14;
 const WORKDAY_START_MINUTE = 8 * 60;
 const WORKDAY_END_MINUTE = 18 * 60;
+const MIN_NOTICE_MS = 10 * MINUTE_MS;
 const WEEKEND_DAYS = [0, 6];
 const SUGGESTION_COUNT = 3;
 const MAX_GAP_COUNT = 8;
@@ -26,6 +27,7 @@ export interface SuggestedTime {
 }
 
 interface GapSearch {
+  firstDay: string;
   nowMs: number;
   timezone: string;
   durationMin: number;
@@ -33,8 +35,7 @@ interface GapSearch {
 
 /** Returns the first gaps in one assignee's working hours that are at least `durationMin` long. */
 export function findScheduleGaps(visits: Visit[], search: GapSearch): ScheduleGap[] {
-  const today = getDay(search.nowMs, search.timezone);
-  return Array.from({ length: SEARCH_DAY_COUNT }, (_, index) => addDays(today, index))
+  return Array.from({ length: SEARCH_DAY_COUNT }, (_, index) => addDays(search.firstDay, index))
     .flatMap((day) => listDayGaps(visits, day, search))
     .filter(({ startMs, endMs }) => endMs - startMs >= search.durationMin * MINUTE_MS)
     .slice(0, MAX_GAP_COUNT);
@@ -48,7 +49,7 @@ function listDayGaps(visits: Visit[], day: string, { nowMs, timezone }: GapSearc
   );
   if (dayVisits.length === 0 && WEEKEND_DAYS.includes(new Date(day).getUTCDay())) return [];
 
-  const openMs = Math.max(nowMs, getInstant(day, WORKDAY_START_MINUTE, timezone));
+  const openMs = Math.max(nowMs + MIN_NOTICE_MS, getInstant(day, WORKDAY_START_MINUTE, timezone));
   const closeMs = getInstant(day, WORKDAY_END_MINUTE, timezone);
   return [...dayVisits, null].map((nextVisit, index) => ({
     startMs: Math.max(openMs, ...dayVisits.slice(0, index).map(getVisitEndMs)),

@@ -6,6 +6,9 @@ export const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 480;
 export const DEFAULT_DURATION_MIN = 60;
 
+/** "Tue, Jan 12 at 9:00 AM". Texts name the date, as "tomorrow" is wrong once it is read late. */
+export const VISIT_TIME_PATTERN = "EEE, MMM d 'at' h:mm a";
+
 export const durationSchema = z.int().min(MIN_DURATION_MIN).max(MAX_DURATION_MIN);
 
 export type VisitTime = Pick<Visit, 'start' | 'duration_min'>;
@@ -15,6 +18,10 @@ export type VisitSlot = VisitTime & Pick<Visit, 'assignee_id'> & { id?: string }
 
 export function getVisitEndMs({ start, duration_min }: VisitTime): number {
   return start + duration_min * MINUTE_MS;
+}
+
+export function isSameTime(first: VisitTime, second: VisitTime): boolean {
+  return first.start === second.start && first.duration_min === second.duration_min;
 }
 
 export function needsOutcome(visit: Visit, nowMs: number): boolean {

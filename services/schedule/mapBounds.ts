@@ -12,7 +12,10 @@ export function getMapBounds({ markers, lines }: Pick<RouteMapProps, 'markers' |
   ne: Position;
   sw: Position;
 } {
-  const positions = [...markers.map(({ position }) => position), ...lines.flatMap(({ path }) => path)];
+  const positions = [
+    ...markers.map(({ position }) => position),
+    ...lines.flatMap(({ path }) => path),
+  ];
   const longitudes = positions.map(([lng]) => lng);
   const latitudes = positions.map(([, lat]) => lat);
   return {

@@ -41,7 +41,11 @@ export const visitCountsQuery = defineQuery({
       ranges
         .map(buildRangeCondition)
         .map(({ condition, parameters }) =>
-          store.count('visits', `WHERE ${condition} AND data ->> 'status' != 'cancelled'`, parameters),
+          store.count(
+            'visits',
+            `WHERE ${condition} AND data ->> 'status' != 'cancelled'`,
+            parameters,
+          ),
         ),
     ),
 });

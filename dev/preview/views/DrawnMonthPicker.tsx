@@ -13,7 +13,10 @@ import { PickerCell } from './PickerCell';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
-export function DrawnMonthPicker({ value, onChange }: Pick<InlinePickerProps, 'value' | 'onChange'>): ReactElement {
+export function DrawnMonthPicker({
+  value,
+  onChange,
+}: Pick<InlinePickerProps, 'value' | 'onChange'>): ReactElement {
   const [month, setMonth] = useState(() => startOfMonth(value));
   return (
     <View className="gap-2">
@@ -21,17 +24,36 @@ export function DrawnMonthPicker({ value, onChange }: Pick<InlinePickerProps, 'v
         <AppText variant="headline" className="flex-1">
           {format(month, 'MMMM yyyy')}
         </AppText>
-        <IconButton icon="chevron-back" tone="accent" label="Previous month" onPress={() => setMonth(addMonths(month, -1))} />
-        <IconButton icon="chevron-forward" tone="accent" label="Next month" onPress={() => setMonth(addMonths(month, 1))} />
+        <IconButton
+          icon="chevron-back"
+          tone="accent"
+          label="Previous month"
+          onPress={() => setMonth(addMonths(month, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          tone="accent"
+          label="Next month"
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
       </View>
       <View className="flex-row">
         {WEEKDAYS.map((weekday) => (
-          <AppText key={weekday} variant="caption" color="textSecondary" className="flex-1 text-center">
+          <AppText
+            key={weekday}
+            variant="caption"
+            color="textSecondary"
+            className="flex-1 text-center"
+          >
             {weekday}
           </AppText>
         ))}
       </View>
-      <View role="radiogroup" aria-label="Day" className="min-h-[264px] flex-row flex-wrap content-start">
+      <View
+        role="radiogroup"
+        aria-label="Day"
+        className="min-h-[264px] flex-row flex-wrap content-start"
+      >
         <View style={{ width: `${(100 * month.getDay()) / WEEKDAYS.length}%` }} />
         {eachDayOfInterval({ start: month, end: endOfMonth(month) }).map((date) => (
           <PickerCell

@@ -32,7 +32,10 @@ export function DrawnRouteMap({ markers, lines }: RouteMapProps): ReactElement {
       <View className="absolute inset-0">
         <Svg width="100%" height="100%">
           {lines.map(({ id, path, color }) => {
-            const points = path.map(projectPosition).map(({ left, top }) => `${left},${top}`).join(' ');
+            const points = path
+              .map(projectPosition)
+              .map(({ left, top }) => `${left},${top}`)
+              .join(' ');
             return (
               <G key={id} fill="none" strokeLinecap="round" strokeLinejoin="round">
                 <Polyline points={points} stroke={colors.surface} strokeWidth={7} />
@@ -43,7 +46,11 @@ export function DrawnRouteMap({ markers, lines }: RouteMapProps): ReactElement {
         </Svg>
       </View>
       {markers.map(({ id, position, content }) => (
-        <View key={id} className="absolute h-0 w-0 items-center justify-center" style={projectPosition(position)}>
+        <View
+          key={id}
+          className="absolute h-0 w-0 items-center justify-center"
+          style={projectPosition(position)}
+        >
           {content}
         </View>
       ))}

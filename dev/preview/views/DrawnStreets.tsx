@@ -9,7 +9,10 @@ const RIVER_PATH = 'M-10 14C50 10 80 52 140 62s80 50 130 54 70-8 100 8';
 const HIGHWAYS_PATH = 'M84-10C74 50 44 110 30 190M246-10c-6 70-40 120-50 200';
 
 function createGridPath(spacing: number): string {
-  const offsets = Array.from({ length: Math.ceil(560 / spacing) }, (_, index) => index * spacing - 100);
+  const offsets = Array.from(
+    { length: Math.ceil(560 / spacing) },
+    (_, index) => index * spacing - 100,
+  );
   return offsets.map((offset) => `M${offset} -100V300M-100 ${offset}H460`).join('');
 }
 
@@ -28,7 +31,12 @@ export function DrawnStreets(): ReactElement {
       <G fill="none">
         <Path d={RIVER_PATH} stroke={colors.infoSubtle} strokeWidth={13} />
         <Path d={RIVER_PATH} stroke={colors.info} strokeWidth={13} opacity={0.16} />
-        <Path d={HIGHWAYS_PATH} stroke={isDark ? colors.borderStrong : colors.warningSolid} strokeWidth={4} opacity={0.3} />
+        <Path
+          d={HIGHWAYS_PATH}
+          stroke={isDark ? colors.borderStrong : colors.warningSolid}
+          strokeWidth={4}
+          opacity={0.3}
+        />
       </G>
     </Svg>
   );

@@ -11,7 +11,13 @@ interface PickerCellProps {
   onPress: () => void;
 }
 
-export function PickerCell({ text, label = text, columnCount, isSelected, onPress }: PickerCellProps): ReactElement {
+export function PickerCell({
+  text,
+  label = text,
+  columnCount,
+  isSelected,
+  onPress,
+}: PickerCellProps): ReactElement {
   return (
     <SelectionPressable
       role="radio"
@@ -21,8 +27,14 @@ export function PickerCell({ text, label = text, columnCount, isSelected, onPres
       className="items-center"
       style={{ width: `${100 / columnCount}%` }}
     >
-      <View className={`h-11 w-11 items-center justify-center rounded-pill ${isSelected ? 'bg-primary' : ''}`}>
-        <AppText variant="input" weight={isSelected ? 'bold' : 'regular'} color={isSelected ? 'onPrimary' : 'textPrimary'}>
+      <View
+        className={`h-11 w-11 items-center justify-center rounded-pill ${isSelected ? 'bg-primary' : ''}`}
+      >
+        <AppText
+          variant="input"
+          weight={isSelected ? 'bold' : 'regular'}
+          color={isSelected ? 'onPrimary' : 'textPrimary'}
+        >
           {text}
         </AppText>
       </View>

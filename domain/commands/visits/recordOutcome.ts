@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { outcomeSchema } from '@/domain/collections/visits';
+import { defineCommand } from '@/domain/commands/defineCommand';
+import { LONG_TEXT_MAX_LENGTH, allowNull, idSchema } from '@/domain/fields';
+import { followUpSchema, saveFollowUpTodo } from '@/domain/visits/followUpTodo';
+import { recordVisitEvent } from '@/domain/visits/visitHistory';
+import { requireVisitInState, visitStateSchema } from '@/domain/visits/visitState';
+
+/** Completes a visit, or corrects the outcome of a completed one. */
+export const recordOutcome = defineCommand({
+  name: 'recordOutcome',
+  input: z
+    .object({
+      visit_id: idSchema,
+      expected: visitStateSchema,
+      outcome: outcomeSchema,
+      note: z.string().trim().max(LONG_TEXT_MAX_LENGTH).default(''),
+      follow_up: allowNull(followUpSchema),
+    })
+    .refine(
+      (input) => (input.outcome === 'follow_up') === (input.follow_up !== null),
+      'follow_up must be set exactly when outcome is follow_up',
+    ),
+  // A later outcome for the visit replaces a refused one, so it must not wait for that one's to-do.
+  isSkippedOnFailure: true,
+  getUserText: (input) => input.note,
+  async run(context, { visit_id, expected, outcome, note, follow_up }) {
+    const { transaction } = context;
+    const visit = await requireVisitInState(transaction, visit_id, expected);
+    await transaction.update('visits', visit_id, {
+      status: 'completed',
+      outcome,
+      outcome_note: note || null,
+      cancel_reason: null,
+    });
+    await saveFollowUpTodo(context, visit, follow_up);
+    const kind = visit.outcome ? 'visit_outcome_corrected' : 'visit_outcome_recorded';
+    await recordVisitEvent(context, visit, kind, { outcome, note });
+  },
+});

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { outcomeSchema } from '@/domain/collections/visits';
+import { defineCommand } from '@/domain/commands/defineCommand';
+import { idSchema } from '@/domain/fields';
+import { saveFollowUpTodo } from '@/domain/visits/followUpTodo';
+import { recordVisitEvent } from '@/domain/visits/visitHistory';
+import { requireVisitInState } from '@/domain/visits/visitState';
+
+/** Puts a completed visit back on the schedule. Its note is kept for the next outcome. */
+export const removeOutcome = defineCommand({
+  name: 'removeOutcome',
+  input: z.object({ visit_id: idSchema, expected_outcome: outcomeSchema }),
+  async run(context, { visit_id, expected_outcome }) {
+    const { transaction } = context;
+    const visit = await requireVisitInState(transaction, visit_id, {
+      status: 'completed',
+      outcome: expected_outcome,
+    });
+    await transaction.update('visits', visit_id, { status: 'scheduled', outcome: null });
+    await saveFollowUpTodo(context, visit, null);
+    await recordVisitEvent(context, visit, 'visit_outcome_removed');
+  },
+});

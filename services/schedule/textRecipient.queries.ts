@@ -1,0 +1,24 @@
+import { getPhoneContactId } from '@/domain/collections/customers';
+import { listCustomerNumbers } from '@/domain/customers/customerDetails';
+import type { Customer, PhoneLine } from '@/domain/documents';
+import { getSendRestriction } from '@/domain/texting/sendRestriction';
+import { lastContactQuery } from '@/services/customers/customers.queries';
+import { defineQuery } from '@/services/store/defineQuery';
+
+/** The line and number on which the user can text `customer`; null if there is none. */
+export const textRecipientQuery = defineQuery({
+  name: 'textRecipient',
+  tables: [...lastContactQuery.tables, 'phone_contacts'],
+  async run(context, { customer, myLines }: { customer: Customer; myLines: PhoneLine[] }) {
+    const lastContact = await lastContactQuery.run(context, customer.id);
+    const numbers = listCustomerNumbers(customer);
+    const line = myLines.find(({ id }) => id === lastContact?.lineId) ?? myLines[0];
+    const number = numbers.find((value) => value === lastContact?.number) ?? numbers[0];
+    if (!line || !number) return null;
+    const contact = await context.store.get(
+      'phone_contacts',
+      getPhoneContactId(context.orgId, number),
+    );
+    return getSendRestriction(number, contact) ? null : { line_id: line.id, number };
+  },
+});
