@@ -21,13 +21,22 @@ interface AddressFieldProps extends Pick<TextFieldProps, 'error' | 'trailing' | 
 }
 
 /** An address input with autocomplete. Text that matches no suggestion is kept as typed. */
-export function AddressField({ value, onChange, label, className = '', ...fieldProps }: AddressFieldProps): ReactElement {
+export function AddressField({
+  value,
+  onChange,
+  label,
+  className = '',
+  ...fieldProps
+}: AddressFieldProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { api } = useServices();
   const { isOnline } = useSyncStatus();
   const focus = useLocalQuery(serviceAreaFocusQuery).data ?? null;
   const [suggester] = useState(() => new AddressSuggester(api));
-  const { status, matches } = useSyncExternalStore(suggester.suggestions.subscribe, suggester.suggestions.get);
+  const { status, matches } = useSyncExternalStore(
+    suggester.suggestions.subscribe,
+    suggester.suggestions.get,
+  );
   useEffect(() => () => suggester.clearSuggestions(), [suggester]);
 
   function changeText(text: string): void {

@@ -27,7 +27,12 @@ export function describeVisitEvent(
 
   switch (kind) {
     case 'visit_booked':
-      return { icon: 'calendar', tone: 'accent', title: t('history.booked'), detail: getTime('start') };
+      return {
+        icon: 'calendar',
+        tone: 'accent',
+        title: t('history.booked'),
+        detail: getTime('start'),
+      };
     case 'visit_rescheduled':
       return {
         icon: 'time',
@@ -46,10 +51,18 @@ export function describeVisitEvent(
         icon: 'person',
         tone: 'info',
         title: t('history.reassigned'),
-        detail: t('history.change', { from: getText('old_assignee_name'), to: getText('assignee_name') }),
+        detail: t('history.change', {
+          from: getText('old_assignee_name'),
+          to: getText('assignee_name'),
+        }),
       };
     case 'visit_cancelled':
-      return { icon: 'close-circle', tone: 'danger', title: t('history.cancelled'), detail: getText('reason') };
+      return {
+        icon: 'close-circle',
+        tone: 'danger',
+        title: t('history.cancelled'),
+        detail: getText('reason'),
+      };
     case 'visit_outcome_recorded':
     case 'visit_outcome_corrected': {
       const outcome = outcomeSchema.safeParse(payload.outcome).data;
@@ -61,7 +74,12 @@ export function describeVisitEvent(
       };
     }
     case 'visit_outcome_removed':
-      return { icon: 'arrow-undo', tone: 'neutral', title: t('history.outcomeRemoved'), detail: '' };
+      return {
+        icon: 'arrow-undo',
+        tone: 'neutral',
+        title: t('history.outcomeRemoved'),
+        detail: '',
+      };
     case 'visit_edited':
       return {
         icon: 'create',
@@ -70,7 +88,12 @@ export function describeVisitEvent(
         detail: joinDetails(getText('title'), getText('address')),
       };
     case 'visit_deleted':
-      return { icon: 'trash', tone: 'neutral', title: t('history.deleted'), detail: getTime('start') };
+      return {
+        icon: 'trash',
+        tone: 'neutral',
+        title: t('history.deleted'),
+        detail: getTime('start'),
+      };
     default:
       return null;
   }

@@ -8,9 +8,13 @@ import { i18n } from '@/i18n/i18n';
 export async function openNavigation(site: SiteLocation): Promise<void> {
   const coordinates = getCoordinates(site);
   // Coordinates need no address search, so they also work in a maps app that has no signal.
-  const destination = coordinates ? `${coordinates.lat},${coordinates.lng}` : encodeURIComponent(site.address);
+  const destination = coordinates
+    ? `${coordinates.lat},${coordinates.lng}`
+    : encodeURIComponent(site.address);
   const url =
-    Platform.OS === 'android' ? `geo:0,0?q=${destination}` : `https://maps.apple.com/?daddr=${destination}&dirflg=d`;
+    Platform.OS === 'android'
+      ? `geo:0,0?q=${destination}`
+      : `https://maps.apple.com/?daddr=${destination}&dirflg=d`;
   try {
     await openURL(url);
   } catch {

@@ -24,7 +24,8 @@ export function formatDuration(durationMin: number): string {
 
 /** "8:00–9:00 AM" or "11:30 AM–12:30 PM". */
 export function formatTimeRange({ startMs, endMs }: TimeRange, timezone: string): string {
-  const isSamePeriod = formatInstant(startMs, timezone, 'a') === formatInstant(endMs, timezone, 'a');
+  const isSamePeriod =
+    formatInstant(startMs, timezone, 'a') === formatInstant(endMs, timezone, 'a');
   const startText = formatInstant(startMs, timezone, isSamePeriod ? 'h:mm' : 'h:mm a');
   return `${startText}–${formatInstant(endMs, timezone, 'h:mm a')}`;
 }
@@ -43,7 +44,8 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 
 /** Returns the outcome, "Cancelled" or "Needs outcome"; null for a visit that is still ahead. */
 export function getStatusLabel(visit: Visit, nowMs: number): StatusLabel | null {
-  if (visit.status === 'cancelled') return { label: t('status.cancelled'), tone: 'neutral', icon: 'close-circle' };
+  if (visit.status === 'cancelled')
+    return { label: t('status.cancelled'), tone: 'neutral', icon: 'close-circle' };
   if (visit.outcome) {
     return { label: t(`outcomes.${visit.outcome}.label`), ...OUTCOME_APPEARANCES[visit.outcome] };
   }

@@ -1,4 +1,11 @@
-import Mapbox, { Camera, LineLayer, MapView, MarkerView, ShapeSource, StyleURL } from '@rnmapbox/maps';
+import Mapbox, {
+  Camera,
+  LineLayer,
+  MapView,
+  MarkerView,
+  ShapeSource,
+  StyleURL,
+} from '@rnmapbox/maps';
 import { useMemo, type ReactElement } from 'react';
 import { MAP_PADDING, getMapBounds } from '@/services/schedule/mapBounds';
 import type { MapLine, RouteMapProps } from '@/services/schedule/nativeViews';
@@ -18,7 +25,10 @@ export function MapboxRouteMap({ markers, lines, isDark }: RouteMapProps): React
     sw: [west, south],
   } = getMapBounds({ markers, lines });
   // A new `bounds` object moves the camera, which would undo the user's zoom on every render.
-  const bounds = useMemo(() => ({ ne: [east, north], sw: [west, south] }), [east, north, west, south]);
+  const bounds = useMemo(
+    () => ({ ne: [east, north], sw: [west, south] }),
+    [east, north, west, south],
+  );
   return (
     <MapView
       style={{ flex: 1 }}

@@ -4,7 +4,13 @@ import type { InlinePickerProps, PickerOptions } from '@/services/schedule/nativ
 
 const MINUTE_INTERVAL = 5;
 
-export function IosPicker({ mode, value, isDark, accentColor, onChange }: InlinePickerProps): ReactElement {
+export function IosPicker({
+  mode,
+  value,
+  isDark,
+  accentColor,
+  onChange,
+}: InlinePickerProps): ReactElement {
   return (
     <DateTimePicker
       testID="date-time-picker"

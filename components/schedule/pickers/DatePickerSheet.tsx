@@ -14,7 +14,12 @@ interface DatePickerSheetProps {
   onClose: () => void;
 }
 
-export function DatePickerSheet({ day, title, onSelect, ...sheetProps }: DatePickerSheetProps): ReactElement {
+export function DatePickerSheet({
+  day,
+  title,
+  onSelect,
+  ...sheetProps
+}: DatePickerSheetProps): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <PickerSheet

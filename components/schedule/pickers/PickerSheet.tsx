@@ -28,7 +28,14 @@ export function PickerSheet(props: PickerSheetProps): ReactElement {
   );
 }
 
-function PickerDialog({ isVisible, mode, value, openDialog, onSelect, onClose }: PropsFor<'dialog'>): null {
+function PickerDialog({
+  isVisible,
+  mode,
+  value,
+  openDialog,
+  onSelect,
+  onClose,
+}: PropsFor<'dialog'>): null {
   const handleResult = useEffectEvent((selectedValue: Date | null) => {
     onClose();
     if (selectedValue) onSelect(selectedValue);
@@ -47,7 +54,15 @@ function PickerDialog({ isVisible, mode, value, openDialog, onSelect, onClose }:
   return null;
 }
 
-function InlinePickerSheet({ isVisible, title, mode, value, InlinePicker, onSelect, onClose }: PropsFor<'inline'>): ReactElement {
+function InlinePickerSheet({
+  isVisible,
+  title,
+  mode,
+  value,
+  InlinePicker,
+  onSelect,
+  onClose,
+}: PropsFor<'inline'>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const isDark = useIsDark();
@@ -70,7 +85,13 @@ function InlinePickerSheet({ isVisible, title, mode, value, InlinePicker, onSele
       onClose={closeSheet}
       footer={<Button label={t('actions.done')} onPress={confirmValue} />}
     >
-      <InlinePicker mode={mode} value={editedValue ?? value} isDark={isDark} accentColor={colors.accent} onChange={setEditedValue} />
+      <InlinePicker
+        mode={mode}
+        value={editedValue ?? value}
+        isDark={isDark}
+        accentColor={colors.accent}
+        onChange={setEditedValue}
+      />
     </BottomSheet>
   );
 }

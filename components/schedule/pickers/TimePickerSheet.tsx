@@ -12,7 +12,12 @@ interface TimePickerSheetProps {
   onClose: () => void;
 }
 
-export function TimePickerSheet({ minuteOfDay, title, onSelect, ...sheetProps }: TimePickerSheetProps): ReactElement {
+export function TimePickerSheet({
+  minuteOfDay,
+  title,
+  onSelect,
+  ...sheetProps
+}: TimePickerSheetProps): ReactElement {
   const { t } = useTranslation('schedule');
   return (
     <PickerSheet

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/common/Avatar';
+import { SelectField } from '@/components/common/forms/SelectField';
+import { OptionSheet, type SheetOption } from '@/components/common/overlays/OptionSheet';
+import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
+import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
+
+interface AssigneeFieldProps {
+  label: string;
+  assigneeId: string | null;
+  /** Adds an option with this label, whose value is null. */
+  nullLabel?: string;
+  onChange: (assigneeId: string | null) => void;
+}
+
+export function AssigneeField({
+  label,
+  assigneeId,
+  nullLabel,
+  onChange,
+}: AssigneeFieldProps): ReactElement {
+  const { t } = useTranslation('schedule');
+  const { formatUserName } = useVisitFormatters();
+  const [isPicking, setIsPicking] = useState(false);
+  const teammateOptions = useTeammateOptions();
+  const options: SheetOption<string | null>[] = nullLabel
+    ? [{ value: null, label: nullLabel, icon: 'person-outline' }, ...teammateOptions]
+    : teammateOptions;
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={
+          options.find(({ value }) => value === assigneeId)?.label ?? formatUserName(assigneeId)
+        }
+        icon={assigneeId === null ? 'person-outline' : undefined}
+        leading={assigneeId !== null && <Avatar name={formatUserName(assigneeId)} size={30} />}
+        onPress={() => setIsPicking(true)}
+      />
+      <OptionSheet
+        isVisible={isPicking}
+        title={t('booking.assigneeTitle')}
+        options={options}
+        value={assigneeId}
+        onChange={onChange}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '@/components/common/layout/FormScreen';
+import { ErrorState } from '@/components/common/states/ErrorState';
+import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import type { ScreenProps } from '@/components/navigation/routes';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { createDocumentQuery } from '@/services/store/store.queries';
+import { NewVisitForm } from './NewVisitForm';
+
+const customerQuery = createDocumentQuery('customers');
+
+export function NewVisitScreen({ route: { params = {} } }: ScreenProps<'NewVisit'>): ReactElement {
+  const { t } = useTranslation('schedule');
+  const {
+    currentData: customer,
+    isError,
+    refetch,
+  } = useLocalQuery(customerQuery, params.customerId ?? null);
+  if (customer !== undefined) return <NewVisitForm params={params} initialCustomer={customer} />;
+  return (
+    <FormScreen title={t('booking.title')}>
+      {isError ? <ErrorState onRetry={refetch} /> : <ListSkeleton rowCount={4} hasMargin={false} />}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,118 @@
+import { useMemo, useState } from 'react';
+import { useDrives } from '@/components/schedule/useDrives';
+import { useWorkspace } from '@/components/session/contexts';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useNow, useToday } from '@/components/session/useNow';
+import { DAY_MS, getDay, getDayRange, getInstant, getMinuteOfDay } from '@/domain/time';
+import type { Coordinates } from '@/domain/visits/locations';
+import {
+  SEARCH_DAY_COUNT,
+  findScheduleGaps,
+  listGapLegs,
+  suggestTimes,
+  type SuggestedTime,
+} from '@/domain/visits/suggestedTimes';
+import {
+  findOverlappingVisits,
+  parseDurationMinutes,
+  type VisitSlot,
+} from '@/domain/visits/visitTime';
+import { visitsInRangeQuery, type VisitWithCustomer } from '@/services/schedule/visits.queries';
+
+const FALLBACK_START_MINUTE = 9 * 60;
+
+interface InitialSlot {
+  /** The visit that is being moved, which does not count as busy time. */
+  visitId?: string;
+  assigneeId: string;
+  durationMin: number;
+  start?: number;
+  day?: string;
+}
+
+export interface VisitSlotState {
+  slot: Omit<VisitSlot, 'id'>;
+  durationText: string;
+  isDurationValid: boolean;
+  /** False until the duration is valid and the overlaps are known. */
+  canSave: boolean;
+  overlaps: VisitWithCustomer[];
+  suggestions: SuggestedTime[];
+  setStart(start: number): void;
+  /** Keeps the time of day, and starts the suggestions on `day`. */
+  setDay(day: string): void;
+  setDurationText(text: string): void;
+  setAssigneeId(assigneeId: string): void;
+}
+
+/** Holds when a visit is and who goes. Until the user picks a time, it is the first free one. */
+export function useVisitSlot(initial: InitialSlot, site: Coordinates | null): VisitSlotState {
+  const { timezone } = useWorkspace().organisation;
+  const today = useToday();
+  const [chosenStart, setStart] = useState(initial.start);
+  const [searchDay, setSearchDay] = useState(initial.day ?? today);
+  const [durationText, setDurationText] = useState(String(initial.durationMin));
+  const [assigneeId, setAssigneeId] = useState(initial.assigneeId);
+  const typedDurationMin = parseDurationMinutes(durationText);
+  const durationMin = typedDurationMin ?? initial.durationMin;
+
+  const busyVisits = useOtherVisits(assigneeId, searchDay, initial.visitId);
+  const suggestions = useSuggestedTimes(busyVisits, searchDay, durationMin, site);
+  const firstFreeTime = suggestions.find(
+    ({ start }) => searchDay === today || getDay(start, timezone) === searchDay,
+  );
+  const start =
+    chosenStart ?? firstFreeTime?.start ?? getInstant(searchDay, FALLBACK_START_MINUTE, timezone);
+  const slot = { start, duration_min: durationMin, assignee_id: assigneeId };
+  const nearbyVisits = useOtherVisits(assigneeId, getDay(start, timezone), initial.visitId);
+
+  return {
+    slot,
+    durationText,
+    isDurationValid: typedDurationMin !== null,
+    canSave: typedDurationMin !== null && busyVisits !== undefined && nearbyVisits !== undefined,
+    overlaps: findOverlappingVisits(slot, nearbyVisits ?? []),
+    suggestions,
+    setStart,
+    setDurationText,
+    setAssigneeId,
+    setDay(day) {
+      setSearchDay(day);
+      setStart(getInstant(day, getMinuteOfDay(start, timezone), timezone));
+    },
+  };
+}
+
+/** Returns the assignee's visits from `firstDay` to the end of the search period. */
+function useOtherVisits(
+  assigneeId: string,
+  firstDay: string,
+  excludedVisitId: string | undefined,
+): VisitWithCustomer[] | undefined {
+  const { startMs } = getDayRange(firstDay, useWorkspace().organisation.timezone);
+  const { currentData: visits } = useLocalQuery(visitsInRangeQuery, {
+    startMs,
+    endMs: startMs + (SEARCH_DAY_COUNT + 1) * DAY_MS,
+    assigneeId,
+  });
+  return useMemo(
+    () => visits?.filter(({ id }) => id !== excludedVisitId),
+    [visits, excludedVisitId],
+  );
+}
+
+function useSuggestedTimes(
+  visits: VisitWithCustomer[] | undefined,
+  firstDay: string,
+  durationMin: number,
+  site: Coordinates | null,
+): SuggestedTime[] {
+  const { timezone } = useWorkspace().organisation;
+  const nowMs = useNow();
+  const gaps = useMemo(
+    () => (visits ? findScheduleGaps(visits, { firstDay, nowMs, timezone, durationMin }) : []),
+    [visits, firstDay, nowMs, timezone, durationMin],
+  );
+  const { drives } = useDrives(listGapLegs(gaps, site));
+  return suggestTimes(gaps, { site, durationMin }, drives);
+}

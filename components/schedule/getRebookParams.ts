@@ -1,0 +1,13 @@
+import type { Visit } from '@/domain/documents';
+import type { NewVisitParams } from './routes';
+
+/** Fills New visit in with everything about `visit` but its time. */
+export function getRebookParams(visit: Visit): NewVisitParams {
+  return {
+    customerId: visit.customer_id,
+    title: visit.title,
+    address: visit.address,
+    durationMin: visit.duration_min,
+    assigneeId: visit.assignee_id,
+  };
+}

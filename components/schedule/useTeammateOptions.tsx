@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '@/components/common/Avatar';
+import type { SheetOption } from '@/components/common/overlays/OptionSheet';
+import { useWorkspace } from '@/components/session/contexts';
+
+/** Returns an OptionSheet option for each active member, with the user first. */
+export function useTeammateOptions(): SheetOption<string>[] {
+  const { t } = useTranslation();
+  const { user, users } = useWorkspace();
+  const teammates = users.filter(({ id, is_active }) => is_active && id !== user.id);
+  return [user, ...teammates].map(({ id, name }) => ({
+    value: id,
+    label: id === user.id ? t('you') : name,
+    leading: <Avatar name={name} />,
+  }));
+}

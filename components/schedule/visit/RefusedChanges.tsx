@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/common/Banner';
+import { Button } from '@/components/common/Button';
+import type { VisitProps } from '@/components/schedule/VisitLoader';
+import { useExclusiveAction } from '@/components/schedule/useExclusiveAction';
+import { useSession } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
+import { useCommand } from '@/components/session/useCommand';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
+import { getDocumentPath } from '@/domain/documents';
+import { translateErrorCode } from '@/i18n/lookups';
+import { outboxQuery, type OutboxItem } from '@/services/outbox/outbox.queries';
+import { ResultCard } from './ResultCard';
+
+/** The user's changes to this visit that the server refused, with what they typed. */
+export function RefusedChanges({ visit }: VisitProps): ReactElement[] {
+  const { data: items = [] } = useLocalQuery(outboxQuery);
+  const visitPath = getDocumentPath({ collection: 'visits', id: visit.id });
+  return items
+    .filter((item) => item.status === 'failed' && item.written_paths.includes(visitPath))
+    .map((item) => <RefusedChange key={item.id} visit={visit} item={item} />);
+}
+
+function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation('schedule');
+  const navigation = useNavigation();
+  const { outbox } = useSession();
+  const record = useCommand(recordOutcome);
+  const outcomeInput = item.name === recordOutcome.name && recordOutcome.input.parse(item.input);
+  const cause = translateErrorCode(item.error_code ?? 'unknown');
+  const reviewAction = {
+    label: t('conflict.review'),
+    onPress: () => navigation.navigate('Outbox'),
+  };
+
+  const recordAnyway = useExclusiveAction(async () => {
+    if (outcomeInput && (await record({ ...outcomeInput, expected: visit }))) {
+      await outbox.discard(item.id).catch(showErrorToast);
+    }
+  });
+
+  if (!outcomeInput)
+    return (
+      <Banner
+        tone="danger"
+        title={t('conflict.otherTitle')}
+        message={cause}
+        action={reviewAction}
+      />
+    );
+  return (
+    <ResultCard
+      icon="alert-circle"
+      tone="danger"
+      title={t('conflict.title', { outcome: t(`outcomes.${outcomeInput.outcome}.label`) })}
+      subtitle={cause}
+      note={outcomeInput.note}
+    >
+      <View className="flex-row gap-2">
+        <Button {...reviewAction} size="medium" variant="outlined" className="grow" />
+        <Button
+          size="medium"
+          label={t('conflict.recordAnyway')}
+          onPress={recordAnyway}
+          className="shrink grow"
+        />
+      </View>
+    </ResultCard>
+  );
+}

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '@/components/common/IconButton';
+import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
+import { showToast } from '@/components/common/overlays/toast';
+import { useConfirm } from '@/components/common/overlays/useConfirm';
+import type { VisitProps } from '@/components/schedule/VisitLoader';
+import { getRebookParams } from '@/components/schedule/getRebookParams';
+import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
+import { useWorkspace } from '@/components/session/contexts';
+import { useCommand } from '@/components/session/useCommand';
+import { deleteVisit } from '@/domain/commands/visits/deleteVisit';
+import { removeOutcome } from '@/domain/commands/visits/removeOutcome';
+
+export function VisitMenu({ visit }: VisitProps): ReactElement {
+  const { t } = useTranslation(['schedule', 'common']);
+  const navigation = useNavigation();
+  const { user } = useWorkspace();
+  const { formatUserName, formatVisitCustomer, formatVisitDayAndTime } = useVisitFormatters();
+  const confirm = useConfirm();
+  const queueDeletion = useCommand(deleteVisit);
+  const queueOutcomeRemoval = useCommand(removeOutcome);
+  const [isOpen, setIsOpen] = useState(false);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('delete.title'),
+      message: t('delete.message'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed || !(await queueDeletion({ visit_id: visit.id }))) return;
+    navigation.goBack();
+    showToast({ message: t('delete.saved') });
+  }
+
+  async function reopenVisit(): Promise<void> {
+    if (!visit.outcome) return;
+    const clientId = await queueOutcomeRemoval({
+      visit_id: visit.id,
+      expected_outcome: visit.outcome,
+    });
+    if (clientId) showToast({ message: t('outcome.removed') });
+  }
+
+  const ownerOnlyProps = visit.owner_id !== user.id && {
+    isDisabled: true,
+    subtitle: t('delete.ownerOnly', { name: formatUserName(visit.owner_id) }),
+  };
+  const actions: (SheetAction | null)[] = [
+    {
+      icon: 'add-circle-outline',
+      label: t('visit.bookAgain'),
+      onPress: () => navigation.navigate('NewVisit', getRebookParams(visit)),
+    },
+    visit.outcome && {
+      icon: 'arrow-undo-outline',
+      label: t('outcome.remove'),
+      subtitle: t('outcome.removeDetail'),
+      onPress: reopenVisit,
+    },
+    {
+      ...ownerOnlyProps,
+      icon: 'create-outline',
+      label: t('edit.action'),
+      onPress: () => navigation.navigate('EditVisit', { visitId: visit.id }),
+    },
+    {
+      ...ownerOnlyProps,
+      icon: 'trash-outline',
+      label: t('delete.action'),
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="ellipsis-horizontal"
+        tone="header"
+        label={t('common:actions.more')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        isVisible={isOpen}
+        title={formatVisitCustomer(visit)}
+        subtitle={formatVisitDayAndTime(visit)}
+        actions={actions.filter((action) => action !== null)}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
