@@ -11,12 +11,14 @@ import { TextSpan } from '@/components/common/TextSpan';
 import { UnreadDot } from '@/components/common/UnreadDot';
 import { RowFrame } from '@/components/common/lists/RowFrame';
 import { getTitleInset } from '@/components/common/lists/RowContent';
+import { splitTextSegments } from '@/components/common/messaging/textSegments';
 import { playHaptic } from '@/components/common/theme/haptics';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
 import type { User } from '@/domain/documents';
+import { findMentions } from '@/domain/mentions';
 import { getFirstName } from '@/domain/names';
 import type { NotificationItem } from '@/services/notifications/notifications.queries';
 import { NOTIFICATION_APPEARANCES } from './notificationSections';
@@ -74,7 +76,7 @@ export const NotificationRow = memo(function NotificationRow({
               numberOfLines={2}
               className="flex-1"
             >
-              {item.body}
+              {highlightMentions(item.body, workspace.users)}
             </AppText>
             <View className="w-2.5 pt-[5px]">{!item.read && <UnreadDot />}</View>
           </View>
@@ -101,5 +103,18 @@ function emphasizeActor(title: string, actor: User): ReactNode {
       {name}
       <TextSpan weight="regular">{title.slice(name.length)}</TextSpan>
     </>
+  );
+}
+
+/** Unlike LinkedText it adds no links, which would take taps from the row. */
+function highlightMentions(body: string, users: User[]): ReactNode {
+  return splitTextSegments(body, findMentions(body, users)).map(({ type, start, end }) =>
+    type === 'mention' ? (
+      <TextSpan key={start} color="accent" weight="semibold">
+        {body.slice(start, end)}
+      </TextSpan>
+    ) : (
+      body.slice(start, end)
+    ),
   );
 }

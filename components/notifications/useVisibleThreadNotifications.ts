@@ -4,6 +4,7 @@ import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { useServices } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
+import { useIsForeground } from '@/components/session/useIsForeground';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { getConversationId } from '@/domain/collections/texting';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
@@ -11,13 +12,10 @@ import { latestUnreadAtQuery } from '@/services/notifications/notifications.quer
 
 /** While a conversation or chat is on screen, silences its alerts and marks its notifications read. */
 export function useVisibleThreadNotifications(): void {
-  const { push, devices } = useServices();
+  const { push } = useServices();
   const markRead = useCommand(markNotificationsRead);
   const threadId = useVisibleThreadId();
-  const isForeground = useSyncExternalStore(
-    devices.isForeground.subscribe,
-    devices.isForeground.get,
-  );
+  const isForeground = useIsForeground();
   const { currentData: unreadAtMs } = useLocalQuery(latestUnreadAtQuery, threadId ?? skipToken);
 
   useEffect(() => {

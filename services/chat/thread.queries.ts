@@ -19,8 +19,8 @@ export interface ChatThread {
   chat: TeamChat;
   /** In the server's order, followed by the user's queued and failed messages. */
   messages: ThreadMessage[];
-  /** The `sequence` of the newest message that has come from the server. */
-  latestSequence: number;
+  /** The `sequence` of the newest message from a teammate. */
+  latestIncomingSequence: number;
   hasMoreStored: boolean;
   hasMoreOnServer: boolean;
 }
@@ -57,7 +57,7 @@ export const chatThreadQuery = defineQuery({
         ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
         ...(await listFailedMessages(context, chatId)),
       ],
-      latestSequence: sentMessages.at(-1)?.sequence ?? 0,
+      latestIncomingSequence: newestMessages.find(({ author_id }) => author_id !== userId)?.sequence ?? 0,
       hasMoreStored: newestMessages.length === limit,
       hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? false),
     };

@@ -1,0 +1,89 @@
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '@/components/common/Badge';
+import { Banner } from '@/components/common/Banner';
+import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
+import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
+import { EmptyState } from '@/components/common/states/EmptyState';
+import { SyncBadge } from '@/components/session/SyncBadge';
+import { useFormatters } from '@/components/session/useFormatters';
+import type { Paging } from '@/components/session/usePagedQuery';
+import type { ChatThread, ThreadMessage } from '@/services/chat/thread.queries';
+import { ChatComposer } from './ChatComposer';
+import { TeamMessageActions } from './TeamMessageActions';
+import { TeamMessageRow } from './TeamMessageRow';
+import { useMarkChatRead } from './useMarkChatRead';
+
+const getMessageKey = (message: ThreadMessage): string => message.id;
+const getMessageType = (message: ThreadMessage): string => (message.event ? 'event' : 'message');
+
+interface ChatThreadViewProps {
+  thread: ChatThread;
+  paging: Paging;
+}
+
+export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const { formatDayLabel } = useFormatters();
+  const listRef = useRef<MessageListHandle>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const { chat, messages } = thread;
+  const teammateCount = chat.member_ids.length - 1;
+  useMarkChatRead(thread);
+
+  const renderMessage = useCallback(
+    (message: ThreadMessage) => (
+      <TeamMessageRow message={message} teammateCount={teammateCount} onSelect={setSelectedId} />
+    ),
+    [teammateCount],
+  );
+
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center justify-center gap-1.5 px-4 pb-1.5 pt-2">
+        <Badge icon="lock-closed" label={t('teamOnly')} />
+        <SyncBadge />
+      </View>
+      <ThreadLayout
+        composer={<ChatComposer chat={chat} onSent={() => listRef.current?.scrollToNewest()} />}
+      >
+        <MessageList
+          ref={listRef}
+          items={messages}
+          getItemKey={getMessageKey}
+          getItemType={getMessageType}
+          getDayLabel={(message) => formatDayLabel(message.created_at)}
+          renderItem={renderMessage}
+          onLoadOlder={paging.loadMore}
+          isLoadingOlder={paging.olderRowsStatus === 'loading'}
+          header={
+            paging.olderRowsStatus === 'unavailable' && (
+              <Banner
+                tone="neutral"
+                icon="cloud-offline"
+                title={t('thread.olderUnavailable')}
+                action={{ label: t('common:actions.retry'), onPress: paging.retry }}
+              />
+            )
+          }
+          emptyState={
+            paging.olderRowsStatus === 'idle' && (
+              <EmptyState
+                isCompact
+                illustration="chat"
+                title={t('thread.emptyTitle')}
+                message={t('thread.emptyMessage')}
+              />
+            )
+          }
+        />
+      </ThreadLayout>
+      <TeamMessageActions
+        chatId={chat.id}
+        message={messages.find(({ id }) => id === selectedId) ?? null}
+        onClose={() => setSelectedId(null)}
+      />
+    </>
+  );
+}

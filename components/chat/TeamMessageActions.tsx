@@ -1,0 +1,71 @@
+import { setStringAsync } from 'expo-clipboard';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
+import { showToast } from '@/components/common/overlays/toast';
+import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useSession } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
+import { useCommand } from '@/components/session/useCommand';
+import { useFormatters } from '@/components/session/useFormatters';
+import { deleteTeamMessage } from '@/domain/commands/chat/messages';
+import type { ThreadMessage } from '@/services/chat/thread.queries';
+
+interface TeamMessageActionsProps {
+  chatId: string;
+  /** Null hides the sheet. */
+  message: ThreadMessage | null;
+  onClose: () => void;
+}
+
+export function TeamMessageActions({ chatId, message, onClose }: TeamMessageActionsProps): ReactElement {
+  const { t } = useTranslation(['chat', 'common']);
+  const { outbox, userId } = useSession();
+  const { formatDayAndTime } = useFormatters();
+  const confirm = useConfirm();
+  const deleteSentMessage = useCommand(deleteTeamMessage);
+
+  async function copyText({ body }: ThreadMessage): Promise<void> {
+    await setStringAsync(body);
+    showToast({ message: t('common:copied') });
+  }
+
+  async function deleteMessage({ id, status }: ThreadMessage): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('message.deleteTitle'),
+      message: status === 'sent' ? t('message.deleteMessage') : t('message.discardMessage'),
+      confirmLabel: t('common:actions.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await outbox.discard(id).catch(showErrorToast);
+    // A queued message may already have reached the server, which ignores an unknown id.
+    if (status !== 'failed') await deleteSentMessage({ chat_id: chatId, message_id: id });
+  }
+
+  function listActions(selectedMessage: ThreadMessage): SheetAction[] {
+    const copyAction: SheetAction = {
+      label: t('message.copy'),
+      icon: 'copy-outline',
+      isDisabled: selectedMessage.body === '',
+      onPress: () => copyText(selectedMessage),
+    };
+    const deleteAction: SheetAction = {
+      label: t('message.delete'),
+      icon: 'trash-outline',
+      isDestructive: true,
+      onPress: () => deleteMessage(selectedMessage),
+    };
+    return selectedMessage.author_id === userId ? [copyAction, deleteAction] : [copyAction];
+  }
+
+  return (
+    <ActionSheet
+      isVisible={message !== null}
+      onClose={onClose}
+      title={t('message.title')}
+      subtitle={message ? formatDayAndTime(message.created_at) : undefined}
+      actions={message ? listActions(message) : []}
+    />
+  );
+}

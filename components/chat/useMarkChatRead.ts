@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useSession } from '@/components/session/contexts';
+import { useCommand } from '@/components/session/useCommand';
+import { useIsForeground } from '@/components/session/useIsForeground';
+import { markChatRead } from '@/domain/commands/chat/messages';
+import type { ChatThread } from '@/services/chat/thread.queries';
+
+/** Marks each message as read once the user has it on screen. */
+export function useMarkChatRead({ chat, latestIncomingSequence: sequence }: ChatThread): void {
+  const { userId } = useSession();
+  const markRead = useCommand(markChatRead);
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const isDue = isFocused && isForeground && sequence > (chat.read_sequences[userId] ?? 0);
+
+  useEffect(() => {
+    if (isDue) void markRead({ chat_id: chat.id, sequence });
+  }, [chat.id, isDue, markRead, sequence]);
+}
