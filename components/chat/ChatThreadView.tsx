@@ -30,6 +30,8 @@ export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactEl
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const { chat, messages } = thread;
   const teammateCount = chat.member_ids.length - 1;
+  // A chat is synced before its messages.
+  const isAwaitingMessages = chat.last_message !== null && chat.last_message.content_type !== 'deleted';
   useMarkChatRead(thread);
 
   const renderMessage = useCallback(
@@ -68,7 +70,7 @@ export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactEl
             )
           }
           emptyState={
-            paging.olderRowsStatus === 'idle' && (
+            !isAwaitingMessages && (
               <EmptyState
                 isCompact
                 illustration="chat"

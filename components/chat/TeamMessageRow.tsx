@@ -8,7 +8,7 @@ import { useSession, useWorkspace } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
-import { findMentions } from '@/domain/mentions';
+import { findMentionRanges } from '@/domain/mentions';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadMessage } from '@/services/chat/thread.queries';
 import { SharedCard } from './SharedCard';
@@ -34,7 +34,7 @@ export const TeamMessageRow = memo(function TeamMessageRow({
   const { isOnline } = useSyncStatus();
   const { formatTime } = useFormatters();
   const { id, author_id: authorId, body, status, errorCode, readerCount } = message;
-  const mentionRanges = useMemo(() => findMentions(body, workspace.users), [body, workspace.users]);
+  const mentionRanges = useMemo(() => findMentionRanges(body, workspace.users), [body, workspace.users]);
   const selectMessage = (): void => onSelect(id);
 
   function getStatusProps(): MessageFooterProps {

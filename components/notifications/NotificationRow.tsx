@@ -18,7 +18,7 @@ import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
 import type { User } from '@/domain/documents';
-import { findMentions } from '@/domain/mentions';
+import { findMentionRanges } from '@/domain/mentions';
 import { getFirstName } from '@/domain/names';
 import type { NotificationItem } from '@/services/notifications/notifications.queries';
 import { NOTIFICATION_APPEARANCES } from './notificationSections';
@@ -108,7 +108,7 @@ function emphasizeActor(title: string, actor: User): ReactNode {
 
 /** Unlike LinkedText it adds no links, which would take taps from the row. */
 function highlightMentions(body: string, users: User[]): ReactNode {
-  return splitTextSegments(body, findMentions(body, users)).map(({ type, start, end }) =>
+  return splitTextSegments(body, findMentionRanges(body, users)).map(({ type, start, end }) =>
     type === 'mention' ? (
       <TextSpan key={start} color="accent" weight="semibold">
         {body.slice(start, end)}

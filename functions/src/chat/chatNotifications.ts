@@ -10,12 +10,7 @@ export const notifyOfTeamMessage = defineWriteHook(
   async ({ transaction, actor }, { before, after: message }) => {
     if (before || !message || message.event || !actor) return;
     const chat = await transaction.require('team_chats', message.chat_id);
-    const text = describeMessage(message);
-    const body = chat.kind === 'direct' ? text : `${getFirstName(actor.name)}: ${text}`;
-    await notifyUsers(transaction, chat.member_ids, {
-      ...createChatNotification(chat, actor, body),
-      source_id: message.id,
-    });
+    await notifyUsers(transaction, chat.member_ids, createMessageNotification(chat, actor, message));
   },
 );
 
@@ -29,6 +24,13 @@ export const notifyAddedMembers = defineWriteHook(
   },
 );
 
+export function createMessageNotification(chat: TeamChat, author: User, message: TeamMessage): NotificationContent {
+  const summary = summarizeTeamMessage(message);
+  const text = summary.content_type === 'text' ? summary.body : chatTexts.preview[summary.content_type];
+  const body = chat.kind === 'direct' ? text : `${getFirstName(author.name)}: ${text}`;
+  return { ...createChatNotification(chat, author, body), source_id: message.id };
+}
+
 function createChatNotification(chat: TeamChat, actor: User, body: string): NotificationContent {
   return {
     key: `chat:${chat.id}`,
@@ -39,9 +41,4 @@ function createChatNotification(chat: TeamChat, actor: User, body: string): Noti
     title: chat.kind === 'direct' ? actor.name : chat.name || chatTexts.title,
     body,
   };
-}
-
-function describeMessage(message: TeamMessage): string {
-  const { content_type: contentType, body } = summarizeTeamMessage(message);
-  return contentType === 'text' ? body : chatTexts.preview[contentType];
 }

@@ -45,6 +45,11 @@ export async function notifyLineMembers(
   await notifyUsers(transaction, userIds, { ...content, line_id: lineId });
 }
 
+/** A hash, because the id is also the APNs collapse id, which is limited to 64 bytes. */
+export function getNotificationId(userId: string, key: string): string {
+  return createHash('sha256').update(`${userId}/${key}`).digest('hex');
+}
+
 async function canNotifyUser(
   transaction: ServerTransaction,
   userId: string,
@@ -60,8 +65,7 @@ async function saveNotification(
   userId: string,
   { key, ...content }: NotificationContent,
 ): Promise<string> {
-  // The id is also the APNs collapse id, which is limited to 64 bytes.
-  const id = createHash('sha256').update(`${userId}/${key}`).digest('hex');
+  const id = getNotificationId(userId, key);
   const fields = notifications.fields.parse({
     ...content,
     title: createExcerpt(content.title, TITLE_MAX_LENGTH),
