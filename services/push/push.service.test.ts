@@ -5,7 +5,7 @@ import { markNotificationsRead } from '@/domain/commands/notifications/markNotif
 import { UnreachableError } from '@/services/api/apiClient';
 import { ObservableValue } from '@/services/common/ObservableValue';
 import { RING_ID, buildRingPush } from '@/tests/support/calls/callFixtures';
-import { createTestPhone as createCallPhone, flushPromises } from '@/tests/support/calls/createTestPhone';
+import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { addNotification } from '@/tests/support/push/pushFixtures';
 import { createPushService } from './push.service';
@@ -18,10 +18,10 @@ afterEach(() => jest.useRealTimers());
 async function startPushService(permission?: 'denied') {
   const phone = await createTestPhone();
   jest.useFakeTimers();
-  const callPhone = createCallPhone();
+  const calls = createCallHarness();
   const gateway = new FakePushGateway('first-token');
   const notificationCenter = new FakeNotificationCenter(permission);
-  const { networkType, secureStorage } = callPhone;
+  const { networkType, secureStorage } = calls;
   const isForeground = new ObservableValue(true);
   const auth = {
     state: new ObservableValue({ status: 'restoring' }),
@@ -37,7 +37,7 @@ async function startPushService(permission?: 'denied') {
     },
   };
   const devices = { push: { gateway, notificationCenter }, networkType, secureStorage, isForeground, createId: randomUUID };
-  const push = createPushService({ auth, api, devices }, callPhone);
+  const push = createPushService({ auth, api, devices }, calls);
 
   async function setAuthStatus(status: string) {
     const session = { ...phone.account, store: phone.store, runQuery: phone.runQuery.bind(phone) };
@@ -56,32 +56,32 @@ async function startPushService(permission?: 'denied') {
 
   await setAuthStatus('signed_in');
   const listRegisteredTokens = () => [...tokensByKey.values()];
-  return { ...devices, ...devices.push, push, phone, callPhone, setAuthStatus, receiveAlert, listRegisteredTokens };
+  return { ...devices, ...devices.push, push, phone, calls, setAuthStatus, receiveAlert, listRegisteredTokens };
 }
 
 describe("Android's background task", () => {
   test('stays pending through a long call, and settles when it ends', async () => {
-    const { gateway, callPhone } = await startPushService();
+    const { gateway, calls } = await startPushService();
     const onSettled = jest.fn();
     void gateway.deliverPush(buildRingPush()).then(onSettled);
     await flushPromises();
-    await callPhone.answerNatively();
-    callPhone.signalling.lastSession.emit({ type: 'connected' });
+    await calls.answerNatively();
+    calls.signalling.lastSession.emit({ type: 'connected' });
 
     await jest.advanceTimersByTimeAsync(LONG_CALL_MS);
     expect(onSettled).not.toHaveBeenCalled();
 
-    callPhone.ui.emit({ type: 'ended', callId: RING_ID });
+    calls.ui.emit({ type: 'ended', callId: RING_ID });
     await flushPromises();
     expect(onSettled).toHaveBeenCalled();
   });
 
   test('settles without ringing for a push that is not a ring', async () => {
-    const { gateway, callPhone } = await startPushService();
+    const { gateway, calls } = await startPushService();
 
     await gateway.deliverPush({ title: 'Luis tagged you' });
 
-    expect(callPhone.getCalls()).toEqual([]);
+    expect(calls.getCalls()).toEqual([]);
   });
 });
 
