@@ -8,7 +8,10 @@ import { expect, test } from './support/fixtures';
 import { getBadgeCount, setForeground, tapAlert, waitForDevice } from './support/pushes';
 
 function addCrewChat({ seed, users }: Company) {
-  return seed.add('team_chats', { name: 'Service crew', member_ids: [users.maya.id, users.luis.id] });
+  return seed.add('team_chats', {
+    name: 'Service crew',
+    member_ids: [users.maya.id, users.luis.id],
+  });
 }
 
 function sendAsLuis(server: Server, { users }: Company, input: object) {
@@ -16,7 +19,11 @@ function sendAsLuis(server: Server, { users }: Company, input: object) {
   return executeCommandOnce({ server, actor: users.luis }, request);
 }
 
-test('a push tapped after time in the background shows the new message, and is then read', async ({ company, server, openPhone }) => {
+test('a push tapped after time in the background shows the new message, and is then read', async ({
+  company,
+  server,
+  openPhone,
+}) => {
   const { maya } = company.users;
   const chat = addCrewChat(company);
   const phone = await openPhone(maya);
@@ -34,7 +41,11 @@ test('a push tapped after time in the background shows the new message, and is t
   await expect.poll(() => getBadgeCount(phone)).toBe(0);
 });
 
-test('a push tapped while the app is closed opens a chat that the phone has never synced', async ({ company, server, openPhone }) => {
+test('a push tapped while the app is closed opens a chat that the phone has never synced', async ({
+  company,
+  server,
+  openPhone,
+}) => {
   const { maya } = company.users;
   const phone = await openPhone(maya);
   await waitForDevice(server, maya);

@@ -40,12 +40,20 @@ export function AddMembersSheet({ chat, isVisible, onClose }: GroupSheetProps): 
       subtitle={hasCandidates ? t('details.addHint') : undefined}
       footer={
         hasCandidates && (
-          <Button label={t('details.addConfirm')} isDisabled={selectedIds.length === 0} onPress={addSelectedMembers} />
+          <Button
+            label={t('details.addConfirm')}
+            isDisabled={selectedIds.length === 0}
+            onPress={addSelectedMembers}
+          />
         )
       }
     >
       {hasCandidates ? (
-        <TeammatePicker teammates={candidates} selectedIds={selectedIds} onChange={setSelectedIds} />
+        <TeammatePicker
+          teammates={candidates}
+          selectedIds={selectedIds}
+          onChange={setSelectedIds}
+        />
       ) : (
         <EmptyState isCompact illustration="customers" title={t('details.everyoneAdded')} />
       )}

@@ -55,13 +55,17 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
         value={body}
         onChangeText={setBody}
         onSend={sendDraft}
-        placeholder={isDirect ? t('composer.direct', { name: getFirstName(title) }) : t('composer.group')}
+        placeholder={
+          isDirect ? t('composer.direct', { name: getFirstName(title) }) : t('composer.group')
+        }
         onAttach={media.onAttach}
         hasAttachments={media.hasAttachments || cardId !== ''}
         people={members}
         maxLength={LONG_TEXT_MAX_LENGTH}
         isSending={isSending || media.isPreparing}
-        disabledReason={isDirect && members.length === 0 ? t('composer.inactive', { name: title }) : undefined}
+        disabledReason={
+          isDirect && members.length === 0 ? t('composer.inactive', { name: title }) : undefined
+        }
         inputActions={
           <View className="-ml-2">
             <IconButton
@@ -76,7 +80,12 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
         {cardId !== '' && (
           <View className="flex-row items-center gap-1 py-1">
             <SharedCard cardId={cardId} />
-            <IconButton icon="close" label={t('card.remove')} variant="text" onPress={() => setCardId('')} />
+            <IconButton
+              icon="close"
+              label={t('card.remove')}
+              variant="text"
+              onPress={() => setCardId('')}
+            />
           </View>
         )}
         {media.strip}

@@ -31,7 +31,8 @@ export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactEl
   const { chat, messages } = thread;
   const teammateCount = chat.member_ids.length - 1;
   // A chat is synced before its messages.
-  const isAwaitingMessages = chat.last_message !== null && chat.last_message.content_type !== 'deleted';
+  const isAwaitingMessages =
+    chat.last_message !== null && chat.last_message.content_type !== 'deleted';
   useMarkChatRead(thread);
 
   const renderMessage = useCallback(

@@ -37,8 +37,17 @@ export function GroupActions({ chat }: { chat: TeamChat }): ReactElement {
   return (
     <>
       <SurfaceCard isRaised className="flex-row px-2 py-3">
-        <QuickAction label={t('details.add')} icon="person-add" onPress={() => setOpenSheet('add')} />
-        <QuickAction label={t('details.rename')} icon="pencil" tone="info" onPress={() => setOpenSheet('rename')} />
+        <QuickAction
+          label={t('details.add')}
+          icon="person-add"
+          onPress={() => setOpenSheet('add')}
+        />
+        <QuickAction
+          label={t('details.rename')}
+          icon="pencil"
+          tone="info"
+          onPress={() => setOpenSheet('rename')}
+        />
         <QuickAction label={t('details.leave')} icon="exit" tone="danger" onPress={leaveGroup} />
       </SurfaceCard>
       <AddMembersSheet chat={chat} isVisible={openSheet === 'add'} onClose={closeSheet} />

@@ -38,7 +38,11 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
   if (teammates.length === 0) {
     return (
       <FormScreen title={t('new.title')}>
-        <EmptyState illustration="customers" title={t('new.emptyTitle')} message={t('new.emptyMessage')} />
+        <EmptyState
+          illustration="customers"
+          title={t('new.emptyTitle')}
+          message={t('new.emptyMessage')}
+        />
       </FormScreen>
     );
   }
@@ -55,7 +59,10 @@ export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElem
         />
       }
     >
-      <SectionHeader title={t('new.teammates')} detail={count > 0 ? t('new.selectedCount', { count }) : undefined} />
+      <SectionHeader
+        title={t('new.teammates')}
+        detail={count > 0 ? t('new.selectedCount', { count }) : undefined}
+      />
       <TeammatePicker teammates={teammates} selectedIds={selectedIds} onChange={setSelectedIds} />
       {isGroup && (
         <FormTextField

@@ -36,7 +36,13 @@ export function RenameChatSheet({ chat, isVisible, onClose }: GroupSheetProps): 
       isDirty={formState.isDirty}
       onClose={() => closeSheet(chat.name)}
       title={t('details.renameTitle')}
-      footer={<Button label={t('common:actions.save')} isLoading={formState.isSubmitting} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={formState.isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormTextField
         autoFocus

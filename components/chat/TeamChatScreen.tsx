@@ -16,11 +16,14 @@ export function TeamChatScreen({ route }: ScreenProps<'TeamChat'>): ReactElement
   const { t } = useTranslation('chat');
   const { chatId } = route.params;
   const { isLoaded } = useSyncStatus();
-  const { data: thread, isError, ...paging } = usePagedQuery(
-    chatThreadQuery,
-    (limit) => ({ chatId, limit }),
-    { collection: 'team_messages', scopeId: chatId },
-  );
+  const {
+    data: thread,
+    isError,
+    ...paging
+  } = usePagedQuery(chatThreadQuery, (limit) => ({ chatId, limit }), {
+    collection: 'team_messages',
+    scopeId: chatId,
+  });
 
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={paging.retry} />;
@@ -30,7 +33,11 @@ export function TeamChatScreen({ route }: ScreenProps<'TeamChat'>): ReactElement
 
   return (
     <Screen>
-      {thread ? <ChatHeader chat={thread.chat} /> : <PlainHeader variant="back" title={t('title')} />}
+      {thread ? (
+        <ChatHeader chat={thread.chat} />
+      ) : (
+        <PlainHeader variant="back" title={t('title')} />
+      )}
       {renderContent()}
     </Screen>
   );

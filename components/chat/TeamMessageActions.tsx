@@ -18,7 +18,11 @@ interface TeamMessageActionsProps {
   onClose: () => void;
 }
 
-export function TeamMessageActions({ chatId, message, onClose }: TeamMessageActionsProps): ReactElement {
+export function TeamMessageActions({
+  chatId,
+  message,
+  onClose,
+}: TeamMessageActionsProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
   const { outbox, userId } = useSession();
   const { formatDayAndTime } = useFormatters();

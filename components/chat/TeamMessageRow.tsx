@@ -34,12 +34,17 @@ export const TeamMessageRow = memo(function TeamMessageRow({
   const { isOnline } = useSyncStatus();
   const { formatTime } = useFormatters();
   const { id, author_id: authorId, body, status, errorCode, readerCount } = message;
-  const mentionRanges = useMemo(() => findMentionRanges(body, workspace.users), [body, workspace.users]);
+  const mentionRanges = useMemo(
+    () => findMentionRanges(body, workspace.users),
+    [body, workspace.users],
+  );
   const selectMessage = (): void => onSelect(id);
 
   function getStatusProps(): MessageFooterProps {
     if (status === 'queued') {
-      return isOnline ? { status: 'sending' } : { status, statusLabel: t('thread.waitingForSignal') };
+      return isOnline
+        ? { status: 'sending' }
+        : { status, statusLabel: t('thread.waitingForSignal') };
     }
     if (readerCount === 0) return { status };
     const statusLabel =
@@ -58,7 +63,9 @@ export const TeamMessageRow = memo(function TeamMessageRow({
     onLongPress: selectMessage,
     attachments: (
       <>
-        {message.card_id !== null && <SharedCard cardId={message.card_id} onLongPress={selectMessage} />}
+        {message.card_id !== null && (
+          <SharedCard cardId={message.card_id} onLongPress={selectMessage} />
+        )}
         <MediaGrid
           media={message.media}
           parent={{ collection: 'team_messages', id }}

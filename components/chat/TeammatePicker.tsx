@@ -16,7 +16,11 @@ interface TeammatePickerProps {
   onChange: (selectedIds: string[]) => void;
 }
 
-export function TeammatePicker({ teammates, selectedIds, onChange }: TeammatePickerProps): ReactElement {
+export function TeammatePicker({
+  teammates,
+  selectedIds,
+  onChange,
+}: TeammatePickerProps): ReactElement {
   const { t } = useTranslation('chat');
   const [searchText, setSearchText] = useState('');
   const query = normalizeSearchText(searchText.trim());
@@ -24,7 +28,11 @@ export function TeammatePicker({ teammates, selectedIds, onChange }: TeammatePic
   return (
     <>
       {teammates.length >= MIN_SEARCHABLE_COUNT && (
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('new.search')} />
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('new.search')}
+        />
       )}
       <RowGroup variant="plain">
         {matches.map(({ id, name, email }) => (
@@ -35,7 +43,11 @@ export function TeammatePicker({ teammates, selectedIds, onChange }: TeammatePic
             leading={<Avatar name={name} />}
             isChecked={selectedIds.includes(id)}
             onChange={(isChecked) =>
-              onChange(isChecked ? [...selectedIds, id] : selectedIds.filter((selectedId) => selectedId !== id))
+              onChange(
+                isChecked
+                  ? [...selectedIds, id]
+                  : selectedIds.filter((selectedId) => selectedId !== id),
+              )
             }
           />
         ))}

@@ -1,11 +1,17 @@
 import { useEffect, useState } from 'react';
 import type { LocalQuery } from '@/services/store/defineQuery';
-import type { SyncScope } from '@/services/sync/remoteSource';
+import type { PagedList } from '@/services/sync/olderPages';
 import { useSession } from './contexts';
 import { useLocalQuery } from './useLocalQuery';
 import { useSyncStatus } from './useSyncStatus';
 
 const PAGE_SIZE = 50;
+const NO_FILTERS = {};
+
+interface PagedSource extends Pick<PagedList, 'collection' | 'scopeId'> {
+  /** Must keep its identity between renders. */
+  filters?: PagedList['filters'];
+}
 
 interface Page {
   hasMoreStored: boolean;
@@ -23,7 +29,7 @@ export interface Paging {
 export function usePagedQuery<Argument, Result extends Page | null>(
   query: LocalQuery<Argument, Result>,
   getArgument: (limit: number) => Argument,
-  { collection, scopeId }: Omit<SyncScope, 'orgId'>,
+  { collection, scopeId, filters = NO_FILTERS }: PagedSource,
 ): Paging & { data: Result | undefined; isError: boolean } {
   const { sync } = useSession();
   const { isStale } = useSyncStatus();
@@ -37,12 +43,12 @@ export function usePagedQuery<Argument, Result extends Page | null>(
 
   useEffect(() => {
     if (olderRowsStatus !== 'loading') return;
-    sync.loadOlderPage({ collection, scopeId, filters: {} }).then(
+    sync.loadOlderPage({ collection, scopeId, filters }).then(
       // A page can consist of deleted rows, which leaves `needsFetch` true.
       (hasMore) => hasMore && setFetchedPageCount(fetchedPageCount + 1),
       () => setHasFetchFailed(true),
     );
-  }, [collection, fetchedPageCount, olderRowsStatus, scopeId, sync]);
+  }, [collection, fetchedPageCount, filters, olderRowsStatus, scopeId, sync]);
 
   return {
     data,

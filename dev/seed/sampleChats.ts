@@ -51,7 +51,11 @@ export async function addSampleChats(sample: SampleCompany): Promise<void> {
 }
 
 /** Each member has read up to their own last message, and is notified of the rest. */
-function addChat(sample: SampleCompany, fields: SeedFields<'team_chats'>, messages: SampleMessage[]): void {
+function addChat(
+  sample: SampleCompany,
+  fields: SeedFields<'team_chats'>,
+  messages: SampleMessage[],
+): void {
   const chat: TeamChat = sample.seed.add('team_chats', fields);
   for (const [author, ageMin, body, content] of messages) {
     const message = sample.seed.add('team_messages', {

@@ -1,4 +1,7 @@
-import { getNotificationId, type NotificationContent } from '@/functions/src/notifications/notifyUsers';
+import {
+  getNotificationId,
+  type NotificationContent,
+} from '@/functions/src/notifications/notifyUsers';
 import type { SeedData } from './SeedData';
 
 /** Uses the server's id, so that a later notification with the same key replaces the sample. */

@@ -73,7 +73,9 @@ test('a new group with long names', async ({ company, openPhone }) => {
   await phone.page.route('**/api', (route) =>
     route.fulfill({
       status: 500,
-      json: { error: { status: 'INTERNAL', details: { code: 'server_error', is_permanent: false } } },
+      json: {
+        error: { status: 'INTERNAL', details: { code: 'server_error', is_permanent: false } },
+      },
     }),
   );
   await phone.page.getByLabel('Message the team').fill('Who has the van tonight?');

@@ -15,7 +15,11 @@ test('notifications with sample data', async ({ company, server, openPhone }) =>
 test('denied and offline, with long names', async ({ company, openPhone }) => {
   const customerName = 'Bartholomew Featherstonehaugh-Montgomery';
   for (const [kind, title, body] of [
-    ['text', customerName, 'The ceiling below the upstairs bathroom is dripping again, and faster.'],
+    [
+      'text',
+      customerName,
+      'The ceiling below the upstairs bathroom is dripping again, and faster.',
+    ],
     ['missed_call', 'Marcus Bell', 'Left a voicemail on Main'],
     ['lead', 'New quote request', 'Tankless upgrade'],
     ['review', 'New 2-star review', 'Arrived late.'],

@@ -34,8 +34,11 @@ export function denyNotifications({ page }: Phone) {
 
 /** The preview's AppState follows the page's visibility. */
 export function setForeground({ page }: Phone, isForeground: boolean) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, isForeground ? 'visible' : 'hidden');
+  return page.evaluate(
+    (value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    },
+    isForeground ? 'visible' : 'hidden',
+  );
 }

@@ -54,7 +54,9 @@ test("Android's task settles only after its handler", async () => {
 test('registering on Android creates the alert channels', async () => {
   await androidPushGateway.register();
 
-  const channelIds = jest.mocked(Notifications.setNotificationChannelAsync).mock.calls.map(([id]) => id);
+  const channelIds = jest
+    .mocked(Notifications.setNotificationChannelAsync)
+    .mock.calls.map(([id]) => id);
   expect(channelIds).toEqual(['texts', 'missed_calls', 'team', 'jobs']);
 });
 
@@ -79,7 +81,9 @@ test('a token that is emitted again unchanged is not reported as a change', () =
 
 test('the tap that launched the app is reported', () => {
   const request = { identifier: 'unsent-texts', content: { data: {} } };
-  jest.mocked(Notifications.getLastNotificationResponse).mockReturnValueOnce({ notification: { request } });
+  jest
+    .mocked(Notifications.getLastNotificationResponse)
+    .mockReturnValueOnce({ notification: { request } });
   const listener = jest.fn();
 
   notificationCenter.onTap(listener);

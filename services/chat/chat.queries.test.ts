@@ -115,5 +115,7 @@ test('the unread count reads only the unread part of the message index', async (
 
   const plan = await phone.database.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);
 
-  expect(JSON.stringify(plan)).toContain('team_messages_by_chat_id_sequence (<expr>=? AND <expr>>?)');
+  expect(JSON.stringify(plan)).toContain(
+    'team_messages_by_chat_id_sequence (<expr>=? AND <expr>>?)',
+  );
 });

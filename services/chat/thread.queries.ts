@@ -57,7 +57,8 @@ export const chatThreadQuery = defineQuery({
         ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
         ...(await listFailedMessages(context, chatId)),
       ],
-      latestIncomingSequence: newestMessages.find(({ author_id }) => author_id !== userId)?.sequence ?? 0,
+      latestIncomingSequence:
+        newestMessages.find(({ author_id }) => author_id !== userId)?.sequence ?? 0,
       hasMoreStored: newestMessages.length === limit,
       hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? false),
     };

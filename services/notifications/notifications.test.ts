@@ -12,7 +12,10 @@ beforeEach(async () => {
 });
 
 async function storeNotification(fields: object) {
-  const notification = addNotification(phone.company.seed, { user_id: phone.account.userId, ...fields });
+  const notification = addNotification(phone.company.seed, {
+    user_id: phone.account.userId,
+    ...fields,
+  });
   await phone.storeSeed();
   return notification;
 }
@@ -31,19 +34,25 @@ describe('markNotificationsRead', () => {
     expect(await listUnreadIds()).toEqual(['later']);
   });
 
-  test.each([{ notification_id: 'first' }, { target_id: 'repipe' }])('%j selects only that', async (filter) => {
-    await storeNotification({ id: 'first', target_id: 'repipe', at: 1000 });
-    await storeNotification({ id: 'second', target_id: 'furnace', at: 1000 });
+  test.each([{ notification_id: 'first' }, { target_id: 'repipe' }])(
+    '%j selects only that',
+    async (filter) => {
+      await storeNotification({ id: 'first', target_id: 'repipe', at: 1000 });
+      await storeNotification({ id: 'second', target_id: 'furnace', at: 1000 });
 
-    await phone.outbox.enqueue(markNotificationsRead, { ...filter, seen_at: 1000 });
+      await phone.outbox.enqueue(markNotificationsRead, { ...filter, seen_at: 1000 });
 
-    expect(await listUnreadIds()).toEqual(['second']);
-  });
+      expect(await listUnreadIds()).toEqual(['second']);
+    },
+  );
 
   test("does not change another user's notification", async () => {
     await storeNotification({ id: 'foreign', user_id: phone.company.users.luis.id, at: 1000 });
 
-    await phone.outbox.enqueue(markNotificationsRead, { notification_id: 'foreign', seen_at: 1000 });
+    await phone.outbox.enqueue(markNotificationsRead, {
+      notification_id: 'foreign',
+      seen_at: 1000,
+    });
 
     expect(await listUnreadIds()).toEqual(['foreign']);
   });

@@ -36,7 +36,13 @@ async function startPushService(permission?: 'denied') {
       return { device_id: 'device-1' };
     },
   };
-  const devices = { push: { gateway, notificationCenter }, networkType, secureStorage, isForeground, createId: randomUUID };
+  const devices = {
+    push: { gateway, notificationCenter },
+    networkType,
+    secureStorage,
+    isForeground,
+    createId: randomUUID,
+  };
   const push = createPushService({ auth, api, devices }, calls);
 
   async function setAuthStatus(status: string) {
@@ -47,7 +53,10 @@ async function startPushService(permission?: 'denied') {
   }
 
   async function receiveAlert(fields = {}) {
-    const notification = addNotification(phone.company.seed, { user_id: phone.account.userId, ...fields });
+    const notification = addNotification(phone.company.seed, {
+      user_id: phone.account.userId,
+      ...fields,
+    });
     notificationCenter.presentAlert(notification);
     await phone.storeSeed();
     await flushPromises();
@@ -56,7 +65,16 @@ async function startPushService(permission?: 'denied') {
 
   await setAuthStatus('signed_in');
   const listRegisteredTokens = () => [...tokensByKey.values()];
-  return { ...devices, ...devices.push, push, phone, calls, setAuthStatus, receiveAlert, listRegisteredTokens };
+  return {
+    ...devices,
+    ...devices.push,
+    push,
+    phone,
+    calls,
+    setAuthStatus,
+    receiveAlert,
+    listRegisteredTokens,
+  };
 }
 
 describe("Android's background task", () => {

@@ -5,7 +5,13 @@ import type { Command } from '@/domain/commands/defineCommand';
 import type { User } from '@/domain/documents';
 import { executeCommand } from '@/domain/requests/sync';
 import { InMemoryBackend } from '@/tests/support/InMemoryBackend';
-import { addChatMembers, createGroupChat, leaveChat, renameChat, startDirectChat } from './membership';
+import {
+  addChatMembers,
+  createGroupChat,
+  leaveChat,
+  renameChat,
+  startDirectChat,
+} from './membership';
 import { deleteTeamMessage, markChatRead, sendTeamMessage } from './messages';
 
 const company = buildTestCompany();
@@ -84,7 +90,9 @@ test('nobody can be added to a direct chat', async () => {
   await runCommand(luis, startDirectChat, { user_id: dev.id });
   const input = { chat_id: getDirectChatId(luis.id, dev.id), user_ids: [admin.id] };
 
-  await expect(runCommand(luis, addChatMembers, input)).rejects.toMatchObject({ code: 'not_group_chat' });
+  await expect(runCommand(luis, addChatMembers, input)).rejects.toMatchObject({
+    code: 'not_group_chat',
+  });
 });
 
 test('adding members skips those who are already in the group', async () => {
@@ -94,9 +102,13 @@ test('adding members skips those who are already in the group', async () => {
 });
 
 test('a deactivated user cannot be added', async () => {
-  await backend.runTransaction((transaction) => transaction.update('users', dev.id, { is_active: false }));
+  await backend.runTransaction((transaction) =>
+    transaction.update('users', dev.id, { is_active: false }),
+  );
 
-  await expect(runCommand(luis, addChatMembers, { chat_id, user_ids: [dev.id] })).rejects.toMatchObject({
+  await expect(
+    runCommand(luis, addChatMembers, { chat_id, user_ids: [dev.id] }),
+  ).rejects.toMatchObject({
     code: 'user_inactive',
   });
 });
@@ -113,7 +125,9 @@ test('a rename is recorded in the thread', async () => {
 test('a member who has left cannot send', async () => {
   await runCommand(grace, leaveChat, { chat_id });
 
-  await expect(runCommand(grace, sendTeamMessage, { chat_id, body: 'Hello' })).rejects.toMatchObject({
+  await expect(
+    runCommand(grace, sendTeamMessage, { chat_id, body: 'Hello' }),
+  ).rejects.toMatchObject({
     code: 'not_chat_member',
   });
 });

@@ -10,7 +10,11 @@ export const notifyOfTeamMessage = defineWriteHook(
   async ({ transaction, actor }, { before, after: message }) => {
     if (before || !message || message.event || !actor) return;
     const chat = await transaction.require('team_chats', message.chat_id);
-    await notifyUsers(transaction, chat.member_ids, createMessageNotification(chat, actor, message));
+    await notifyUsers(
+      transaction,
+      chat.member_ids,
+      createMessageNotification(chat, actor, message),
+    );
   },
 );
 
@@ -24,9 +28,14 @@ export const notifyAddedMembers = defineWriteHook(
   },
 );
 
-export function createMessageNotification(chat: TeamChat, author: User, message: TeamMessage): NotificationContent {
+export function createMessageNotification(
+  chat: TeamChat,
+  author: User,
+  message: TeamMessage,
+): NotificationContent {
   const summary = summarizeTeamMessage(message);
-  const text = summary.content_type === 'text' ? summary.body : chatTexts.preview[summary.content_type];
+  const text =
+    summary.content_type === 'text' ? summary.body : chatTexts.preview[summary.content_type];
   const body = chat.kind === 'direct' ? text : `${getFirstName(author.name)}: ${text}`;
   return { ...createChatNotification(chat, author, body), source_id: message.id };
 }

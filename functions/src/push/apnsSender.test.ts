@@ -1,7 +1,11 @@
 import { generateKeyPairSync, verify } from 'node:crypto';
 import { createServer } from 'node:http2';
 import { buildAddressedPush } from '@/tests/support/push/pushFixtures';
-import { LOOPBACK_HOST, startPushServer, type PushServer } from '@/tests/support/push/startPushServer';
+import {
+  LOOPBACK_HOST,
+  startPushServer,
+  type PushServer,
+} from '@/tests/support/push/startPushServer';
 import { createApnsSender } from './apnsSender';
 import type { PushSender } from './pushMessage';
 
@@ -22,8 +26,14 @@ let sender: PushSender;
 beforeEach(async () => {
   sandbox = await startPushServer(createServer());
   production = await startPushServer(createServer());
-  const getEndpoint = ({ createConnection }: PushServer) => ({ address: LOOPBACK_HOST, createConnection });
-  sender = createApnsSender(SETTINGS, { sandbox: getEndpoint(sandbox), production: getEndpoint(production) });
+  const getEndpoint = ({ createConnection }: PushServer) => ({
+    address: LOOPBACK_HOST,
+    createConnection,
+  });
+  sender = createApnsSender(SETTINGS, {
+    sandbox: getEndpoint(sandbox),
+    production: getEndpoint(production),
+  });
 });
 
 afterEach(() => {
@@ -88,7 +98,10 @@ test('the provider token is signed with the configured key', async () => {
 });
 
 test('status 410 reports the token as unregistered since the timestamp', async () => {
-  production.reply = { status: 410, body: { reason: 'Unregistered', timestamp: 1_800_000_000_000 } };
+  production.reply = {
+    status: 410,
+    body: { reason: 'Unregistered', timestamp: 1_800_000_000_000 },
+  };
 
   expect(await sender.send(ring)).toEqual({ status: 'unregistered', sinceMs: 1_800_000_000_000 });
 });

@@ -30,7 +30,10 @@ async function listTokens(user: User) {
 }
 
 async function ringAllDevices() {
-  const rings = (await backend.list('devices')).map((device) => ({ device, payload: buildRingPush() }));
+  const rings = (await backend.list('devices')).map((device) => ({
+    device,
+    payload: buildRingPush(),
+  }));
   return sendRingPushes(backend.server, rings);
 }
 
@@ -96,8 +99,16 @@ test.each(REVOCATIONS)('a remaining device of %s is not listed', async (_title, 
 });
 
 test('a 410 removes only that token, and the other device rings', async () => {
-  await registerPhone(luis, 'alert-1', { platform: 'ios', voip_token: 'voip-1', apns_environment: 'sandbox' });
-  await registerPhone(luis, 'alert-2', { platform: 'ios', voip_token: 'voip-2', apns_environment: 'production' });
+  await registerPhone(luis, 'alert-1', {
+    platform: 'ios',
+    voip_token: 'voip-1',
+    apns_environment: 'sandbox',
+  });
+  await registerPhone(luis, 'alert-2', {
+    platform: 'ios',
+    voip_token: 'voip-2',
+    apns_environment: 'production',
+  });
   backend.standIns.push.faultsByToken.set('voip-1', 'unregistered');
 
   await ringAllDevices();

@@ -23,7 +23,11 @@ beforeEach(async () => {
   for (const [token, user] of Object.entries(users)) {
     seed.add('devices', { user_id: user.id, platform: 'android', token });
   }
-  seed.add('team_chats', { id: 'crew', name: 'Service crew', member_ids: [users.luis.id, users.grace.id] });
+  seed.add('team_chats', {
+    id: 'crew',
+    name: 'Service crew',
+    member_ids: [users.luis.id, users.grace.id],
+  });
   await backend.writeSeed();
 });
 
@@ -38,7 +42,12 @@ function notifyMainLine(changes = {}) {
 }
 
 function sendCrewMessage(body: string, clientId?: string) {
-  return backend.execute(backend.company.users.luis, sendTeamMessage, { chat_id: 'crew', body }, clientId);
+  return backend.execute(
+    backend.company.users.luis,
+    sendTeamMessage,
+    { chat_id: 'crew', body },
+    clientId,
+  );
 }
 
 async function listNotifications(user: User) {
