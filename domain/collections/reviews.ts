@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allowNull, idSchema } from '@/domain/fields';
+import { allowNull, idSchema, instantSchema } from '@/domain/fields';
 import { defineCollection } from './defineCollection';
 
 export const reviews = defineCollection({
@@ -10,6 +10,8 @@ export const reviews = defineCollection({
     rating: z.int().min(1).max(5),
     text: z.string(),
     handled: z.boolean().default(false),
+    handled_at: allowNull(instantSchema),
+    handled_by_id: allowNull(idSchema),
   }),
-  indexes: [['handled', 'created_at'], ['customer_id']],
+  indexes: [['handled', 'created_at'], ['handled', 'rating'], ['customer_id']],
 });

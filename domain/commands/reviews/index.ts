@@ -1,3 +1,4 @@
 import type { Command } from '@/domain/commands/defineCommand';
+import { setReviewHandled } from './setReviewHandled';
 
-export const reviewCommands: Command[] = [];
+export const reviewCommands: Command[] = [setReviewHandled];
