@@ -24,5 +24,6 @@ module.exports = {
     createScreenProject('android'),
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
+    createNodeProject('indexes', ['<rootDir>/tests/indexes/**/*.test.ts']),
   ],
 };
