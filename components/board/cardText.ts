@@ -1,15 +1,12 @@
+import { joinDetails } from '@/components/schedule/visitText';
 import { leadSourceSchema } from '@/domain/board/cardInput';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
 import type { CardRow } from '@/services/board/cardRows';
 
-export function joinCardDetails(...details: (string | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** "Dana Whitfield · $2,850" */
 export function formatCustomerAndValue(card: CardRow, formatters: Formatters): string {
-  return joinCardDetails(
+  return joinDetails(
     card.customer && formatters.formatCustomerName(card.customer),
     card.value_cents === null ? null : formatters.formatMoney(card.value_cents),
   );

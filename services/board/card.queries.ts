@@ -1,6 +1,9 @@
 import { getOnboardingCardId } from '@/domain/board/onboarding';
 import { getFirstStage } from '@/domain/board/stages';
+import { addNote } from '@/domain/commands/board/addNote';
 import type { HistoryEvent, Note } from '@/domain/documents';
+import { listEntries } from '@/services/outbox/outboxEntries';
+import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
 import { listBoardRows, type BoardRow } from './boardRows';
 import { joinCardRows, type CardRow } from './cardRows';
@@ -23,25 +26,30 @@ export interface NoteEntry {
 
 export type ThreadEntry = NoteEntry | { type: 'move'; id: string; at: number; event: HistoryEvent };
 
+export async function readCardDetails(
+  store: StoreReader,
+  cardId: string,
+): Promise<CardDetails | null> {
+  const cardsById = await store.getMany('cards', [cardId, getOnboardingCardId(cardId)]);
+  const rows = await joinCardRows(store, [...cardsById.values()]);
+  const card = rows.find(({ id }) => id === cardId);
+  const onboardingCard = rows.find(({ id }) => id !== cardId) ?? null;
+  const boards = await listBoardRows(store);
+  const board = boards.find(({ id }) => id === card?.board_id);
+  if (!card || !board) return null;
+
+  const onboardingStages = boards.find(({ kind }) => kind === 'onboarding')?.stages ?? [];
+  const canStartOnboarding =
+    board.kind === 'sales' && !onboardingCard && getFirstStage(onboardingStages) !== null;
+  return { ...card, board, onboardingCard, canStartOnboarding };
+}
+
 /** Null for a null `cardId` or a deleted card. */
 export const cardDetailsQuery = defineQuery({
   name: 'cardDetails',
   tables: ['boards', 'stages', 'cards', 'customers'],
-  async run({ store }, cardId: string | null): Promise<CardDetails | null> {
-    if (cardId === null) return null;
-    const cardsById = await store.getMany('cards', [cardId, getOnboardingCardId(cardId)]);
-    const rows = await joinCardRows(store, [...cardsById.values()]);
-    const card = rows.find(({ id }) => id === cardId);
-    const onboardingCard = rows.find(({ id }) => id !== cardId) ?? null;
-    const boards = await listBoardRows(store);
-    const board = boards.find(({ id }) => id === card?.board_id);
-    if (!card || !board) return null;
-
-    const onboardingStages = boards.find(({ kind }) => kind === 'onboarding')?.stages ?? [];
-    const canStartOnboarding =
-      board.kind === 'sales' && !onboardingCard && getFirstStage(onboardingStages) !== null;
-    return { ...card, board, onboardingCard, canStartOnboarding };
-  },
+  run: async ({ store }, cardId: string | null): Promise<CardDetails | null> =>
+    cardId === null ? null : readCardDetails(store, cardId),
 });
 
 export const cardCountsQuery = defineQuery({
@@ -85,12 +93,14 @@ export const cardThreadQuery = defineQuery({
   },
 });
 
-/** Newest first. */
-export const cardHistoryQuery = defineQuery({
-  name: 'cardHistory',
-  tables: ['history_events'],
-  run: ({ store }, cardId: string): Promise<HistoryEvent[]> =>
-    store.list('history_events', `WHERE data ->> 'card_id' = ? ORDER BY data ->> 'at' DESC`, [
-      cardId,
-    ]),
+export const failedNoteCountQuery = defineQuery({
+  name: 'failedNoteCount',
+  tables: ['outbox'],
+  async run({ store }, cardId: string): Promise<number> {
+    const failedEntries = (await listEntries(store)).filter(
+      ({ name, status }) => name === addNote.name && status === 'failed',
+    );
+    return failedEntries.filter(({ input }) => addNote.input.parse(input).card_id === cardId)
+      .length;
+  },
 });

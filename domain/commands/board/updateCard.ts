@@ -23,8 +23,6 @@ const changesSchema = z
   })
   .partial();
 
-export type CardChanges = z.output<typeof changesSchema>;
-
 export const EDITABLE_CARD_FIELDS = changesSchema.keyof().options;
 
 /** Changes only the fields in the input, and logs one history event for each. */

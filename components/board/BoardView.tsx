@@ -1,0 +1,93 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { IconButton } from '@/components/common/IconButton';
+import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
+import { SearchField } from '@/components/common/forms/SearchField';
+import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { Screen } from '@/components/common/layout/Screen';
+import { SyncBadge } from '@/components/session/SyncBadge';
+import type { BoardContent, StageColumn } from '@/services/board/board.queries';
+import type { CardFilter } from '@/services/board/cardRows';
+import { BoardTitle } from './BoardTitle';
+import { OwnerFilterPill } from './OwnerFilterPill';
+import { BoardColumns } from './columns/BoardColumns';
+import { getColumnLayout } from './drag/columnLayout';
+import { useColumnScroll } from './drag/useColumnScroll';
+
+interface BoardViewProps {
+  content: BoardContent;
+  initialStageId?: string;
+  /** The search field is open while `text` is defined. */
+  filter: CardFilter;
+  onFilterChange: (filter: CardFilter) => void;
+  onBoardChange: (boardId: string) => void;
+  onLoadMore: (column: StageColumn) => void;
+}
+
+export function BoardView({
+  content,
+  initialStageId,
+  filter,
+  onFilterChange,
+  onBoardChange,
+  onLoadMore,
+}: BoardViewProps): ReactElement {
+  const { t } = useTranslation('board');
+  const { width } = useWindowDimensions();
+  const { columns } = content;
+  const layout = useMemo(() => getColumnLayout(width, columns.length), [columns.length, width]);
+  const initialIndex = columns.findIndex(({ id }) => id === initialStageId);
+  const scroll = useColumnScroll(layout, Math.max(initialIndex, 0));
+  const isSearching = filter.text !== undefined;
+  const isFiltered = Boolean(filter.text?.trim() || filter.ownerId);
+
+  return (
+    <Screen>
+      <GradientHeader
+        variant="large"
+        titleContent={<BoardTitle content={content} onBoardChange={onBoardChange} />}
+        actions={
+          <>
+            <OwnerFilterPill
+              ownerId={filter.ownerId ?? null}
+              onChange={(ownerId) => onFilterChange({ ...filter, ownerId })}
+            />
+            <IconButton
+              icon={isSearching ? 'close' : 'search'}
+              label={t(isSearching ? 'filter.closeSearch' : 'filter.search')}
+              tone="header"
+              onPress={() => onFilterChange({ ...filter, text: isSearching ? undefined : '' })}
+            />
+          </>
+        }
+      >
+        <SyncBadge isOnHeader />
+        {isSearching && (
+          <SearchField
+            isOnHeader
+            autoFocus
+            placeholder={t('filter.search')}
+            value={filter.text ?? ''}
+            onChangeText={(text) => onFilterChange({ ...filter, text })}
+          />
+        )}
+        <SegmentedControl
+          options={columns.map(({ stage, cardCount }, index) => ({
+            value: index,
+            label: stage.name,
+            count: isFiltered ? cardCount : undefined,
+          }))}
+          value={scroll.activeIndex}
+          onChange={scroll.scrollToColumn}
+        />
+      </GradientHeader>
+      <BoardColumns
+        content={content}
+        scroll={scroll}
+        isFiltered={isFiltered}
+        onLoadMore={onLoadMore}
+      />
+    </Screen>
+  );
+}
