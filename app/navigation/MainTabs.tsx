@@ -14,6 +14,7 @@ import type { TabRoutes } from '@/components/navigation/routes';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { TasksScreen } from '@/components/tasks/TasksScreen';
+import { useOverdueTaskCount } from '@/components/tasks/useMyTasks';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -28,6 +29,7 @@ const TAB_ICONS = {
 export function MainTabs(): ReactElement {
   const { t } = useTranslation('home');
   const inboxBadgeCount = useInboxBadgeCount();
+  const overdueTaskCount = useOverdueTaskCount();
   return (
     <>
       <Tab.Navigator
@@ -47,7 +49,11 @@ export function MainTabs(): ReactElement {
         />
         <Tab.Screen name="Schedule" component={ScheduleScreen} />
         <Tab.Screen name="Board" component={BoardScreen} />
-        <Tab.Screen name="Tasks" component={TasksScreen} />
+        <Tab.Screen
+          name="Tasks"
+          component={TasksScreen}
+          options={{ tabBarBadge: overdueTaskCount }}
+        />
       </Tab.Navigator>
       <FloatingBar>
         <OutboxPill />

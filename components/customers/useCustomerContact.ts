@@ -4,17 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useStartCall } from '@/components/calls/useStartCall';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { selectContactChannel, type ContactChannel } from '@/domain/customers/contactChannel';
 import { listCustomerNumbers } from '@/domain/customers/customerDetails';
-import type { Customer, PhoneContact, PhoneLine } from '@/domain/documents';
+import type { Customer, PhoneContact } from '@/domain/documents';
 import { getSendRestriction } from '@/domain/texting/sendRestriction';
 import { translateErrorCode } from '@/i18n/lookups';
 import { lastContactQuery, phoneContactsQuery } from '@/services/customers/customers.queries';
 
-export interface CustomerContact {
-  /** The customer's last line if the user has it, otherwise the user's first; null with none. */
-  line: PhoneLine | null;
-  /** The number that the customer last used, otherwise their primary one. */
-  number: string | null;
+export interface CustomerContact extends ContactChannel {
   /** Consent and blocking for each of the customer's numbers. */
   phoneContacts: PhoneContact[];
   /** In the user's words; null when calling is possible. */
@@ -36,8 +33,7 @@ export function useCustomerContact(
   const { currentData: lastContact } = useLocalQuery(lastContactQuery, customer?.id ?? skipToken);
   const { currentData: phoneContacts = [] } = useLocalQuery(phoneContactsQuery, numbers);
 
-  const line = myLines.find(({ id }) => id === lastContact?.lineId) ?? myLines[0] ?? null;
-  const number = numbers.find((value) => value === lastContact?.number) ?? numbers[0] ?? null;
+  const { line, number } = selectContactChannel(numbers, myLines, lastContact ?? null);
   const phoneContact = phoneContacts.find((contact) => contact.number === number) ?? null;
   const sendRestriction = number ? getSendRestriction(number, phoneContact) : null;
 

@@ -1,8 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { CallReadinessBanner } from '@/components/calls/CallReadinessBanner';
+import { MissedCallsSection } from '@/components/calls/MissedCallsSection';
+import { SurfaceCard } from '@/components/common/SurfaceCard';
+import { Screen } from '@/components/common/layout/Screen';
+import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
+import { ListRow } from '@/components/common/lists/ListRow';
+import { RowGroup } from '@/components/common/lists/RowGroup';
+import { ErrorState } from '@/components/common/states/ErrorState';
+import type { TabScreenProps } from '@/components/navigation/routes';
+import { NextVisitCard } from '@/components/schedule/NextVisitCard';
+import { useWorkspace } from '@/components/session/contexts';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useNow } from '@/components/session/useNow';
+import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { homeSummaryQuery } from '@/services/home/home.queries';
+import { HomeHeader } from './HomeHeader';
+import { HomeSkeleton } from './HomeSkeleton';
+import { HomeTiles } from './HomeTiles';
 
-export function HomeScreen(): ReactElement {
+export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
-  return <GradientHeader variant="large" title={t('tabs.Home')} />;
+  const { timezone } = useWorkspace().organisation;
+  const { isLoaded, isStale } = useSyncStatus();
+  const refresh = useRefresh();
+  const {
+    data: summary,
+    isError,
+    refetch,
+  } = useLocalQuery(homeSummaryQuery, { nowMs: useNow(), timezone });
+
+  function renderContent(): ReactElement {
+    if (isError) {
+      return (
+        <SurfaceCard isRaised className="py-4">
+          <ErrorState isCompact onRetry={refetch} />
+        </SurfaceCard>
+      );
+    }
+    // If the first sync is interrupted, what it has stored is shown with the stale badge.
+    if (!summary || (!isLoaded && !isStale)) return <HomeSkeleton />;
+    return (
+      <>
+        <NextVisitCard />
+        <CallReadinessBanner />
+        <HomeTiles summary={summary} />
+        <MissedCallsSection />
+        <RowGroup>
+          <ListRow
+            icon="people"
+            title={t('customers.title')}
+            subtitle={t('customers.subtitle')}
+            hasChevron
+            onPress={() => navigation.navigate('Customers')}
+          />
+        </RowGroup>
+      </>
+    );
+  }
+
+  return (
+    <Screen>
+      <HomeHeader />
+      <ScreenScrollView onRefresh={refresh}>{renderContent()}</ScreenScrollView>
+    </Screen>
+  );
 }

@@ -3,8 +3,7 @@ import type { TodoFormValues } from '@/domain/todos/todoInput';
 import { EditTodoScreen } from './EditTodoScreen';
 import { NewTodoScreen } from './NewTodoScreen';
 import { TodoScreen } from './TodoScreen';
-
-export type TaskFilter = 'all' | 'todos' | 'visits' | 'reviews';
+import type { TaskFilter } from './taskFilters';
 
 export type TasksTabParams = { filter?: TaskFilter } | undefined;
 

@@ -1,5 +1,6 @@
 import { DocumentTransaction } from '@/domain/DocumentTransaction';
 import { getPhoneContactId } from '@/domain/collections/customers';
+import type { LastContact } from '@/domain/customers/contactChannel';
 import { findCustomer, findCustomerByNumber } from '@/domain/customers/customerLookup';
 import { parseCustomerSearchTerms } from '@/domain/customers/searchTerms';
 import type { Customer, PhoneContact } from '@/domain/documents';
@@ -79,11 +80,6 @@ export const phoneContactsQuery = defineQuery({
     return [...(await store.getMany('phone_contacts', ids)).values()];
   },
 });
-
-export interface LastContact {
-  lineId: string;
-  number: string | null;
-}
 
 /** The line and number of the customer's latest text or call on one of the user's lines. */
 export const lastContactQuery = defineQuery({

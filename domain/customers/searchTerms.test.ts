@@ -1,0 +1,19 @@
+import fc from 'fast-check';
+import { formatPhoneNumber } from '@/domain/phone';
+import { parseCustomerSearchTerms } from './searchTerms';
+
+test('every part of a formatted number matches the stored number', () => {
+  const numbers = fc.stringMatching(/^\+1303[2-9]\d{6}$/);
+  fc.assert(
+    fc.property(numbers, fc.nat(13), fc.nat(14), (number, startIndex, length) => {
+      const text = formatPhoneNumber(number, 'US').slice(startIndex, startIndex + length);
+
+      const unmatchedTerms = parseCustomerSearchTerms(text).filter(
+        (spellings) => !spellings.some((spelling) => number.includes(spelling)),
+      );
+
+      expect(unmatchedTerms).toEqual([]);
+    }),
+    { seed: 142, numRuns: 500 },
+  );
+});

@@ -1,0 +1,49 @@
+import { getFirstStage } from '@/domain/board/stages';
+import { isLowRating } from '@/domain/reviews/ratings';
+import { getDay, getDayRange } from '@/domain/time';
+import { isOverdue } from '@/domain/todos/dueGroups';
+import {
+  boardListQuery,
+  salesSummaryQuery,
+  type SalesSummary,
+} from '@/services/board/board.queries';
+import { findSalesBoard } from '@/services/board/boardRows';
+import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
+import { myTasksQuery, type TasksArgument } from '@/services/todos/tasks.queries';
+
+export interface HomeSummary extends SalesSummary {
+  todayLeadCount: number;
+  reviewCount: number;
+  lowRatingCount: number;
+  missingOutcomeCount: number;
+  overdueOutcomeCount: number;
+}
+
+/** Home's tiles. They count the results of their lists' own queries, so the two cannot differ. */
+export const homeSummaryQuery = defineQuery({
+  name: 'homeSummary',
+  tables: [...salesSummaryQuery.tables, ...myTasksQuery.tables],
+  async run(context, { nowMs, timezone }: TasksArgument): Promise<HomeSummary> {
+    const today = getDay(nowMs, timezone);
+    const tasks = await myTasksQuery.run(context, { nowMs, timezone });
+    const reviewTasks = tasks.filter((task) => task.kind === 'reviews');
+    const visitTasks = tasks.filter((task) => task.kind === 'visits');
+    return {
+      ...(await salesSummaryQuery.run(context)),
+      todayLeadCount: await countLeadsSince(context, getDayRange(today, timezone).startMs),
+      reviewCount: reviewTasks.length,
+      lowRatingCount: reviewTasks.filter(({ review }) => isLowRating(review.rating)).length,
+      missingOutcomeCount: visitTasks.length,
+      overdueOutcomeCount: visitTasks.filter((task) => isOverdue(task, today)).length,
+    };
+  },
+});
+
+async function countLeadsSince(context: QueryContext, sinceMs: number): Promise<number> {
+  const stage = getFirstStage(findSalesBoard(await boardListQuery.run(context))?.stages ?? []);
+  return context.store.count(
+    'cards',
+    `WHERE data ->> 'stage_id' = ? AND data ->> 'stage_entered_at' >= ?`,
+    [stage?.id ?? null, sinceMs],
+  );
+}
