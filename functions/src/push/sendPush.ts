@@ -1,24 +1,25 @@
 import type { Device } from '@/domain/documents';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import type { Server } from '@/functions/src/core/server';
-import type { PushMessage } from './pushMessage';
+import type { PushMessage, PushResult } from './pushMessage';
 
 type TokenField = 'token' | 'voip_token';
 
-/** Resolves with false if the device has no valid token, and rejects if the push service fails. */
+/** Removes the token if it is unregistered, and rejects if the push service fails. */
 export async function sendPush(
   server: Server,
   device: Device,
   message: PushMessage,
-): Promise<boolean> {
+): Promise<PushResult['status']> {
   const tokenField = device.platform === 'ios' && message.type === 'ring' ? 'voip_token' : 'token';
   const token = device[tokenField];
-  if (!token) return false;
+  if (!token) return 'unregistered';
 
   const result = await server.pushSender.send({ ...message, device, token });
-  if (result.status === 'sent') return true;
-  await removeToken(server, device, tokenField, result.sinceMs ?? device.registered_at);
-  return false;
+  if (result.status === 'unregistered') {
+    await removeToken(server, device, tokenField, result.sinceMs ?? device.registered_at);
+  }
+  return result.status;
 }
 
 function removeToken(

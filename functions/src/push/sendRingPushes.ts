@@ -18,8 +18,7 @@ export type RingPushStatus = 'sent' | 'unregistered' | 'failed' | 'timed_out';
 
 /** Sends in parallel, and resolves within the timeout with the status of each ring. Never rejects. */
 export function sendRingPushes(server: Server, rings: DeviceRing[]): Promise<RingPushStatus[]> {
-  const timeout = sleep<RingPushStatus>(RING_PUSH_TIMEOUT_MS, 'timed_out', { ref: false });
-  return Promise.all(rings.map((ring) => Promise.race([sendRingPush(server, ring), timeout])));
+  return Promise.all(rings.map((ring) => sendRingPush(server, ring)));
 }
 
 async function sendRingPush(
@@ -27,7 +26,10 @@ async function sendRingPush(
   { device, payload }: DeviceRing,
 ): Promise<RingPushStatus> {
   try {
-    return (await sendPush(server, device, { type: 'ring', payload })) ? 'sent' : 'unregistered';
+    return await Promise.race([
+      sendPush(server, device, { type: 'ring', payload }),
+      sleep(RING_PUSH_TIMEOUT_MS, 'timed_out' as const, { ref: false }),
+    ]);
   } catch (error) {
     logger.error(`The ring push to device ${device.id} failed`, error);
     return 'failed';
