@@ -29,13 +29,18 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: ChatListItem }): 
     <RowFrame dividerInset={AVATAR_SIZE + AVATAR_GAP}>
       <PressableScale
         aria-label={[title, unreadLabel, preview, time].filter(Boolean).join(', ')}
-        className="flex-row items-center gap-3 py-3"
+        className="min-h-[74px] flex-row items-center gap-3 py-3"
         onPress={() => navigation.navigate('TeamChat', { chatId: chat.id })}
       >
         <ChatAvatar chat={chat} size={AVATAR_SIZE} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-2">
-            <AppText variant="headline" numberOfLines={1} className="flex-1">
+            <AppText
+              variant="headline"
+              weight={isUnread ? 'bold' : 'semibold'}
+              numberOfLines={1}
+              className="flex-1"
+            >
               {title}
             </AppText>
             <AppText
@@ -49,6 +54,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: ChatListItem }): 
           <View className="min-h-[22px] flex-row items-center gap-2">
             <AppText
               variant="subhead"
+              weight={isUnread ? 'medium' : 'regular'}
               color={isUnread ? 'textPrimary' : 'textSecondary'}
               numberOfLines={1}
               className="flex-1"

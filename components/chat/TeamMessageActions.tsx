@@ -1,10 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
-import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useSession } from '@/components/session/contexts';
+import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
@@ -29,11 +28,6 @@ export function TeamMessageActions({
   const confirm = useConfirm();
   const deleteSentMessage = useCommand(deleteTeamMessage);
 
-  async function copyText({ body }: ThreadMessage): Promise<void> {
-    await setStringAsync(body);
-    showToast({ message: t('common:copied') });
-  }
-
   async function deleteMessage({ id, status }: ThreadMessage): Promise<void> {
     const isConfirmed = await confirm({
       title: t('message.deleteTitle'),
@@ -52,7 +46,7 @@ export function TeamMessageActions({
       label: t('message.copy'),
       icon: 'copy-outline',
       isDisabled: selectedMessage.body === '',
-      onPress: () => copyText(selectedMessage),
+      onPress: () => copyText(selectedMessage.body),
     };
     const deleteAction: SheetAction = {
       label: t('message.delete'),

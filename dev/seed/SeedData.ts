@@ -38,6 +38,13 @@ export class SeedData {
     return document;
   }
 
+  /** Returns the documents of `name` that have not been written yet. */
+  list<Name extends CollectionName>(name: Name): DocumentOf<Name>[] {
+    return this.unwrittenDocuments
+      .filter(({ collection }) => collection === name)
+      .map(({ document }) => parseDocument(name, document));
+  }
+
   /** Removes and returns the documents added since the last call. */
   takeDocuments(): CollectionDocument[] {
     return this.unwrittenDocuments.splice(0);

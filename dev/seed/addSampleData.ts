@@ -6,6 +6,7 @@ import { addSampleChats } from './sampleChats';
 import type { SampleCompany } from './sampleCompany';
 import { addSampleCustomers } from './sampleCustomers';
 import { addSampleFiles } from './sampleFiles';
+import { addSampleNotifications } from './sampleNotifications';
 import { addSampleReviews } from './sampleReviews';
 import { addSampleTexts } from './sampleTexts';
 import { addSampleTodos } from './sampleTodos';
@@ -20,6 +21,7 @@ const SAMPLE_BUILDERS: ((sample: SampleCompany) => Promise<void> | void)[] = [
   addSampleFiles,
   addSampleChats,
   addSampleReviews,
+  addSampleNotifications,
 ];
 
 /** Adds a working day's customers, texts, calls, visits, cards and chats to `company`. */

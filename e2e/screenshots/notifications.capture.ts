@@ -7,7 +7,7 @@ import { captureQueryStates, captureScreen } from './captureScreen';
 test('notifications with sample data', async ({ company, server, openPhone }) => {
   await addSampleData(company, server.settings);
   const phone = await openPhone(company.users.maya);
-  await phone.tap(/^Notifications/);
+  await phone.restart('/notifications');
   await phone.getButton(/^Service crew/).waitFor();
   await captureScreen(phone, 'notifications');
 });

@@ -4,6 +4,7 @@ import type { Feature } from '@/functions/src/core/server';
 import { clearRemovedPushToken, deleteRevokedDevices } from '@/functions/src/push/deviceHooks';
 import { deleteRegistration, saveRegistration } from '@/functions/src/push/deviceRegistration';
 import { pushNotifications, retryNotificationPush } from './alertEffects';
+import { markReturnedCallRead } from './markReturnedCallRead';
 import {
   removeDeletedSourceNotifications,
   removeLostChatNotifications,
@@ -18,6 +19,7 @@ export const notificationsFeature: Feature = {
   writeHooks: [
     deleteRevokedDevices,
     clearRemovedPushToken,
+    markReturnedCallRead,
     removeLostLineNotifications,
     removeLostChatNotifications,
     ...removeDeletedSourceNotifications,

@@ -89,6 +89,24 @@ describe('a line notification', () => {
   });
 });
 
+test('a missed call is marked read for the whole line once it is returned', async () => {
+  const { seed, lines } = backend.company;
+  const call = seed.add('calls', {
+    line_id: lines.main.id,
+    direction: 'in',
+    status: 'missed',
+    started_at: Date.now(),
+  });
+  await backend.writeSeed();
+  await notifyMainLine({ kind: 'missed_call', target_type: 'call', target_id: call.id });
+
+  await runTransaction((transaction) =>
+    transaction.update('calls', call.id, { returned_at: Date.now() }),
+  );
+
+  expect(await backend.list('notifications')).toMatchObject([{ read: true }, { read: true }]);
+});
+
 describe('an alert push', () => {
   test('has the unread count as its badge', async () => {
     await notifyMainLine();
