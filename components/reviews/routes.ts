@@ -1,7 +1,10 @@
-import type { ScreenDefinition } from '@/components/navigation/routes';
+import { defineScreen, type ScreenDefinition } from '@/components/navigation/routes';
+import { ReviewsScreen } from './ReviewsScreen';
 
 export type ReviewRoutes = {
   Reviews: { reviewId?: string } | undefined;
 };
 
-export const reviewScreens: ScreenDefinition[] = [];
+export const reviewScreens: ScreenDefinition[] = [
+  defineScreen({ name: 'Reviews', component: ReviewsScreen, path: 'reviews' }),
+];

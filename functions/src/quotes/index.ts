@@ -1,3 +1,4 @@
 import type { Feature } from '@/functions/src/core/server';
+import { createQuoteRouter } from './quoteRouter';
 
-export const quotesFeature: Feature = {};
+export const quotesFeature: Feature = { createRouter: createQuoteRouter };

@@ -1,3 +1,8 @@
 import type { Feature } from '@/functions/src/core/server';
+import { notifyReviewHook, textReviewLinkHook } from './reviewHooks';
+import { createReviewRouter } from './reviewRouter';
 
-export const reviewsFeature: Feature = {};
+export const reviewsFeature: Feature = {
+  writeHooks: [textReviewLinkHook, notifyReviewHook],
+  createRouter: createReviewRouter,
+};

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { useCustomerContact } from '@/components/customers/useCustomerContact';
+import { useWorkspace } from '@/components/session/contexts';
+import { getFirstName } from '@/domain/names';
+import { isLowRating } from '@/domain/reviews/ratings';
+import type { ReviewItem } from '@/services/reviews/reviews.queries';
+import { useSetReviewHandled } from './useSetReviewHandled';
+
+interface ReviewActionsProps {
+  review: ReviewItem;
+  customerName: string;
+}
+
+/** A low rating leads with a call, and any other with a text of thanks. */
+export function ReviewActions({ review, customerName }: ReviewActionsProps): ReactElement {
+  const { t } = useTranslation('reviews');
+  const { organisation, users } = useWorkspace();
+  const contact = useCustomerContact(review.customer);
+  const setReviewHandled = useSetReviewHandled();
+  const name = getFirstName(review.customer?.name ?? '') || customerName;
+  const callAction = {
+    icon: 'call',
+    label: t('actions.call', { name }),
+    isDisabled: !!contact.callDisabledReason,
+    onPress: () => contact.call(),
+  } as const;
+  const textAction = {
+    icon: 'chatbubble',
+    label: t('actions.text', { name }),
+    isDisabled: !!contact.textDisabledReason,
+    onPress: () => contact.openConversation(),
+  } as const;
+
+  if (review.handled) {
+    const handler = users.find(({ id }) => id === review.handled_by_id);
+    return (
+      <View className="flex-row items-center gap-2">
+        <AppText variant="footnote" color="textSecondary" className="flex-1">
+          {handler ? t('handledBy', { name: getFirstName(handler.name) }) : t('handled')}
+        </AppText>
+        {!callAction.isDisabled && <IconButton {...callAction} tone="success" />}
+        {!textAction.isDisabled && <IconButton {...textAction} tone="accent" />}
+        <IconButton
+          icon="arrow-undo"
+          label={t('actions.reopen')}
+          onPress={() => setReviewHandled(review.id, false)}
+        />
+      </View>
+    );
+  }
+
+  const suggestedText = t('thanksText', { companyName: organisation.name });
+  return (
+    <View className="gap-2">
+      {isLowRating(review.rating) ? (
+        <View className="flex-row gap-2">
+          <Button {...callAction} size="medium" className="flex-1" />
+          <Button {...textAction} variant="subtle" size="medium" className="flex-1" />
+        </View>
+      ) : (
+        <View className="flex-row gap-2">
+          <Button
+            {...textAction}
+            label={t('actions.sayThanks')}
+            size="medium"
+            className="flex-1"
+            onPress={() => contact.openConversation({ suggestedText })}
+          />
+          <Button {...callAction} variant="subtle" size="medium" className="flex-1" />
+        </View>
+      )}
+      {!!contact.textDisabledReason && (
+        <AppText variant="footnote" color="textSecondary" className="text-center">
+          {contact.textDisabledReason}
+        </AppText>
+      )}
+      <Button
+        icon="checkmark"
+        label={t('actions.markHandled')}
+        variant="outlined"
+        size="medium"
+        onPress={() => setReviewHandled(review.id, true)}
+      />
+    </View>
+  );
+}
