@@ -1,3 +1,11 @@
+import { importCustomers } from '@/domain/requests/imports';
+import { handleRequest } from '@/functions/src/core/requestHandlers';
+import { runUserTransaction } from '@/functions/src/core/runTransaction';
 import type { Feature } from '@/functions/src/core/server';
+import { importCustomerBatch } from './importCustomerBatch';
 
-export const importsFeature: Feature = {};
+const importHandler = handleRequest(importCustomers, ({ server, actor }, { customers }) =>
+  runUserTransaction(server, actor, (transaction) => importCustomerBatch(transaction, customers)),
+);
+
+export const importsFeature: Feature = { requestHandlers: [importHandler] };
