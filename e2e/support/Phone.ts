@@ -1,5 +1,6 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { readDevAddresses } from '@/dev/addresses';
+import type { DatabaseFault } from '@/dev/preview/databaseFaults';
 
 const { standInsUrl, ports } = readDevAddresses();
 
@@ -54,6 +55,10 @@ export class Phone {
   async setOffline(isOffline: boolean) {
     this.isOffline = isOffline;
     await this.page.context().setOffline(isOffline);
+  }
+
+  async setDatabaseFault(fault: DatabaseFault) {
+    await this.page.evaluate((value) => globalThis.setDatabaseFault(value), fault);
   }
 
   /** Kills the app and launches it at the deep link `path`. An offline phone stays offline. */
