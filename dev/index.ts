@@ -1,3 +1,3 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would load both entries. */
-if (process.env.EXPO_OS === 'web') require('./preview');
-else require('./phone');
+// Metro evaluates this argument at build time. With an `if`, it would bundle both entries.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+require(process.env.EXPO_OS === 'web' ? './preview' : './phone');
