@@ -139,7 +139,7 @@ test('a member without a line', async ({ company, openPhone }) => {
 
 test("the customer's phone page", async ({ page }) => {
   await page.goto(`${readDevAddresses().standInsUrl}/carrier/page/`);
-  await page.getByLabel('Photos and files').setInputFiles('assets/icon.png');
+  await page.getByLabel('Photos and files').setInputFiles('assets/images/icon.png');
   await page.getByLabel('Text', { exact: true }).fill('Is this your logo?');
   await page.getByRole('button', { name: 'Send' }).click();
   await page.getByRole('img').first().waitFor();

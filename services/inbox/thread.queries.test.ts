@@ -15,7 +15,7 @@ test('a page holds the newest texts, oldest first', async () => {
 
   expect(await getThread({ limit: 2 })).toMatchObject({
     items: [{ id: 'text-3' }, { id: 'text-4' }],
-    hasOlderStored: true,
+    hasMoreStored: true,
   });
 });
 

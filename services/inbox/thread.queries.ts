@@ -9,9 +9,6 @@ import { getPageBoundary, type PagedList } from '@/services/sync/olderPages';
 import { listOutboxTexts } from './outboxTexts';
 import { mergeOutboxTexts, type ThreadText } from './threadTexts';
 
-/** How many earlier texts are read with the one at which a conversation opens. */
-const ANCHOR_CONTEXT_COUNT = 20;
-
 /** Identifies a conversation, whether or not it exists yet. */
 export interface ConversationKey {
   lineId: string;
@@ -29,18 +26,15 @@ export interface ConversationDetails extends ConversationKey {
 export type ThreadItem = ThreadText | { kind: 'call'; id: string; created_at: number; call: Call };
 
 export interface Thread {
-  conversationId: string;
   /** Oldest first. */
   items: ThreadItem[];
-  storedMessageCount: number;
-  hasOlderStored: boolean;
-  /** Set when every stored text is in `items`, and the server has texts from before this instant. */
-  serverBoundaryMs: number | null;
+  hasMoreStored: boolean;
+  hasMoreOnServer: boolean;
 }
 
 interface ThreadArgument extends ConversationKey {
   limit: number;
-  /** `limit` is raised to include this message. */
+  /** If set, `limit` counts back from this message instead of from the newest. */
   anchorMessageId?: string;
 }
 
@@ -76,13 +70,12 @@ export const threadQuery = defineQuery({
   async run(context, argument: ThreadArgument): Promise<Thread> {
     const { store } = context;
     const conversationId = getConversationId(argument.lineId, argument.number);
-    const limit = Math.max(argument.limit, await getAnchorLimit(store, argument.anchorMessageId));
+    const limit = argument.limit + (await countMessagesSince(store, argument.anchorMessageId));
     const rows = await store.list(
       'messages',
       `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC LIMIT ?`,
       [conversationId, limit + 1],
     );
-    const hasOlderStored = rows.length > limit;
     const messages = rows.slice(0, limit).reverse();
     const calls = await store.list(
       'calls',
@@ -102,32 +95,31 @@ export const threadQuery = defineQuery({
       })),
     ];
     return {
-      conversationId,
       items: items.sort((left, right) => left.created_at - right.created_at),
-      storedMessageCount: messages.length,
-      hasOlderStored,
-      serverBoundaryMs: hasOlderStored ? null : await findServerBoundary(context, argument),
+      hasMoreStored: rows.length > limit,
+      hasMoreOnServer: rows.length <= limit && (await hasOlderOnServer(context, argument)),
     };
   },
 });
 
-async function getAnchorLimit(store: StoreReader, messageId: string | undefined): Promise<number> {
+async function countMessagesSince(
+  store: StoreReader,
+  messageId: string | undefined,
+): Promise<number> {
   const anchor = messageId ? await store.get('messages', messageId) : null;
   if (!anchor) return 0;
-  const laterCount = await store.count(
+  return store.count(
     'messages',
     `WHERE data ->> 'conversation_id' = ? AND data ->> 'created_at' >= ?`,
     [anchor.conversation_id, anchor.created_at],
   );
-  return laterCount + ANCHOR_CONTEXT_COUNT;
 }
 
-async function findServerBoundary(
+async function hasOlderOnServer(
   { store, orgId }: QueryContext,
   key: ConversationKey,
-): Promise<number | null> {
+): Promise<boolean> {
   const conversation = await store.get('conversations', getConversationId(key.lineId, key.number));
   const boundary = await getPageBoundary(store, { ...getMessagePagedList(key), orgId });
-  if (!conversation || !boundary?.hasMore) return null;
-  return conversation.created_at < boundary.instantMs ? boundary.instantMs : null;
+  return !!conversation && !!boundary?.hasMore && conversation.created_at < boundary.instantMs;
 }

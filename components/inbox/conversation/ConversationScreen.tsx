@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
 import { Screen } from '@/components/common/layout/Screen';
@@ -9,30 +9,42 @@ import type { ScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { usePagedQuery } from '@/components/session/usePagedQuery';
 import { translateErrorCode } from '@/i18n/lookups';
-import { conversationDetailsQuery } from '@/services/inbox/thread.queries';
+import {
+  conversationDetailsQuery,
+  getMessagePagedList,
+  threadQuery,
+} from '@/services/inbox/thread.queries';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { ConversationView } from './ConversationView';
-import { useThread } from './useThread';
 
-export function ConversationScreen({
-  navigation,
-  route,
-}: ScreenProps<'Conversation'>): ReactElement {
+export function ConversationScreen(props: ScreenProps<'Conversation'>): ReactElement {
+  const { lineId, number, messageId } = props.route.params;
+  // The line picker and notifications change the parameters of a mounted screen.
+  return <ConversationLoader key={`${lineId}:${number}:${messageId}`} {...props} />;
+}
+
+function ConversationLoader({ navigation, route }: ScreenProps<'Conversation'>): ReactElement {
   const { lineId, number, messageId, suggestedText } = route.params;
   const { t } = useTranslation('inbox');
   const { formatPhone } = useFormatters();
   const line = useWorkspace().myLines.find(({ id }) => id === lineId);
   const details = useLocalQuery(conversationDetailsQuery, { lineId, number });
-  const thread = useThread({ lineId, number }, messageId);
+  const pagedList = useMemo(() => getMessagePagedList({ lineId, number }), [lineId, number]);
+  const thread = usePagedQuery(
+    threadQuery,
+    (limit) => ({ lineId, number, limit, anchorMessageId: messageId }),
+    pagedList,
+  );
 
-  if (line && details.currentData && thread.items) {
+  if (line && details.data && thread.data) {
     return (
       <ConversationView
-        key={`${lineId}:${number}:${messageId}`}
         line={line}
-        details={details.currentData}
-        thread={thread}
+        details={details.data}
+        items={thread.data.items}
+        paging={thread}
         messageId={messageId}
         suggestedText={suggestedText}
         onSuggestionUsed={() => navigation.setParams({ suggestedText: undefined })}

@@ -6,6 +6,7 @@ import { MessageList, type MessageListHandle } from '@/components/common/messagi
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useFormatters } from '@/components/session/useFormatters';
+import type { Paging } from '@/components/session/usePagedQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
 import type { ThreadItem } from '@/services/inbox/thread.queries';
@@ -17,16 +18,17 @@ import { TextBubble } from './TextBubble';
 import { TextComposer, type TextComposerHandle, type TextComposerProps } from './TextComposer';
 import { TextMenu } from './TextMenu';
 import { useMarkRead } from './useMarkRead';
-import type { ThreadState } from './useThread';
 
 interface ConversationViewProps extends Omit<TextComposerProps, 'onSent' | 'ref'> {
-  thread: ThreadState;
+  items: ThreadItem[];
+  paging: Paging;
   /** The text at which the conversation opens. */
   messageId?: string;
 }
 
 export function ConversationView({
-  thread,
+  items,
+  paging,
   messageId,
   ...composerProps
 }: ConversationViewProps): ReactElement {
@@ -37,7 +39,7 @@ export function ConversationView({
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<TextComposerHandle>(null);
   const [menuTextId, setMenuTextId] = useState<string | null>(null);
-  const menuItem = thread.items?.find(({ id }) => id === menuTextId);
+  const menuItem = items.find(({ id }) => id === menuTextId);
   const customerFirstName = getFirstName(details.customer?.name ?? '');
   useMarkRead(details.conversation);
 
@@ -54,8 +56,8 @@ export function ConversationView({
   }
 
   function renderEmptyState(): ReactElement | null {
-    if (!isLoaded || thread.olderStatus === 'loading') return <ConversationSkeleton />;
-    if (thread.olderStatus !== 'none' || details.restriction) return null;
+    if (!isLoaded || paging.olderRowsStatus === 'loading') return <ConversationSkeleton />;
+    if (paging.olderRowsStatus !== 'idle' || details.restriction) return null;
     return (
       <EmptyState
         isCompact
@@ -84,15 +86,17 @@ export function ConversationView({
       >
         <MessageList
           ref={listRef}
-          items={thread.items ?? []}
+          items={items}
           getItemKey={({ id }) => id}
           getItemType={({ kind }) => kind}
           getDayLabel={({ created_at }) => formatDayLabel(created_at)}
           renderItem={renderItem}
           initialItemKey={messageId}
-          onLoadOlder={thread.loadOlder}
-          isLoadingOlder={thread.olderStatus === 'loading'}
-          header={<OlderTextsNotice status={thread.olderStatus} onRetry={thread.retry} />}
+          onLoadOlder={paging.loadMore}
+          isLoadingOlder={paging.olderRowsStatus === 'loading'}
+          header={
+            paging.olderRowsStatus === 'unavailable' && <OlderTextsNotice onRetry={paging.retry} />
+          }
           emptyState={renderEmptyState()}
         />
       </ThreadLayout>

@@ -1,24 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
-import type { ThreadState } from './useThread';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
 
-interface OlderTextsNoticeProps {
-  status: ThreadState['olderStatus'];
-  onRetry: () => void;
-}
-
-export function OlderTextsNotice({ status, onRetry }: OlderTextsNoticeProps): ReactElement | null {
+export function OlderTextsNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
-  if (status === 'none' || status === 'loading') return null;
-  const isOffline = status === 'offline';
+  const { isStale } = useSyncStatus();
   return (
     <Banner
       tone="neutral"
       icon="cloud-offline"
       className="mt-2"
-      title={isOffline ? t('conversation.olderOffline') : t('conversation.olderFailed')}
-      action={isOffline ? undefined : { label: t('common:actions.retry'), onPress: onRetry }}
+      title={isStale ? t('conversation.olderOffline') : t('conversation.olderFailed')}
+      action={isStale ? undefined : { label: t('common:actions.retry'), onPress: onRetry }}
     />
   );
 }

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
-import { showToast } from '@/components/common/overlays/toast';
 import { useSession } from '@/components/session/contexts';
+import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Attachment } from '@/domain/collections/media';
@@ -27,11 +26,6 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
   const { formatDayAndTime } = useFormatters();
   const retryText = useRetryText();
   const discardText = useDiscardText();
-
-  async function copyText(body: string): Promise<void> {
-    await setStringAsync(body);
-    showToast({ message: t('common:copied') });
-  }
 
   /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
   async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
