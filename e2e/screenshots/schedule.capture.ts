@@ -65,12 +65,17 @@ test('visit and its sheets', async ({ company, server, openPhone }) => {
   await chooseOption(phone, 'Follow up');
   await captureScreen(phone, 'visit-outcome-follow-up');
   await chooseOption(phone, 'Won');
-  await phone.page.getByLabel('Note', { exact: true }).fill('Approved the new heater. Wants it installed on Friday morning.');
+  await phone.page
+    .getByLabel('Note', { exact: true })
+    .fill('Approved the new heater. Wants it installed on Friday morning.');
   await captureScreen(phone, 'visit-outcome');
   await phone.tap('Save outcome');
   await phone.getButton('Change outcome').waitFor();
   await captureScreen(phone, 'visit-won');
-  await phone.getText(/^Visit booked$/).last().scrollIntoViewIfNeeded();
+  await phone
+    .getText(/^Visit booked$/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'visit-history');
 });
 
@@ -128,7 +133,10 @@ test('long names, no signal and a conflict', async ({ company, server, openPhone
 
   await recordStopOutcome(phone, 'Harold', 'Won', 'Replaced the igniter. Paid by check.');
   await runUserTransaction(server, company.users.grace, (transaction) =>
-    transaction.update('visits', cancelledId, { status: 'cancelled', cancel_reason: 'Customer cancelled' }),
+    transaction.update('visits', cancelledId, {
+      status: 'cancelled',
+      cancel_reason: 'Customer cancelled',
+    }),
   );
   await phone.setOffline(false);
   await phone.tap(/Customer cancelled/);

@@ -18,13 +18,23 @@ export function getTodayInstant({ organisation: { timezone } }: Company, hour: n
 }
 
 /** Adds a sample customer, and a visit of Luis's with them at `hour` today. */
-export function addTodayVisit(company: Company, customerKey: keyof typeof SAMPLE_CUSTOMERS, hour: number, fields = {}) {
+export function addTodayVisit(
+  company: Company,
+  customerKey: keyof typeof SAMPLE_CUSTOMERS,
+  hour: number,
+  fields = {},
+) {
   const customer = addCustomer(company.seed, SAMPLE_CUSTOMERS[customerKey]);
-  return addVisit(company.seed, customer, company.users.luis, { start: getTodayInstant(company, hour), ...fields });
+  return addVisit(company.seed, customer, company.users.luis, {
+    start: getTodayInstant(company, hour),
+    ...fields,
+  });
 }
 
 export function listServerVisits(server: Server, company: Company) {
-  return queryDocuments(server, 'visits', (query) => query.where('org_id', '==', company.organisation.id));
+  return queryDocuments(server, 'visits', (query) =>
+    query.where('org_id', '==', company.organisation.id),
+  );
 }
 
 export function getStops(phone: Phone, customerName = '') {
@@ -58,7 +68,12 @@ export async function pickDay(phone: Phone, day: string) {
 }
 
 /** Opens the customer's stop from the route, records the outcome and returns to the route. */
-export async function recordStopOutcome(phone: Phone, customerName: string, outcome: string, note: string) {
+export async function recordStopOutcome(
+  phone: Phone,
+  customerName: string,
+  outcome: string,
+  note: string,
+) {
   await getStops(phone, customerName).click();
   await phone.tap('Record outcome');
   await chooseOption(phone, outcome);

@@ -1,4 +1,5 @@
 import { getPhoneContactId } from '@/domain/collections/customers';
+import { selectContactChannel } from '@/domain/customers/contactChannel';
 import { listCustomerNumbers } from '@/domain/customers/customerDetails';
 import type { Customer, PhoneLine } from '@/domain/documents';
 import { getSendRestriction } from '@/domain/texting/sendRestriction';
@@ -11,9 +12,7 @@ export const textRecipientQuery = defineQuery({
   tables: [...lastContactQuery.tables, 'phone_contacts'],
   async run(context, { customer, myLines }: { customer: Customer; myLines: PhoneLine[] }) {
     const lastContact = await lastContactQuery.run(context, customer.id);
-    const numbers = listCustomerNumbers(customer);
-    const line = myLines.find(({ id }) => id === lastContact?.lineId) ?? myLines[0];
-    const number = numbers.find((value) => value === lastContact?.number) ?? numbers[0];
+    const { line, number } = selectContactChannel(listCustomerNumbers(customer), myLines, lastContact);
     if (!line || !number) return null;
     const contact = await context.store.get(
       'phone_contacts',

@@ -30,6 +30,7 @@ export function VisitHistory({ visitId }: { visitId: string }): ReactElement | n
           return (
             <ListRow
               key={event.id}
+              testID="visit-event"
               {...rowProps}
               overline={joinDetails(actorName, formatters.formatDayAndTime(event.at))}
               subtitle={detail}

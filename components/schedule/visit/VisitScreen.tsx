@@ -4,6 +4,7 @@ import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
 import { VisitPhotos } from '@/components/media/VisitPhotos';
 import type { ScreenProps } from '@/components/navigation/routes';
+import { RequestReviewButton } from '@/components/reviews/RequestReviewButton';
 import { RecordOutcomeSheet } from '@/components/schedule/RecordOutcomeSheet';
 import { VisitLoader, type VisitProps } from '@/components/schedule/VisitLoader';
 import { useStopPosition } from '@/components/schedule/useRouteStops';
@@ -37,6 +38,7 @@ function VisitDetail({ visit }: VisitProps): ReactElement {
       <ScreenScrollView onRefresh={refresh}>
         <RefusedChanges visit={visit} />
         <VisitResult visit={visit} />
+        <RequestReviewButton visit={visit} />
         <VisitSite visit={visit} approach={approach} />
         <VisitPeople visit={visit} contact={contact} />
         <ChangeButtons visit={visit} />

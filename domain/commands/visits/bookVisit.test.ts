@@ -1,0 +1,102 @@
+import { getPhoneContactId } from '@/domain/collections/customers';
+import { parseTime } from '@/tests/support/visitFixtures';
+import { createVisitPhone } from '@/tests/support/visitPhone';
+import { bookVisit } from './bookVisit';
+
+let company, customer, customerText, phone, reconnect;
+beforeEach(async () => {
+  ({ company, customer, customerText, phone, reconnect } = await createVisitPhone());
+});
+
+async function bookTestVisit(fields = {}) {
+  await phone.outbox.enqueue(bookVisit, {
+    visit_id: 'new-visit',
+    customer_id: customer.id,
+    assignee_id: company.users.dev.id,
+    location: { address: customer.address },
+    start: parseTime('15:00'),
+    duration_min: 60,
+    ...fields,
+  });
+  return phone.store.read((store) => store.get('visits', 'new-visit'));
+}
+
+async function addCard(stageKind: string) {
+  const card = company.seed.add('cards', {
+    owner_id: company.users.maya.id,
+    board_id: company.sales.board.id,
+    stage_id: company.sales.stages.find((stage) => stage.kind === stageKind).id,
+    customer_id: customer.id,
+    title: 'Water heater',
+    stage_entered_at: Date.now(),
+  });
+  await phone.storeSeed();
+  return card;
+}
+
+test('a visit belongs to the member who booked it', async () => {
+  expect(await bookTestVisit()).toMatchObject({
+    owner_id: company.users.luis.id,
+    assignee_id: company.users.dev.id,
+  });
+});
+
+test.each([14, 481])('a duration of %d minutes is refused', async (durationMin) => {
+  await expect(bookTestVisit({ duration_min: durationMin })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});
+
+test('an assignee who is not on the team is refused', async () => {
+  await expect(bookTestVisit({ assignee_id: 'nobody' })).rejects.toMatchObject({
+    code: 'user_inactive',
+  });
+});
+
+test('a visit links to the open card of its customer', async () => {
+  const card = await addCard('open');
+
+  expect((await bookTestVisit()).card_id).toBe(card.id);
+});
+
+test('a visit does not link to a won card', async () => {
+  await addCard('won');
+
+  expect((await bookTestVisit()).card_id).toBeNull();
+});
+
+test('a saved address that is typed differently keeps its coordinates', async () => {
+  const visit = await bookTestVisit({ location: { address: ' 2214 larkmoor ln. austin tx ' } });
+
+  expect(visit).toMatchObject({ lat: customer.lat, lng: customer.lng });
+});
+
+test('a new address is added to the customer', async () => {
+  await bookTestVisit({ location: { address: '9 Ranch Rd' } });
+
+  expect(await phone.list('customers')).toMatchObject([
+    { address: customer.address, additional_addresses: [{ address: '9 Ranch Rd' }] },
+  ]);
+});
+
+test('the confirmation text is queued with the visit', async () => {
+  await bookTestVisit({ customer_text: customerText });
+  await reconnect();
+
+  expect(phone.backend.list('messages')).toMatchObject([
+    { body: 'See you then', status: 'queued' },
+  ]);
+});
+
+test('an opt-out while the booking is queued drops the text and keeps the visit', async () => {
+  await bookTestVisit({ customer_text: customerText });
+  const contactId = getPhoneContactId(company.organisation.id, customer.phone);
+  await phone.backend.runTransaction((transaction) =>
+    transaction.update('phone_contacts', contactId, { opted_out: true }),
+  );
+
+  await reconnect();
+
+  expect(phone.backend.list('messages')).toEqual([]);
+  expect(phone.backend.list('visits').map(({ id }) => id)).toContain('new-visit');
+});

@@ -1,0 +1,106 @@
+import { outboxQuery } from '@/services/outbox/outbox.queries';
+import { createVisitPhone } from '@/tests/support/visitPhone';
+import { recordOutcome } from './recordOutcome';
+import { removeOutcome } from './removeOutcome';
+
+const FOLLOW_UP = {
+  outcome: 'follow_up',
+  follow_up: { text: 'Follow up with Dana', due: '2027-01-15' },
+};
+
+let company, phone, reconnect, updateOnServer, visit;
+beforeEach(async () => {
+  ({ company, phone, reconnect, updateOnServer, visit } = await createVisitPhone());
+});
+
+async function enqueueOutcome(fields) {
+  const [expected] = await phone.list('visits');
+  await phone.outbox.enqueue(recordOutcome, { visit_id: visit.id, expected, ...fields });
+}
+
+test('an outcome recorded offline is visible at once', async () => {
+  await enqueueOutcome({ outcome: 'won' });
+
+  expect(await phone.list('visits')).toMatchObject([{ status: 'completed', outcome: 'won' }]);
+});
+
+test('an outcome recorded offline syncs after a restart', async () => {
+  await enqueueOutcome({ outcome: 'won', note: 'Paid by check' });
+
+  await phone.restart();
+  await reconnect();
+
+  expect(phone.backend.list('visits')).toMatchObject([
+    { outcome: 'won', outcome_note: 'Paid by check' },
+  ]);
+});
+
+test('a follow-up creates a dated to-do for the assignee', async () => {
+  await enqueueOutcome(FOLLOW_UP);
+
+  expect(await phone.list('todos')).toMatchObject([
+    { assignee_id: company.users.luis.id, due: '2027-01-15', visit_id: visit.id },
+  ]);
+});
+
+test('a follow-up without a date is refused', async () => {
+  await expect(enqueueOutcome({ outcome: 'follow_up' })).rejects.toMatchObject({
+    code: 'invalid_input',
+  });
+});
+
+test('correcting the follow-up date keeps one to-do', async () => {
+  await enqueueOutcome(FOLLOW_UP);
+
+  await enqueueOutcome({ ...FOLLOW_UP, follow_up: { ...FOLLOW_UP.follow_up, due: '2027-01-20' } });
+
+  expect(await phone.list('todos')).toMatchObject([{ due: '2027-01-20' }]);
+});
+
+test('correcting a follow-up to won removes its to-do', async () => {
+  await enqueueOutcome(FOLLOW_UP);
+
+  await enqueueOutcome({ outcome: 'won' });
+
+  expect(await phone.list('todos')).toEqual([]);
+});
+
+test('a correction is logged after the first outcome', async () => {
+  await enqueueOutcome({ outcome: 'lost' });
+  await enqueueOutcome({ outcome: 'won' });
+
+  await reconnect();
+
+  expect(phone.backend.list('history_events').map(({ kind }) => kind)).toEqual([
+    'visit_outcome_recorded',
+    'visit_outcome_corrected',
+  ]);
+});
+
+test('removing an outcome reopens the visit and keeps its note', async () => {
+  await enqueueOutcome({ outcome: 'lost', note: 'Too expensive' });
+
+  await phone.outbox.enqueue(removeOutcome, { visit_id: visit.id, expected_outcome: 'lost' });
+
+  expect(await phone.list('visits')).toMatchObject([
+    { status: 'scheduled', outcome: null, outcome_note: 'Too expensive' },
+  ]);
+});
+
+test.each([
+  [{ status: 'cancelled' }, 'visit_cancelled'],
+  [{ status: 'completed', outcome: 'lost' }, 'visit_completed'],
+  [{ start: Date.UTC(2027, 5) }, 'visit_rescheduled'],
+])(
+  'a queued outcome that meets %j fails as %s with its note intact',
+  async (changes, expectedCode) => {
+    await enqueueOutcome({ outcome: 'won', note: 'Replaced the igniter' });
+    await updateOnServer(changes);
+
+    await reconnect();
+
+    expect(await phone.runQuery(outboxQuery)).toMatchObject([
+      { status: 'failed', error_code: expectedCode, userText: 'Replaced the igniter' },
+    ]);
+  },
+);

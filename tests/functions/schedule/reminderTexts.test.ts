@@ -1,0 +1,106 @@
+import { addCustomer } from '@/dev/seed/company';
+import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { addVisit } from '@/dev/seed/sampleVisits';
+import { getPhoneContactId } from '@/domain/collections/customers';
+import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
+import { setUpTestServer } from '@/tests/support/testServer';
+import { parseTime } from '@/tests/support/visitFixtures';
+
+const testServer = setUpTestServer();
+const DAY_BEFORE = '2027-01-11';
+
+let company, customer, visit;
+beforeEach(async () => {
+  ({ company } = testServer);
+  customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
+  visit = addVisit(company.seed, customer, company.users.luis, { start: parseTime('09:00') });
+  await testServer.writeSeed();
+});
+
+/** Runs the scheduled jobs at `time` on `day`, and returns every reminder so far. */
+async function runJobsAt(time: string, day = DAY_BEFORE) {
+  testServer.setClock(parseTime(time, day));
+  await testServer.runScheduledJobs();
+  return (await testServer.list('messages')).filter(({ author }) => author === 'system');
+}
+
+function moveVisit(fromTime: string, toTime: string) {
+  return testServer.execute(company.users.luis, rescheduleVisit, {
+    visit_id: visit.id,
+    expected_start: parseTime(fromTime),
+    start: parseTime(toTime),
+  });
+}
+
+test('reminders are off by default', async () => {
+  expect(await runJobsAt('10:00')).toEqual([]);
+});
+
+describe('with reminders on', () => {
+  beforeEach(() =>
+    testServer.patch('organisations', company.organisation.id, { reminder_texts_enabled: true }),
+  );
+
+  test('the carrier gets one text, from the first line, however often the job runs', async () => {
+    await runJobsAt('08:00');
+    await runJobsAt('08:01');
+
+    expect(testServer.standIns.carrier.messages).toMatchObject([
+      {
+        from: company.lines.main.number,
+        to: customer.phone,
+        body: expect.stringContaining('Tue, Jan 12 at 9:00 AM'),
+      },
+    ]);
+  });
+
+  test.each([
+    ['07:59', DAY_BEFORE],
+    ['21:00', DAY_BEFORE],
+    ['10:00', '2027-01-10'],
+    ['08:00', '2027-01-12'],
+  ])('nothing is sent at %s on %s', async (time, day) => {
+    expect(await runJobsAt(time, day)).toEqual([]);
+  });
+
+  test('a cancelled visit gets no reminder', async () => {
+    await testServer.patch('visits', visit.id, { status: 'cancelled' });
+
+    expect(await runJobsAt('10:00')).toEqual([]);
+  });
+
+  test('a customer who opted out gets no reminder', async () => {
+    await testServer.patch('phone_contacts', getPhoneContactId(customer.org_id, customer.phone), {
+      opted_out: true,
+    });
+
+    expect(await runJobsAt('10:00')).toEqual([]);
+  });
+
+  test('the reminder uses the customer’s last line', async () => {
+    const lineId = company.lines.service.id;
+    await testServer.execute(company.users.luis, sendMessage, {
+      line_id: lineId,
+      number: customer.phone,
+      body: 'Hello',
+    });
+
+    expect(await runJobsAt('10:00')).toMatchObject([{ line_id: lineId }]);
+  });
+
+  test('a new time gets a reminder of its own', async () => {
+    await runJobsAt('10:00');
+    await moveVisit('09:00', '14:00');
+
+    expect((await runJobsAt('10:05'))[1].body).toContain('2:00 PM');
+  });
+
+  test('a visit that is moved away and back gets no second reminder', async () => {
+    await runJobsAt('10:00');
+    await moveVisit('09:00', '14:00');
+    await moveVisit('14:00', '09:00');
+
+    expect(await runJobsAt('10:05')).toHaveLength(1);
+  });
+});

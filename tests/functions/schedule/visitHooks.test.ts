@@ -1,0 +1,166 @@
+import { addCustomer } from '@/dev/seed/company';
+import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { getPhoneContactId } from '@/domain/collections/customers';
+import { bookVisit } from '@/domain/commands/visits/bookVisit';
+import { cancelVisit } from '@/domain/commands/visits/cancelVisit';
+import { editVisit } from '@/domain/commands/visits/editVisit';
+import { reassignVisit } from '@/domain/commands/visits/reassignVisit';
+import { DAY_MS, MINUTE_MS } from '@/domain/time';
+import { runSystemTransaction } from '@/functions/src/core/runTransaction';
+import { setUpTestServer } from '@/tests/support/testServer';
+
+const testServer = setUpTestServer();
+const { dana, marcus } = SAMPLE_CUSTOMERS;
+const START = Date.now() + DAY_MS;
+
+let customer, users;
+beforeEach(async () => {
+  ({ users } = testServer.company);
+  customer = addCustomer(testServer.company.seed, { name: dana.name, phone: dana.phone });
+  await testServer.writeSeed();
+});
+
+/** Grace books a visit with the id `visit`. */
+function bookTestVisit({ assignee = users.luis, address = '2214 larkmoor ln' } = {}) {
+  return testServer.execute(users.grace, bookVisit, {
+    visit_id: 'visit',
+    customer_id: customer.id,
+    assignee_id: assignee.id,
+    location: { address },
+    start: START,
+    duration_min: 60,
+  });
+}
+
+describe('geocoding', () => {
+  test('a typed address keeps its text and gets coordinates', async () => {
+    await bookTestVisit();
+
+    await testServer.runEffects();
+
+    expect(await testServer.get('visits', 'visit')).toMatchObject({
+      address: '2214 larkmoor ln',
+      lat: dana.lat,
+      lng: dana.lng,
+    });
+  });
+
+  test('the customer’s copy of the address gets coordinates too', async () => {
+    await bookTestVisit();
+
+    await testServer.runEffects();
+
+    expect(await testServer.get('customers', customer.id)).toMatchObject({
+      lat: dana.lat,
+      lng: dana.lng,
+    });
+  });
+
+  test('a fallback to the city centre is not saved', async () => {
+    await bookTestVisit({ address: 'The red barn past the creek' });
+
+    await testServer.runEffects();
+
+    expect((await testServer.get('visits', 'visit')).lat).toBeNull();
+  });
+
+  test('a late result does not overwrite an address that was picked since', async () => {
+    await bookTestVisit();
+    await testServer.execute(users.grace, editVisit, { visit_id: 'visit', location: marcus });
+
+    await testServer.runEffects();
+
+    expect((await testServer.get('visits', 'visit')).lat).toBe(marcus.lat);
+  });
+});
+
+test('fault: an address is geocoded later when the geocoder drops the connection', async () => {
+  testServer.standIns.maps.overrideHandler = (request) => request.socket.destroy();
+  await bookTestVisit();
+  await testServer.runEffects();
+
+  testServer.standIns.maps.overrideHandler = null;
+  testServer.advanceClock(MINUTE_MS);
+  await testServer.runEffects();
+
+  expect((await testServer.get('visits', 'visit')).lat).toBe(dana.lat);
+});
+
+describe('notifications', () => {
+  async function getTitlesByUserId() {
+    const notifications = await testServer.list('notifications');
+    return Object.fromEntries(notifications.map(({ user_id, title }) => [user_id, title]));
+  }
+
+  test('the assignee is told of a visit that a teammate booked', async () => {
+    await bookTestVisit();
+
+    expect(await getTitlesByUserId()).toEqual({ [users.luis.id]: 'Grace booked a visit for you' });
+  });
+
+  test('a member is not told of their own booking', async () => {
+    await bookTestVisit({ assignee: users.grace });
+
+    expect(await getTitlesByUserId()).toEqual({});
+  });
+
+  test('the assignee is told of a cancellation', async () => {
+    await bookTestVisit();
+
+    await testServer.execute(users.maya, cancelVisit, {
+      visit_id: 'visit',
+      expected_start: START,
+      reason: 'Rain',
+    });
+
+    expect(await getTitlesByUserId()).toEqual({ [users.luis.id]: 'Maya cancelled your visit' });
+  });
+
+  test('both assignees are told of a reassignment', async () => {
+    await bookTestVisit();
+
+    await testServer.execute(users.maya, reassignVisit, {
+      visit_id: 'visit',
+      expected_assignee_id: users.luis.id,
+      assignee_id: users.dev.id,
+    });
+
+    expect(await getTitlesByUserId()).toEqual({
+      [users.luis.id]: 'Maya gave your visit to a teammate',
+      [users.dev.id]: 'Maya assigned a visit to you',
+    });
+  });
+});
+
+describe('an opt-out', () => {
+  function optOutCustomer() {
+    return runSystemTransaction(testServer.server, customer.org_id, (transaction) =>
+      transaction.update('phone_contacts', getPhoneContactId(customer.org_id, customer.phone), {
+        opted_out: true,
+      }),
+    );
+  }
+
+  test('before a visit gives its assignee a to-do to call', async () => {
+    await bookTestVisit();
+
+    await optOutCustomer();
+
+    expect(await testServer.list('todos')).toMatchObject([
+      {
+        assignee_id: users.luis.id,
+        customer_id: customer.id,
+        text: expect.stringMatching(/^Call Dana Whitfield/),
+      },
+    ]);
+  });
+
+  test('after the last visit creates no to-do', async () => {
+    await bookTestVisit();
+    testServer.advanceClock(2 * DAY_MS);
+
+    await optOutCustomer();
+
+    expect(await testServer.list('todos')).toEqual([]);
+  });
+});

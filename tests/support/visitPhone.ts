@@ -1,0 +1,41 @@
+import { addCustomer, buildTestCompany } from '@/dev/seed/company';
+import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { addVisit } from '@/dev/seed/sampleVisits';
+import { createTestPhone } from './createTestPhone';
+import { parseTime } from './visitFixtures';
+
+/** Returns Luis's offline phone, with an 11:30 visit to Dana that Grace booked for him. */
+export async function createVisitPhone(visitFields = {}) {
+  const company = buildTestCompany();
+  const { luis, grace } = company.users;
+  const customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
+  const visit = addVisit(company.seed, customer, luis, {
+    start: parseTime('11:30'),
+    owner_id: grace.id,
+    ...visitFields,
+  });
+  const phone = await createTestPhone(company, luis);
+  phone.backend.isReachable = false;
+
+  return {
+    company,
+    customer,
+    visit,
+    phone,
+    customerText: {
+      line_id: company.lines.service.id,
+      number: customer.phone,
+      body: 'See you then',
+    },
+    /** Changes the visit on the server, as a teammate would. */
+    updateOnServer: (changes) =>
+      phone.backend.runTransaction((transaction) =>
+        transaction.update('visits', visit.id, changes),
+      ),
+    async reconnect() {
+      await phone.outbox.flush();
+      phone.backend.isReachable = true;
+      await phone.outbox.flush();
+    },
+  };
+}
