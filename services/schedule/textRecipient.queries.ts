@@ -12,7 +12,11 @@ export const textRecipientQuery = defineQuery({
   tables: [...lastContactQuery.tables, 'phone_contacts'],
   async run(context, { customer, myLines }: { customer: Customer; myLines: PhoneLine[] }) {
     const lastContact = await lastContactQuery.run(context, customer.id);
-    const { line, number } = selectContactChannel(listCustomerNumbers(customer), myLines, lastContact);
+    const { line, number } = selectContactChannel(
+      listCustomerNumbers(customer),
+      myLines,
+      lastContact,
+    );
     if (!line || !number) return null;
     const contact = await context.store.get(
       'phone_contacts',
