@@ -1,8 +1,5 @@
-import {
-  findSite,
-  getCustomerFields,
-  type CustomerDetails,
-} from '@/domain/customers/customerDetails';
+import { getCustomerFields, type CustomerDetails } from '@/domain/customers/customerDetails';
+import { hasSite } from './csvAddresses';
 import type { ImportIssue } from './importIssues';
 import { exceedsSizeLimit, getNumberlessKey } from './importedCustomer';
 import type { CustomerRow } from './readCustomerRow';
@@ -54,7 +51,7 @@ export class CustomerCollector {
 /** A client's later rows repeat the client's details, and differ only in the address. */
 function addPropertySites(client: CollectedCustomer, { sites }: CustomerDetails): ImportIssue[] {
   const knownSites = client.details.sites;
-  const newSites = sites.filter((site) => !findSite(knownSites, site.address));
+  const newSites = sites.filter((site) => !hasSite(knownSites, site.address));
   const details = { ...client.details, sites: [...knownSites, ...newSites] };
   if (exceedsSizeLimit(details)) return [{ code: 'too_long' }];
   client.details = details;

@@ -1,4 +1,5 @@
 import type { Site } from '@/domain/collections/customers';
+import { findSite } from '@/domain/customers/customerDetails';
 import type { AddressColumns, AddressPart } from './csvColumns';
 
 /** Returns the cell at `index`, or '' if the row has no such column. */
@@ -28,4 +29,9 @@ function restorePostalCode(text: string, region: string): string {
 export function joinAddressLines(address: string): string {
   const lines = address.split('\n').map((line) => line.trim().replace(/,$/, ''));
   return lines.filter(Boolean).join(', ');
+}
+
+/** Most repeated addresses are identical, which is much cheaper to check than `findSite`. */
+export function hasSite(sites: Site[], address: string): boolean {
+  return sites.some((site) => site.address === address) || !!findSite(sites, address);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getCustomerFields, type CustomerDetails } from '@/domain/customers/customerDetails';
+import type { CustomerDetails } from '@/domain/customers/customerDetails';
 import {
   CUSTOMER_LIST_MAX_LENGTH,
   SITE_NOTES_MAX_LENGTH,
@@ -33,43 +33,35 @@ export const importedCustomerSchema = z
 export type ImportedCustomer = z.input<typeof importedCustomerSchema>;
 
 /** Leaves out the optional fields that are empty, as they are for most customers. */
-export function createImportedCustomer(details: CustomerDetails): ImportedCustomer {
-  const {
+export function createImportedCustomer({
+  name,
+  email,
+  phones,
+  sites,
+  aliases,
+}: CustomerDetails): ImportedCustomer {
+  const [site] = sites;
+  const customer: ImportedCustomer = {
     name,
-    phone,
+    phone: phones[0] ?? null,
     email,
-    address,
-    site_notes,
-    additional_phones,
-    additional_addresses,
-    aliases,
-  } = getCustomerFields(details);
-  return {
-    name,
-    phone,
-    email,
-    address,
-    ...(site_notes !== '' && { site_notes }),
-    ...(additional_phones.length > 0 && { additional_phones }),
-    ...(additional_addresses.length > 0 && { additional_addresses }),
-    ...(aliases.length > 0 && { aliases }),
+    address: site?.address ?? null,
   };
-}
-
-export function exceedsListLimit({ phones, sites, aliases }: CustomerDetails): boolean {
-  return Math.max(phones.length, sites.length, aliases.length) > CUSTOMER_LIST_MAX_LENGTH;
+  if (site?.site_notes) customer.site_notes = site.site_notes;
+  if (phones.length > 1) customer.additional_phones = phones.slice(1);
+  if (sites.length > 1) customer.additional_addresses = sites.slice(1);
+  if (aliases.length > 0) customer.aliases = aliases;
+  return customer;
 }
 
 /** Checks the size limits of `importedCustomerSchema` without validating each number again. */
-export function exceedsSizeLimit(details: CustomerDetails): boolean {
+export function exceedsSizeLimit({ name, phones, sites, aliases }: CustomerDetails): boolean {
   return (
-    exceedsListLimit(details) ||
-    details.name.length > NAME_MAX_LENGTH ||
-    details.aliases.some((alias) => alias.length > ALIAS_MAX_LENGTH) ||
-    details.sites.some(
-      ({ address, site_notes }) =>
-        address.length > ADDRESS_MAX_LENGTH || site_notes.length > SITE_NOTES_MAX_LENGTH,
-    )
+    Math.max(phones.length, sites.length, aliases.length) > CUSTOMER_LIST_MAX_LENGTH ||
+    name.length > NAME_MAX_LENGTH ||
+    aliases.some((alias) => alias.length > ALIAS_MAX_LENGTH) ||
+    sites.some((site) => site.address.length > ADDRESS_MAX_LENGTH) ||
+    sites.some((site) => site.site_notes.length > SITE_NOTES_MAX_LENGTH)
   );
 }
 

@@ -1,12 +1,12 @@
-import { combineDetails } from '@/domain/customers/combineDetails';
-import { EMPTY_DETAILS, type CustomerDetails } from '@/domain/customers/customerDetails';
+import type { Site } from '@/domain/collections/customers';
+import type { CustomerDetails } from '@/domain/customers/customerDetails';
+import { CUSTOMER_LIST_MAX_LENGTH } from '@/domain/customers/customerInput';
 import { isScientificNotation, parseEmailCells, parsePhoneCells } from './contactCells';
-import { joinAddressLines, readSite, type CellReader } from './csvAddresses';
+import { hasSite, joinAddressLines, readSite, type CellReader } from './csvAddresses';
 import { cleanCell, unescapeCell } from './csvCells';
 import type { CsvColumns } from './csvColumns';
 import type { CsvTable } from './csvTable';
 import type { ImportIssue } from './importIssues';
-import { exceedsListLimit } from './importedCustomer';
 
 /** Google Contacts puts several values in one cell with this between them. */
 const VALUE_SEPARATOR = ':::';
@@ -89,19 +89,27 @@ function readName(readCell: CellReader, columns: CsvColumns): string {
   return isFirstName ? joinValues(displayName, lastName) : name;
 }
 
-/** Puts the name and each address on one line, and removes repeated addresses and aliases. */
-function normalizeDetails(details: CustomerDetails): CustomerDetails {
-  const name = details.name.replace(/\s+/g, ' ');
-  const sites = details.sites
-    .flatMap((site) =>
-      site.address
-        .split(VALUE_SEPARATOR)
-        .map((address) => ({ ...site, address: joinAddressLines(address) })),
-    )
-    .filter((site) => site.address !== '');
-  const normalized = { ...details, name, sites };
-  const canRepeat = sites.length > 1 || details.aliases.length > 0;
-  return canRepeat && !exceedsListLimit(normalized)
-    ? combineDetails(EMPTY_DETAILS, normalized)
-    : normalized;
+/** Puts the name and each address on one line, and removes repeated addresses and names. */
+function normalizeDetails({
+  name,
+  email,
+  phones,
+  sites,
+  aliases,
+}: CustomerDetails): CustomerDetails {
+  const distinctSites: Site[] = [];
+  for (const site of sites) {
+    for (const text of site.address.split(VALUE_SEPARATOR, CUSTOMER_LIST_MAX_LENGTH + 1)) {
+      const address = joinAddressLines(text);
+      if (address !== '' && !hasSite(distinctSites, address))
+        distinctSites.push({ ...site, address });
+    }
+  }
+  return {
+    name: name.replace(/\s+/g, ' '),
+    email,
+    phones,
+    sites: distinctSites,
+    aliases: aliases.filter((alias) => alias !== name),
+  };
 }
