@@ -57,7 +57,7 @@ export function getFileExtension({ name, mime }: Pick<Attachment, 'name' | 'mime
 /** Returns `name` as one path segment that any file system accepts, ending in its extension. */
 export function getSafeFileName(file: Pick<Attachment, 'name' | 'mime'>): string {
   const baseName = file.name
-    .replace(/\.[a-z]\w{0,7}$/i, '')
+    .replace(/\.\d?[a-z]\w{0,6}$/i, '')
     .replace(/[\p{Cc}/\\:*?"<>|%#]/gu, '_')
     .replace(/^[.\s]+/, '');
   // 60 code points take at most 240 of the 255 bytes that a file name may have.

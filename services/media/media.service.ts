@@ -28,7 +28,8 @@ export class MediaService {
   private readonly loadsByKey = new Map<string, Promise<string>>();
   /** Keeps a cleanup from deleting an imported file before anything refers to it. */
   private readonly fileChanges = new SerialQueue();
-  private readonly startupCleanup: Promise<void>;
+  /** Resolves once the files of earlier launches have been moved or deleted. */
+  readonly startupCleanup: Promise<void>;
 
   constructor(private readonly dependencies: MediaDependencies) {
     const { account, api, devices } = dependencies;

@@ -25,7 +25,7 @@ export function createBucketRouter(bucket: DiskBucket): Router {
     const object = bucket.getObject(request.params.segments.join('/'));
     if (!object) return sendS3Error(response, 404, 'NoSuchKey');
     const headers = {
-      'Content-Type': object.contentType,
+      'Content-Type': request.query['response-content-type'] ?? object.contentType,
       'Content-Disposition': request.query['response-content-disposition'] ?? 'inline',
       ETag: object.etag,
     };
@@ -50,7 +50,11 @@ export function createBucketRouter(bucket: DiskBucket): Router {
     if (source.etag !== (request.get('X-Amz-Copy-Source-If-Match') ?? source.etag)) {
       return sendS3Error(response, 412, 'PreconditionFailed');
     }
-    const { etag } = await bucket.putObject(key, await bucket.readContent(source), contentType);
+    const { etag } = await bucket.putObject(
+      key,
+      await bucket.readContent(source),
+      source.contentType,
+    );
     sendXml(response, { CopyObjectResult: { ETag: etag } });
   });
 

@@ -4,16 +4,19 @@ import {
   retryInboundMedia,
   startUpload,
 } from '@/domain/requests/media';
+import { MINUTE_MS } from '@/domain/time';
 import { handleRequest } from '@/functions/src/core/requestHandlers';
 import { runUserTransaction } from '@/functions/src/core/runTransaction';
 import type { Feature } from '@/functions/src/core/server';
 import { copyInboundMedia, restartInboundCopy } from '@/functions/src/mms/inboundMedia';
 import { createMediaLinkRouter } from '@/functions/src/mms/mediaLinkRouter';
-import { presignDownload } from '@/functions/src/storage/objectStorage';
 import { deleteStoredMedia, expireUpload } from './cleanupEffects';
 import { deleteVisitPhotos, mediaReferenceHooks } from './mediaHooks';
+import { presignMediaDownload } from './presignMediaDownload';
 import { requireReadableMedia } from './readableMedia';
 import { createUploadUrl, verifyUpload } from './uploads';
+
+const DOWNLOAD_URL_LIFETIME_MS = 5 * MINUTE_MS;
 
 export const mediaFeature: Feature = {
   requestHandlers: [
@@ -28,7 +31,8 @@ export const mediaFeature: Feature = {
       const media = await runUserTransaction(server, actor, (transaction) =>
         requireReadableMedia(transaction, actor.id, parent, media_id),
       );
-      return { download_url: await presignDownload(server.settings.storage, media.url) };
+      const { storage } = server.settings;
+      return { download_url: await presignMediaDownload(storage, media, DOWNLOAD_URL_LIFETIME_MS) };
     }),
     handleRequest(retryInboundMedia, async (context, input) => {
       await restartInboundCopy(context, input);

@@ -16,7 +16,6 @@ import type { StorageSettings } from '@/functions/src/storage/s3Requests';
 import { expireUpload } from './cleanupEffects';
 import { SIGNATURE_BYTE_COUNT, hasContentSignature } from './contentSignature';
 import { getStagingKey } from './objectKeys';
-import { getStoredContentType } from './storedContentType';
 import {
   createMissingUploadError,
   getUploadRecord,
@@ -80,11 +79,7 @@ export async function verifyUpload(
     setUploadRecord(transaction, media.url, { ...record, etag: firstEtag });
     return firstEtag;
   });
-  await copyObject(
-    storage,
-    { key: stagingKey, etag },
-    { key: media.url, contentType: getStoredContentType(media) },
-  );
+  await copyObject(storage, { key: stagingKey, etag }, media.url);
   await runUserTransaction(server, actor, async (transaction) => {
     const record = await requireUploadRecord(transaction, media);
     setUploadRecord(transaction, media.url, { ...record, status: 'verified' });

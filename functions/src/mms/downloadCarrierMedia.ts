@@ -1,5 +1,6 @@
 import { MAX_FILE_SIZE_BYTES } from '@/domain/media/attachments';
 import { SECOND_MS } from '@/domain/time';
+import { getCarrierAuthorization } from '@/functions/src/carrier/messagesApi';
 import type { Settings } from '@/functions/src/settings';
 
 const DOWNLOAD_TIMEOUT_MS = 40 * SECOND_MS;
@@ -9,13 +10,13 @@ const DOWNLOAD_TIMEOUT_MS = 40 * SECOND_MS;
  * `fetch` removes them when it follows a redirect to another one.
  */
 export async function downloadCarrierMedia(
-  { baseUrl, accountSid, authToken }: Settings['carrier'],
+  carrier: Settings['carrier'],
   url: string,
 ): Promise<Buffer> {
   const { origin } = new URL(url);
-  const credentials = Buffer.from(`${accountSid}:${authToken}`).toString('base64');
+  const isCarrierOrigin = origin === new URL(carrier.baseUrl).origin;
   const response = await fetch(url, {
-    headers: origin === new URL(baseUrl).origin ? { Authorization: `Basic ${credentials}` } : {},
+    headers: isCarrierOrigin ? { Authorization: getCarrierAuthorization(carrier) } : {},
     signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS),
   });
   if (!response.ok || !response.body) {

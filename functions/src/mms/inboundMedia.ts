@@ -9,7 +9,6 @@ import type { RequestContext } from '@/functions/src/core/requestHandlers';
 import { runSystemTransaction, runUserTransaction } from '@/functions/src/core/runTransaction';
 import { hasContentSignature } from '@/functions/src/media/contentSignature';
 import { requireReadableMedia } from '@/functions/src/media/readableMedia';
-import { getStoredContentType } from '@/functions/src/media/storedContentType';
 import type { Settings } from '@/functions/src/settings';
 import { putObject } from '@/functions/src/storage/objectStorage';
 import { downloadCarrierMedia } from './downloadCarrierMedia';
@@ -100,7 +99,7 @@ async function copyFromCarrier(
   const content = await downloadCarrierMedia(settings.carrier, source_url);
   const declaredType = getMediaType(mime);
   const type = hasContentSignature(declaredType, content) ? declaredType : 'document';
-  await putObject(settings.storage, key, content, getStoredContentType({ type, mime }));
+  await putObject(settings.storage, key, content, mime);
   return { type, size_bytes: content.length, copy_status: 'copied' };
 }
 

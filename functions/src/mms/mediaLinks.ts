@@ -20,8 +20,7 @@ interface MediaLinkRecord {
 
 /** Returns the public address of the message's media. A repeated send gets the same address. */
 export async function createMediaLink(server: Server, message: Message): Promise<string> {
-  const { publicUrl, storage } = server.settings;
-  const token = createHmac('sha256', storage.secretAccessKey)
+  const token = createHmac('sha256', server.settings.storage.secretAccessKey)
     .update(`${LINKS_COLLECTION}/${message.id}`)
     .digest('hex')
     .slice(0, TOKEN_LENGTH);
@@ -32,7 +31,11 @@ export async function createMediaLink(server: Server, message: Message): Promise
       expires_at: new Date(transaction.nowMs + LINK_LIFETIME_MS),
     }),
   );
-  return `${publicUrl}${MEDIA_LINK_PATH}/${token}`;
+  return getLinkUrl(server, token);
+}
+
+export function getLinkUrl(server: Server, token: string): string {
+  return `${server.settings.publicUrl}${MEDIA_LINK_PATH}/${token}`;
 }
 
 /** Returns null if `token` is unknown or has expired. */

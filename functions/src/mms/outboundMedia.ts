@@ -31,11 +31,11 @@ export async function prepareOutboundMedia(
   const photoCount = message.media.filter((media) => media.type === 'image').length;
   const mediaUrls: string[] = [];
   const linkedMedia: Media[] = [];
-  for (const [index, media] of message.media.entries()) {
+  for (const media of message.media) {
     const hasMmsCopy =
       media.type === 'image' &&
       (await storeMmsCopy(server.settings.storage, media, MMS_MAX_SIZE_BYTES / photoCount));
-    if (hasMmsCopy) mediaUrls.push(`${linkUrl}/photos/${index}.jpg`);
+    if (hasMmsCopy) mediaUrls.push(`${linkUrl}/photos/${encodeURIComponent(media.id)}.jpg`);
     else linkedMedia.push(media);
   }
 

@@ -1,6 +1,6 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { HOUR_MS } from '@/domain/time';
 import {
   StorageError,
   encodeKey,
@@ -11,7 +11,6 @@ import {
 } from './s3Requests';
 
 const UPLOAD_URL_LIFETIME_MS = HOUR_MS;
-const DOWNLOAD_URL_LIFETIME_MS = 5 * MINUTE_MS;
 
 const xmlParser = new XMLParser({ parseTagValue: false, isArray: (name) => name === 'Contents' });
 const listingSchema = z.object({
@@ -23,8 +22,13 @@ const listingSchema = z.object({
 
 export interface ObjectMetadata {
   sizeBytes: number;
-  contentType: string;
   etag: string;
+}
+
+interface DownloadOptions {
+  contentType: string;
+  fileName: string;
+  lifetimeMs: number;
 }
 
 export async function putObject(
@@ -57,7 +61,6 @@ export async function headObject(
     const { headers } = await sendS3Request(storage, { method: 'HEAD', key });
     return {
       sizeBytes: Number(headers.get('Content-Length')),
-      contentType: headers.get('Content-Type') ?? '',
       etag: headers.get('ETag') ?? '',
     };
   } catch (error) {
@@ -70,15 +73,13 @@ export async function headObject(
 export async function copyObject(
   storage: StorageSettings,
   source: { key: string; etag: string },
-  destination: { key: string; contentType: string },
+  destinationKey: string,
 ): Promise<void> {
   const headers = {
-    'Content-Type': destination.contentType,
     'X-Amz-Copy-Source': `/${getBucketName(storage)}/${encodeKey(source.key)}`,
     'X-Amz-Copy-Source-If-Match': source.etag,
-    'X-Amz-Metadata-Directive': 'REPLACE',
   };
-  const request = { method: 'PUT', key: destination.key, headers } as const;
+  const request = { method: 'PUT', key: destinationKey, headers } as const;
   const { body } = await sendS3Request(storage, request);
   // S3 reports a copy that fails after it has started in the body of a 200 response.
   if (!body.includes('<CopyObjectResult')) throw new StorageError(request, 200, body.toString());
@@ -118,10 +119,16 @@ export function presignUpload(
   return presignS3Request(storage, { method: 'PUT', key, headers }, UPLOAD_URL_LIFETIME_MS);
 }
 
+/** The response headers are signed, because the stored ones are whatever the uploader sent. */
 export function presignDownload(
   storage: StorageSettings,
   key: string,
-  lifetimeMs = DOWNLOAD_URL_LIFETIME_MS,
+  { contentType, fileName, lifetimeMs }: DownloadOptions,
 ): Promise<string> {
-  return presignS3Request(storage, { method: 'GET', key }, lifetimeMs);
+  const encodedName = encodeURIComponent(fileName).replaceAll("'", '%27');
+  const query = {
+    'response-content-type': contentType,
+    'response-content-disposition': `inline;filename*=UTF-8''${encodedName}`,
+  };
+  return presignS3Request(storage, { method: 'GET', key, query }, lifetimeMs);
 }
