@@ -29,6 +29,7 @@ export const customers = defineCollection({
     /** Set on a merged duplicate, which lists hide and references resolve through. */
     merged_into_id: allowNull(idSchema),
   }),
+  hasSearchIndex: true,
   // The name comes first because the customer list is ordered by `search_text`.
   getSearchValues: (customer) =>
     customer.merged_into_id

@@ -35,6 +35,8 @@ export interface CollectionDefinition<Fields extends z.ZodObject = z.ZodObject> 
   isWindowed?: boolean;
   /** SQLite indexes, each a list of fields. Queries address a field as `data ->> 'field'`. */
   indexes?: string[][];
+  /** Indexes `search_text`, for a list that is searched and ordered by it. */
+  hasSearchIndex?: boolean;
   /** Returns the values that fill the table's normalized `search_text` column. */
   getSearchValues?(document: z.output<Fields>): (string | null)[];
 }

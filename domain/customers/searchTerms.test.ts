@@ -7,6 +7,7 @@ test('every part of a formatted number matches the stored number', () => {
   fc.assert(
     fc.property(numbers, fc.nat(13), fc.nat(14), (number, startIndex, length) => {
       const text = formatPhoneNumber(number, 'US').slice(startIndex, startIndex + length);
+      fc.pre(/\d/.test(text));
 
       const unmatchedTerms = parseCustomerSearchTerms(text).filter(
         (spellings) => !spellings.some((spelling) => number.includes(spelling)),

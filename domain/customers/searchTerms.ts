@@ -1,20 +1,25 @@
 import { getVisibleText, isPhoneNumberFragment } from '@/domain/phone';
 import { normalizeSearchText } from '@/domain/search';
 
-const MAX_TERM_COUNT = 12;
+const SEARCH_TEXT_MAX_LENGTH = 200;
+
+/** Up to this many digits can be a house number such as "112-16", which is matched as typed too. */
+const HOUSE_NUMBER_MAX_DIGIT_COUNT = 6;
 
 /** Splits typed text into terms, each a list of spellings. A customer must match every term. */
 export function parseCustomerSearchTerms(text: string): string[][] {
-  const normalizedText = normalizeSearchText(getVisibleText(text));
+  const normalizedText = normalizeSearchText(getVisibleText(text)).slice(0, SEARCH_TEXT_MAX_LENGTH);
   const words = isPhoneNumberFragment(normalizedText)
     ? [normalizedText]
     : normalizedText.split(/[\s,]+/);
-  return words.filter(Boolean).slice(0, MAX_TERM_COUNT).map(listSpellings);
+  return words.filter(Boolean).map(listSpellings);
 }
 
 function listSpellings(word: string): string[] {
-  const spellings = isPhoneNumberFragment(word)
-    ? [word, getSignificantDigits(word)]
+  const digits = isPhoneNumberFragment(word) ? getSignificantDigits(word) : '';
+  if (digits.length > HOUSE_NUMBER_MAX_DIGIT_COUNT) return [digits];
+  const spellings = digits
+    ? [word, digits]
     : [word.replaceAll('’', "'"), word.replaceAll("'", '’')];
   return [...new Set(spellings)];
 }

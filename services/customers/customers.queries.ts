@@ -7,6 +7,11 @@ import type { Customer, PhoneContact } from '@/domain/documents';
 import { normalizeSearchText } from '@/domain/search';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 
+// `search_text` is the name, a line break and the other values. A merged duplicate's is empty.
+const FIRST_UNNAMED_TEXT = '\n';
+const FIRST_NAMED_TEXT = ' ';
+const LAST_CHARACTER = '\u{10FFFF}';
+
 /**
  * Finds customers by name, address, e-mail address or any part of a number. Blank `text` lists all.
  * Names that start with the first term come first, and customers without a name last.
@@ -14,29 +19,32 @@ import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 export const customerSearchQuery = defineQuery({
   name: 'customerSearch',
   tables: ['customers'],
-  run({ store }, { text, limit }: { text: string; limit: number }): Promise<Customer[]> {
+  async run({ store }, { text, limit }: { text: string; limit: number }): Promise<Customer[]> {
     const terms = parseCustomerSearchTerms(text);
     const conditions = terms.map(
-      (spellings) => `AND (${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`,
+      (spellings) => `AND (${spellings.map(() => 'search_text GLOB ?').join(' OR ')})`,
     );
-    // The scan reads only `search_text`, which starts with the name and is empty after a merge.
-    return store.queryData(
-      `SELECT data FROM (
-         SELECT rowid AS row_id, search_text AS sort_text,
-           (instr(search_text, ?) != 1) + (search_text < ' ') AS rank
-         FROM customers WHERE search_text != '' ${conditions.join(' ')}
-         ORDER BY rank, sort_text LIMIT ?
-       ) CROSS JOIN customers ON customers.rowid = row_id
-       ORDER BY rank, sort_text`,
-      [terms[0]?.[0] ?? '', ...terms.flat(), limit],
-    );
+    const patterns = terms.flat().map((spelling) => `*${escapeGlob(spelling)}*`);
+    const customers: Customer[] = [];
+    // Each range is read from the `search_text` index in order, and only until `limit` is reached.
+    for (const range of listSearchRanges(terms[0]?.[0] ?? '')) {
+      if (customers.length >= limit) break;
+      const matches = await store.list(
+        'customers',
+        `WHERE search_text >= ? AND search_text < ? ${conditions.join(' ')}
+         ORDER BY search_text LIMIT ?`,
+        [...range, ...patterns, limit - customers.length],
+      );
+      customers.push(...matches);
+    }
+    return customers;
   },
 });
 
 export const customerCountQuery = defineQuery({
   name: 'customerCount',
   tables: ['customers'],
-  run: ({ store }): Promise<number> => store.count('customers', `WHERE search_text != ''`),
+  run: ({ store }): Promise<number> => store.count('customers', `WHERE search_text > ''`),
 });
 
 /** Another customer with the same name or e-mail address, each of which is a line of `search_text`. */
@@ -45,13 +53,15 @@ export const possibleDuplicateQuery = defineQuery({
   tables: ['customers'],
   async run({ store }, customerId: string): Promise<Customer | null> {
     const customer = await store.get('customers', customerId);
-    const searchLines = [customer?.name, customer?.email].map((value) =>
-      value ? `\n${normalizeSearchText(value)}\n` : null,
-    );
+    const toPattern = (value: string): string => escapeGlob(normalizeSearchText(value));
     const [duplicate] = await store.list(
       'customers',
-      'WHERE (instr(char(10) || search_text, ?) OR instr(search_text, ?)) AND id != ? LIMIT 1',
-      [...searchLines, customerId],
+      `WHERE search_text > '' AND (search_text GLOB ? OR search_text GLOB ?) AND id != ? LIMIT 1`,
+      [
+        customer?.name ? `${toPattern(customer.name)}\n*` : null,
+        customer?.email ? `*\n${toPattern(customer.email)}\n*` : null,
+        customerId,
+      ],
     );
     return duplicate ?? null;
   },
@@ -98,6 +108,23 @@ export const lastContactQuery = defineQuery({
     return lastContact ?? null;
   },
 });
+
+/** Returns disjoint ranges of `search_text`: names with `prefix`, the other names, then no name. */
+function listSearchRanges(prefix: string): [start: string, end: string][] {
+  const unnamedRange: [string, string] = [FIRST_UNNAMED_TEXT, FIRST_NAMED_TEXT];
+  if (prefix === '') return [[FIRST_NAMED_TEXT, LAST_CHARACTER], unnamedRange];
+  const prefixEnd = prefix + LAST_CHARACTER;
+  return [
+    [prefix, prefixEnd],
+    [FIRST_NAMED_TEXT, prefix],
+    [prefixEnd, LAST_CHARACTER],
+    unnamedRange,
+  ];
+}
+
+function escapeGlob(text: string): string {
+  return text.replace(/[*?[]/g, '[$&]');
+}
 
 /** Lets a query use the domain's lookups. The transaction is never committed. */
 function createReadTransaction({ store, orgId }: QueryContext): DocumentTransaction {

@@ -64,6 +64,11 @@ function getTableStatements(name: CollectionName): string[] {
     const expressions = fields.map((field) => `data ->> '${field}'`).join(', ');
     return `CREATE INDEX IF NOT EXISTS ${name}_by_${fields.join('_')} ON ${name} (${expressions});`;
   });
+  if (getCollection(name).hasSearchIndex) {
+    indexStatements.push(
+      `CREATE INDEX IF NOT EXISTS ${name}_by_search_text ON ${name} (search_text);`,
+    );
+  }
   return [
     `CREATE TABLE IF NOT EXISTS ${name} (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, data TEXT NOT NULL);`,
     ...indexStatements,

@@ -19,6 +19,7 @@ const CARD_CLASS_NAMES: Record<RowPosition, string> = {
 interface RowFrameProps extends Partial<RowLayout> {
   /** Distance from the start of the content to the start of the divider. */
   dividerInset?: number;
+  hasDivider?: boolean;
   testID?: string;
   children: ReactNode;
 }
@@ -26,6 +27,7 @@ interface RowFrameProps extends Partial<RowLayout> {
 /** One row's part of a rounded card: background, border, horizontal padding and divider. */
 export function RowFrame({
   dividerInset = 0,
+  hasDivider = true,
   testID,
   children,
   ...layout
@@ -33,7 +35,7 @@ export function RowFrame({
   const position = layout.position ?? use(RowPositionContext);
   const isCard = (layout.variant ?? use(RowVariantContext)) === 'card';
   const padding = isCard ? CARD_PADDING : 0;
-  const hasDivider = position === 'first' || position === 'middle';
+  const hasNextRow = position === 'first' || position === 'middle';
   return (
     <View
       testID={testID}
@@ -41,7 +43,7 @@ export function RowFrame({
       style={{ paddingHorizontal: padding }}
     >
       {children}
-      {hasDivider && (
+      {hasDivider && hasNextRow && (
         <View
           className="absolute bottom-0 right-0 h-px bg-border"
           style={{ left: padding + dividerInset }}

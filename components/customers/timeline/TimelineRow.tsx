@@ -37,7 +37,7 @@ export const TimelineRow = memo(function TimelineRow({
   const isFirst = position === 'first' || position === 'only';
   const isLast = position === 'last' || position === 'only';
   return (
-    <RowFrame dividerInset={52} testID="timeline-entry">
+    <RowFrame hasDivider={false} testID="timeline-entry">
       <View className={`flex-row gap-3.5 pl-1 ${isFirst ? 'pt-2.5' : ''}`}>
         <View className="items-center gap-0.5 pt-0.5">
           <IconTile icon={icon} tone={tone} size={34} isRound />
