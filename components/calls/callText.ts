@@ -37,13 +37,16 @@ export function describeCallKind(call: Call): string {
   return i18n.t(`calls:kind.${isUneventful ? call.direction : status}`);
 }
 
+/** "you", or the teammate's first name. */
+export function getMemberName(userId: string, { user, users }: Workspace): string {
+  if (userId === user.id) return i18n.t('calls:member.you');
+  const member = users.find(({ id }) => id === userId);
+  return member ? getFirstName(member.name) : i18n.t('calls:member.teammate');
+}
+
 /** Who answered, placed or returned `call`; null if nobody has. */
-export function describeCallMember(call: Call, { user, users }: Workspace): string | null {
-  function getName(userId: string): string {
-    if (userId === user.id) return i18n.t('calls:member.you');
-    const member = users.find(({ id }) => id === userId);
-    return member ? getFirstName(member.name) : i18n.t('calls:member.teammate');
-  }
+export function describeCallMember(call: Call, workspace: Workspace): string | null {
+  const getName = (userId: string): string => getMemberName(userId, workspace);
 
   if (call.returned_by) return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
   if (call.user_id && call.ring?.transferred_by) {

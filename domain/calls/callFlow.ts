@@ -10,7 +10,7 @@ import {
   type CallFields,
   type FlowContext,
 } from './callPhases';
-import { isRingingUser } from './ringAttempts';
+import { declineRingAttempt, isRingingUser } from './ringAttempts';
 
 /** How long past the ring timeout a caller waits for a member who has claimed the call. */
 const BRIDGE_TIMEOUT_MS = 10 * SECOND_MS;
@@ -58,8 +58,7 @@ export function applyCallEvent(
         ring: { ...ring, answered_by: event.userId, answered_leg_id: event.legId },
       };
     case 'declined':
-      if (!ring || !isRingingUser(call, event.attemptId, event.userId, nowMs)) return {};
-      return { ring: { ...ring, declined_user_ids: [...ring.declined_user_ids, event.userId] } };
+      return declineRingAttempt(call, event.attemptId, event.userId, nowMs);
     case 'queueExited':
       return applyQueueExit(call, event, context);
     case 'customerAnswered':

@@ -28,6 +28,8 @@ export class Phone {
     await this.requestCode(email);
     await this.page.getByLabel('Six-digit code').waitFor();
     await this.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
+    await this.page.getByRole('heading', { name: 'Call readiness' }).waitFor();
+    await this.tap('Back');
     await this.getTab('Home').waitFor();
   }
 

@@ -77,6 +77,7 @@ export class ServerCallBackend implements CallBackend {
     const elapsedMs = Date.now() - call.startedAtMs;
     await session?.outbox.enqueue(recordFailedCall, {
       call_id: call.documentId,
+      ring_attempt_id: call.direction === 'in' ? call.id : undefined,
       line_id: call.line.id,
       number: call.party.number,
       direction: call.direction,

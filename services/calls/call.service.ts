@@ -1,4 +1,5 @@
 import type { AppServices } from '@/services/appServices';
+import { logError } from '@/services/common/logError';
 import { observeValue, type Observable } from '@/services/common/ObservableValue';
 import type { CallDevices } from './callDevices';
 import { CallPermissions } from './CallPermissions';
@@ -6,6 +7,9 @@ import { CallController } from './controller/CallController';
 import { ServerCallBackend } from './ServerCallBackend';
 import { listStoredRings } from './storedRings';
 import { watchStoredCalls } from './watchStoredCalls';
+
+/** The local value that holds when "Ring this phone" last rang. */
+export const LAST_TEST_RING_KEY = 'last_test_ring_at';
 
 export interface CallService {
   controller: CallController;
@@ -25,9 +29,20 @@ export function createCallService(services: AppServices, devices: CallDevices): 
     for (const ring of rings) controller.receiveRing(ring);
   });
 
+  controller.state.subscribe(({ calls }) => {
+    if (calls.some((call) => call.isTest)) recordTestRing(services).catch(logError);
+  });
+
   // Permissions change in Settings, while the app is in the background.
   const permissions = new CallPermissions(devices);
   observeValue(isForeground, () => void permissions.refresh());
 
   return { controller, permissions, isVoiceConfigured: backend.isVoiceConfigured };
+}
+
+async function recordTestRing({ auth, clock }: AppServices): Promise<void> {
+  const session = await auth.restoreSession();
+  await session?.store.write((writer) =>
+    writer.setLocalValue(LAST_TEST_RING_KEY, clock.getNowMs()),
+  );
 }

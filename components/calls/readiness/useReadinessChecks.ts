@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { useServices, useWorkspace } from '@/components/session/contexts';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
 
 export interface ReadinessCheck {
   name: 'microphone' | 'notifications' | 'fullScreen' | 'callingAccount' | 'voice' | 'lines';
@@ -12,14 +13,17 @@ export interface ReadinessCheck {
 
 /** What this phone needs in order to ring. Null while the permissions are being read. */
 export function useReadinessChecks(): ReadinessCheck[] | null {
-  const { calls } = useServices();
+  const { calls, push } = useServices();
   const { myLines } = useWorkspace();
   const permissions = useSyncExternalStore(calls.permissions.subscribe, calls.permissions.get);
   const isVoiceConfigured = useSyncExternalStore(
     calls.isVoiceConfigured.subscribe,
     calls.isVoiceConfigured.get,
   );
-  if (!permissions) return null;
+  const notifications = useSyncExternalStore(push.permission.subscribe, push.permission.get);
+  const { isLoaded } = useSyncStatus();
+  const areLinesKnown = isLoaded || myLines.length > 0;
+  if (!permissions || !notifications || !areLinesKnown) return null;
 
   const checks: (ReadinessCheck | false)[] = [
     !isVoiceConfigured && { name: 'voice', icon: 'cloud', isPassed: false },
@@ -33,6 +37,12 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
       icon: 'mic',
       isPassed: permissions.microphone === 'granted',
       requestFix: () => calls.permissions.requestMicrophone(),
+    },
+    {
+      name: 'notifications',
+      icon: 'notifications',
+      isPassed: notifications === 'granted',
+      requestFix: () => push.requestPermission(),
     },
     permissions.fullScreen !== 'not_required' && {
       name: 'fullScreen',

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
+import { showToast } from '@/components/common/overlays/toast';
+import { useServices } from '@/components/session/contexts';
+import { useCommand } from '@/components/session/useCommand';
+import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import type { PhoneCall } from '@/services/calls/callState';
+import { useLeaveCallScreen } from './useLeaveCallScreen';
+
+const REPLY_NAMES = ['onJob', 'driving', 'textInstead'] as const;
+
+interface TextBackSheetProps {
+  call: PhoneCall;
+  number: string;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function TextBackSheet({ call, number, ...sheetProps }: TextBackSheetProps): ReactElement {
+  const { t } = useTranslation('calls');
+  const { controller } = useServices().calls;
+  const leaveCallScreen = useLeaveCallScreen();
+  const queueMessage = useCommand(sendMessage);
+
+  /** A refused text, as to a customer who opted out, leaves the call ringing. */
+  async function declineWithText(body: string): Promise<void> {
+    if (!(await queueMessage({ line_id: call.line.id, number, body, is_time_sensitive: true })))
+      return;
+    controller.endCall(call.id);
+    showToast({
+      tone: 'success',
+      message: t('incoming.texting', { name: call.party.displayName }),
+    });
+  }
+
+  function declineAndWrite(): void {
+    leaveCallScreen('Conversation', { lineId: call.line.id, number });
+    controller.endCall(call.id);
+  }
+
+  const replies = REPLY_NAMES.map((name): SheetAction => {
+    const body = t(`incoming.replies.${name}`);
+    return { label: body, icon: 'chatbubble', onPress: () => void declineWithText(body) };
+  });
+  return (
+    <ActionSheet
+      {...sheetProps}
+      title={t('incoming.textBack')}
+      subtitle={t('incoming.textBackHint', { line: call.line.label })}
+      actions={[
+        ...replies,
+        {
+          label: t('incoming.writeOwn'),
+          icon: 'create',
+          tone: 'neutral',
+          onPress: declineAndWrite,
+        },
+      ]}
+    />
+  );
+}
