@@ -63,6 +63,7 @@ export async function startStandIns(requestedAddresses: DevAddresses): Promise<S
   app.get('/', (_request, response) =>
     response.sendFile('index.html', { root: path.join(__dirname, 'pages') }),
   );
+  app.use('/carrier', standIns.voice.restRouter);
   for (const [name, standIn] of Object.entries(standIns)) app.use(`/${name}`, standIn.router);
 
   return {

@@ -17,7 +17,12 @@ export function isRingingUser(
 }
 
 /** Returns the changes that stop the attempt from ringing `userId`. */
-export function declineRingAttempt(call: Pick<Call, 'phase' | 'ring'>, attemptId: string, userId: string, nowMs: number): Partial<Pick<Call, 'ring'>> {
+export function declineRingAttempt(
+  call: Pick<Call, 'phase' | 'ring'>,
+  attemptId: string,
+  userId: string,
+  nowMs: number,
+): Partial<Pick<Call, 'ring'>> {
   const { ring } = call;
   if (!ring || !isRingingUser(call, attemptId, userId, nowMs)) return {};
   return { ring: { ...ring, declined_user_ids: [...ring.declined_user_ids, userId] } };

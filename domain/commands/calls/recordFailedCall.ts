@@ -33,7 +33,10 @@ export const recordFailedCall = defineCommand({
       });
     } else if (attemptId) {
       // Counts as a decline: teammates can still answer, and otherwise the caller gets voicemail.
-      await transaction.update('calls', callId, { ...declineRingAttempt(call, attemptId, actor.id, transaction.nowMs), has_failed_answer: true });
+      await transaction.update('calls', callId, {
+        ...declineRingAttempt(call, attemptId, actor.id, transaction.nowMs),
+        has_failed_answer: true,
+      });
     } else if (call.user_id === actor.id && call.answered_at === null) {
       await transaction.update('calls', callId, {
         status: 'failed',

@@ -54,6 +54,7 @@ function CustomerPhonePage(): ReactElement {
       <article>
         <strong role="status">{STATUS_TEXTS[status]}</strong>
         {isInCall && <small>{formatPhoneNumber(peerNumber, REGION)}</small>}
+        {status === 'recording' && <RecordingTimer />}
         {notice && <p>{notice}</p>}
       </article>
       {!isInCall && (
@@ -72,6 +73,15 @@ function CustomerPhonePage(): ReactElement {
       </p>
     </main>
   );
+}
+
+function RecordingTimer(): ReactElement {
+  const [seconds, setSeconds] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setSeconds((previous) => previous + 1), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  return <small>Recorded {seconds} s</small>;
 }
 
 createRoot(document.body).render(<CustomerPhonePage />);
