@@ -8,10 +8,12 @@ import { useAttachments } from '@/components/media/useAttachments';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
+import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { sendTeamMessage } from '@/domain/commands/chat/messages';
 import type { TeamChat } from '@/domain/documents';
 import { LONG_TEXT_MAX_LENGTH } from '@/domain/fields';
 import { getFirstName } from '@/domain/names';
+import { cardSummaryQuery } from '@/services/chat/cardSummary.queries';
 import { SharedCard } from './SharedCard';
 import { getChatTitle } from './chatText';
 import { useTeammates } from './useTeammates';
@@ -28,6 +30,7 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
   const send = useCommand(sendTeamMessage);
   const [body, setBody] = useDraft(`chat:${chat.id}`);
   const [cardId, setCardId] = useDraft(`chat-card:${chat.id}`);
+  const { currentData: card } = useLocalQuery(cardSummaryQuery, cardId);
   const media = useAttachments(`chat:${chat.id}`);
   const [isPickingCard, setIsPickingCard] = useState(false);
   const [isSending, setIsSending] = useState(false);
@@ -77,9 +80,9 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
           </View>
         }
       >
-        {cardId !== '' && (
+        {cardId !== '' && card !== undefined && (
           <View className="flex-row items-center gap-1 py-1">
-            <SharedCard cardId={cardId} />
+            <SharedCard card={card} />
             <IconButton
               icon="close"
               label={t('card.remove')}

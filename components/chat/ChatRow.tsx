@@ -45,6 +45,7 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: ChatListItem }): 
             </AppText>
             <AppText
               variant="caption"
+              className="shrink-0"
               weight={isUnread ? 'semibold' : 'medium'}
               color={isUnread ? 'accent' : 'textSecondary'}
             >

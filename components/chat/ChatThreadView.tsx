@@ -1,18 +1,16 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Badge } from '@/components/common/Badge';
 import { Banner } from '@/components/common/Banner';
 import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
 import { EmptyState } from '@/components/common/states/EmptyState';
-import { SyncBadge } from '@/components/session/SyncBadge';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
 import type { ChatThread, ThreadMessage } from '@/services/chat/thread.queries';
 import { ChatComposer } from './ChatComposer';
 import { TeamMessageActions } from './TeamMessageActions';
 import { TeamMessageRow } from './TeamMessageRow';
+import { TeamOnlyNotice } from './TeamOnlyNotice';
 import { useMarkChatRead } from './useMarkChatRead';
 
 const getMessageKey = (message: ThreadMessage): string => message.id;
@@ -44,10 +42,7 @@ export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactEl
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-center gap-1.5 px-4 pb-1.5 pt-2">
-        <Badge icon="lock-closed" label={t('teamOnly')} />
-        <SyncBadge />
-      </View>
+      <TeamOnlyNotice />
       <ThreadLayout
         composer={<ChatComposer chat={chat} onSent={() => listRef.current?.scrollToNewest()} />}
       >

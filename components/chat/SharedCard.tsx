@@ -6,28 +6,27 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { sharedCardQuery } from '@/services/chat/thread.queries';
+import type { CardSummary } from '@/services/chat/cardSummary.queries';
 
 interface SharedCardProps {
-  cardId: string;
+  /** Null if the card has been deleted. */
+  card: CardSummary | null;
   onLongPress?: () => void;
 }
 
 /** A link to a card that shows its current stage and value. */
-export function SharedCard({ cardId, onLongPress }: SharedCardProps): ReactElement {
+export function SharedCard({ card, onLongPress }: SharedCardProps): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
-  const { currentData: card } = useLocalQuery(sharedCardQuery, cardId);
   return (
     <PressableScale
       className="w-[272px] max-w-full shrink flex-row items-center gap-3 rounded-bubble border border-border bg-surface px-3 py-2"
-      onPress={() => card && navigation.navigate('Card', { cardId })}
+      onPress={() => card && navigation.navigate('Card', { cardId: card.id })}
       onLongPress={onLongPress}
     >
       <IconTile icon="board" tone={card ? 'info' : 'neutral'} />
-      {card && (
+      {card ? (
         <View className="flex-1">
           <AppText variant="label" numberOfLines={2}>
             {card.title}
@@ -38,8 +37,7 @@ export function SharedCard({ cardId, onLongPress }: SharedCardProps): ReactEleme
               .join(' · ')}
           </AppText>
         </View>
-      )}
-      {card === null && (
+      ) : (
         <AppText variant="subhead" color="textSecondary" className="flex-1">
           {t('card.deleted')}
         </AppText>

@@ -63,9 +63,7 @@ export const TeamMessageRow = memo(function TeamMessageRow({
     onLongPress: selectMessage,
     attachments: (
       <>
-        {message.card_id !== null && (
-          <SharedCard cardId={message.card_id} onLongPress={selectMessage} />
-        )}
+        {message.card_id !== null && <SharedCard card={message.card} onLongPress={selectMessage} />}
         <MediaGrid
           media={message.media}
           parent={{ collection: 'team_messages', id }}

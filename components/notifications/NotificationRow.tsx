@@ -65,7 +65,7 @@ export const NotificationRow = memo(function NotificationRow({
             <AppText variant="label" numberOfLines={2} className="flex-1">
               {actor && !item.chat ? emphasizeActor(title, actor) : title}
             </AppText>
-            <AppText variant="caption" color="textSecondary" className="pt-0.5">
+            <AppText variant="caption" color="textSecondary" className="shrink-0 pt-0.5">
               {time}
             </AppText>
           </View>

@@ -84,7 +84,7 @@ export function NotificationsScreen(): ReactElement {
       />
       <NotificationPermissionBanner />
       {renderContent()}
-      <FloatingBar>
+      <FloatingBar isAboveTabBar={false}>
         <OutboxPill />
       </FloatingBar>
     </Screen>

@@ -1,6 +1,7 @@
 import { addSampleData } from '@/dev/seed/addSampleData';
 import type { Phone } from '@/e2e/support/Phone';
-import { test } from '@/e2e/support/fixtures';
+import { expect, test } from '@/e2e/support/fixtures';
+import { queryDocuments } from '@/functions/src/core/documentReads';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const LONG_PRESS = { delay: 600 };
@@ -37,7 +38,7 @@ test('team chats with sample data', async ({ company, server, openPhone }) => {
   await captureScreen(phone, 'chat-message-actions');
 });
 
-test('a new group with long names', async ({ company, openPhone }) => {
+test('a new group with long names', async ({ company, server, openPhone }) => {
   company.users.grace.name = 'Graciela Montgomery-Featherstonehaugh de la Cruz';
   const phone = await openPhone(company.users.maya);
   await openChatList(phone);
@@ -69,6 +70,13 @@ test('a new group with long names', async ({ company, openPhone }) => {
   await phone.page.getByLabel('Group name').fill('On call');
   await phone.tap('Save');
 
+  await expect
+    .poll(() =>
+      queryDocuments(server, 'team_chats', (query) =>
+        query.where('org_id', '==', company.organisation.id),
+      ),
+    )
+    .toMatchObject([{ name: 'On call' }]);
   await phone.tap('Back');
   await phone.page.route('**/api', (route) =>
     route.fulfill({

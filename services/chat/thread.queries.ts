@@ -4,16 +4,21 @@ import { createMedia } from '@/domain/media/attachments';
 import { listEntries } from '@/services/outbox/outboxEntries';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 import { getPageBoundary } from '@/services/sync/olderPages';
+import { getCardSummary, type CardSummary } from './cardSummary.queries';
 
 export interface ThreadMessage extends Pick<
   TeamMessage,
   'id' | 'author_id' | 'created_at' | 'body' | 'media' | 'card_id' | 'event'
 > {
+  /** Null if the message shares no card, or the card has been deleted. */
+  card: CardSummary | null;
   status: 'queued' | 'failed' | 'sent';
   errorCode: string | null;
   /** How many of the chat's other members have read this far. */
   readerCount: number;
 }
+
+type MessageWithoutCard = Omit<ThreadMessage, 'card'>;
 
 export interface ChatThread {
   chat: TeamChat;
@@ -28,7 +33,7 @@ export interface ChatThread {
 /** The chat with its newest `limit` messages; null if the user is not a member. */
 export const chatThreadQuery = defineQuery({
   name: 'chatThread',
-  tables: ['team_chats', 'team_messages', 'outbox', 'page_boundaries'],
+  tables: ['team_chats', 'team_messages', 'cards', 'stages', 'outbox', 'page_boundaries'],
   async run(
     context,
     { chatId, limit }: { chatId: string; limit: number },
@@ -51,12 +56,18 @@ export const chatThreadQuery = defineQuery({
       scopeId: chatId,
       filters: {},
     });
+    const messages = [
+      ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
+      ...(await listFailedMessages(context, chatId)),
+    ];
     return {
       chat,
-      messages: [
-        ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
-        ...(await listFailedMessages(context, chatId)),
-      ],
+      messages: await Promise.all(
+        messages.map(async (message) => ({
+          ...message,
+          card: await getCardSummary(store, message.card_id),
+        })),
+      ),
       latestIncomingSequence:
         newestMessages.find(({ author_id }) => author_id !== userId)?.sequence ?? 0,
       hasMoreStored: newestMessages.length === limit,
@@ -65,19 +76,7 @@ export const chatThreadQuery = defineQuery({
   },
 });
 
-/** The current state of a card that was shared in a chat; null if it has been deleted. */
-export const sharedCardQuery = defineQuery({
-  name: 'sharedCard',
-  tables: ['cards', 'stages'],
-  async run({ store }, cardId: string) {
-    const card = await store.get('cards', cardId);
-    if (!card) return null;
-    const stage = await store.get('stages', card.stage_id);
-    return { title: card.title, stageName: stage?.name ?? null, valueCents: card.value_cents };
-  },
-});
-
-function toThreadMessage(message: TeamMessage, chat: TeamChat): ThreadMessage {
+function toThreadMessage(message: TeamMessage, chat: TeamChat): MessageWithoutCard {
   if (message.version === 0)
     return { ...message, status: 'queued', errorCode: null, readerCount: 0 };
   const readerIds = chat.member_ids.filter(
@@ -90,10 +89,10 @@ function toThreadMessage(message: TeamMessage, chat: TeamChat): ThreadMessage {
 async function listFailedMessages(
   { store, userId }: QueryContext,
   chatId: string,
-): Promise<ThreadMessage[]> {
+): Promise<MessageWithoutCard[]> {
   const author = await store.get('users', userId);
   if (!author) return [];
-  return (await listEntries(store)).flatMap((entry): ThreadMessage[] => {
+  return (await listEntries(store)).flatMap((entry): MessageWithoutCard[] => {
     if (entry.name !== sendTeamMessage.name || entry.status !== 'failed') return [];
     const { chat_id, body, attachments, card_id } = sendTeamMessage.input.parse(entry.input);
     if (chat_id !== chatId) return [];
