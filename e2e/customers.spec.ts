@@ -30,9 +30,9 @@ test('a customer added offline joins the one that the office added meanwhile', a
   server,
 }) => {
   const phone = await openPhone(company.users.luis);
-  await phone.tap(/^Customers/);
+  await phone.getButton('New leads: 0').waitFor();
   await phone.setOffline(true);
-  // Chromium's offline mode leaves an open listener connected.
+  // After a restart, no listener from before can deliver the office's customer.
   await phone.restart('/customers');
   addCustomer(company.seed, { name: 'Dana Whitfield', phone: NUMBER });
   await company.seed.write(server.firestore);

@@ -1,8 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Avatar } from '@/components/common/Avatar';
 import { ListRow } from '@/components/common/lists/ListRow';
+import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Customer } from '@/domain/documents';
+import { splitAddress } from '@/domain/visits/locations';
 
 interface CustomerRowProps {
   customer: Customer;
@@ -16,10 +18,11 @@ export const CustomerRow = memo(function CustomerRow({
   const { formatCustomerName, formatPhone } = useFormatters();
   const name = formatCustomerName(customer);
   const number = customer.name && customer.phone && formatPhone(customer.phone);
+  const street = customer.address && splitAddress(customer.address).street;
   return (
     <ListRow
       title={name}
-      subtitle={[number, customer.address ?? customer.email].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(number, street ?? customer.email)}
       subtitleLineCount={1}
       leading={<Avatar name={name} />}
       hasChevron

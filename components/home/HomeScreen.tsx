@@ -22,7 +22,7 @@ import { HomeTiles } from './HomeTiles';
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { timezone } = useWorkspace().organisation;
-  const { isLoaded, isStale } = useSyncStatus();
+  const { isLoaded, isOnline } = useSyncStatus();
   const refresh = useRefresh();
   const {
     data: summary,
@@ -31,15 +31,15 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   } = useLocalQuery(homeSummaryQuery, { nowMs: useNow(), timezone });
 
   function renderContent(): ReactElement {
-    if (isError) {
+    // Counts from an unfinished first sync would be too low, so none are shown.
+    if (isError || (!isLoaded && !isOnline)) {
       return (
         <SurfaceCard isRaised className="py-4">
-          <ErrorState isCompact onRetry={refetch} />
+          <ErrorState isCompact isOffline={!isError} onRetry={isError ? refetch : refresh} />
         </SurfaceCard>
       );
     }
-    // If the first sync is interrupted, what it has stored is shown with the stale badge.
-    if (!summary || (!isLoaded && !isStale)) return <HomeSkeleton />;
+    if (!summary || !isLoaded) return <HomeSkeleton />;
     return (
       <>
         <NextVisitCard />

@@ -26,7 +26,7 @@ export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>): Rea
 
   function renderContent(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!tasks || !isLoaded) return <ListSkeleton />;
+    if (!tasks || (tasks.length === 0 && !isLoaded)) return <ListSkeleton />;
     return <TaskList key={filter} tasks={tasks} filter={filter} />;
   }
 

@@ -4,7 +4,6 @@ import { ADDRESS_MAX_LENGTH, NAME_MAX_LENGTH } from '@/domain/fields';
 import {
   createParsedField,
   createPhoneField,
-  createRequiredTextField,
   createTextField,
   emailField,
 } from '@/domain/formFields';
@@ -25,6 +24,8 @@ export type CustomerFormValues = {
 
 export const BLANK_PHONE = { number: '' };
 export const BLANK_SITE = { location: { address: '', lat: null, lng: null }, site_notes: '' };
+
+const MISSING_IDENTITY_ISSUE = { path: ['name'], message: 'name_or_phone_required' };
 
 const siteField = z
   .object({
@@ -51,10 +52,12 @@ export function parseNameOrPhone(text: string): QuickCustomerValues {
 export function createQuickCustomerSchema(
   region: string,
 ): z.ZodType<{ name: string; phone: string | null }, QuickCustomerValues> {
-  return z.object({
-    name: createRequiredTextField(NAME_MAX_LENGTH),
-    phone: createPhoneField(region),
-  });
+  return z
+    .object({
+      name: createTextField(NAME_MAX_LENGTH),
+      phone: createPhoneField(region),
+    })
+    .refine(({ name, phone }) => name !== '' || phone !== null, MISSING_IDENTITY_ISSUE);
 }
 
 /** Drops blank and repeated entries. `storedNumbers` stay valid even if they are short codes. */
@@ -76,10 +79,10 @@ export function createCustomerFormSchema(
       sites: z.array(siteField),
       aliases: z.array(z.string()),
     })
-    .refine(({ name, phones }) => name !== '' || phones.some(({ number }) => number !== null), {
-      path: ['name'],
-      message: 'name_or_phone_required',
-    })
+    .refine(
+      ({ name, phones }) => name !== '' || phones.some(({ number }) => number !== null),
+      MISSING_IDENTITY_ISSUE,
+    )
     .transform((values) =>
       combineDetails(EMPTY_DETAILS, {
         ...values,

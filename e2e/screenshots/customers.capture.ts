@@ -9,6 +9,7 @@ test('the customer list and page', async ({ company, openPhone, server }) => {
   await addSampleData(company, server.settings);
   const phone = await openPhone(company.users.maya);
   await phone.tap(/^Customers/);
+  await phone.getText('Elena Brooks').waitFor();
   await captureScreen(phone, 'customers');
 
   await phone.page.getByRole('searchbox').fill('Zelda');
@@ -47,6 +48,7 @@ test('a customer with several numbers and addresses', async ({ company, openPhon
   const phone = await openPhone(company.users.luis);
   await phone.tap(/^Customers/);
   await phone.tap(/555-0142/);
+  await phone.getButton('Review').waitFor();
   await captureScreen(phone, 'customers-page-long');
 
   await phone.tap('Review');

@@ -10,7 +10,7 @@ test('Home with a working day', async ({ company, openPhone, server }) => {
 
   await phone.tap('Create');
   await captureScreen(phone, 'home-create');
-  await phone.page.keyboard.press('Escape');
+  await phone.getButton('Close').last().click();
 
   await phone.setOffline(true);
   await captureScreen(phone, 'home-offline');
@@ -28,4 +28,16 @@ test('Home for a member with no line and no data', async ({ company, openPhone }
 
   await phone.tap('Create');
   await captureScreen(phone, 'home-create-no-line');
+});
+
+test('Home and My tasks before the first sync has finished', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.users.maya);
+  await phone.setDatabaseFault('stalled');
+  await captureScreen(phone, 'home-loading');
+  await phone.openTab('My tasks');
+  await captureScreen(phone, 'tasks-loading');
+
+  await phone.openTab('Home');
+  await phone.setOffline(true);
+  await captureScreen(phone, 'home-error');
 });

@@ -9,6 +9,7 @@ const LONG_TEXT =
 test('My tasks and to-dos', async ({ company, openPhone, server }) => {
   const { customers } = await addSampleData(company, server.settings);
   const phone = await openPhone(company.users.maya);
+  await phone.getButton(/^New leads/).waitFor();
   await phone.openTab('My tasks');
   await phone.getText('Send revised quote').waitFor();
   await captureScreen(phone, 'tasks');

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/common/layout/Screen';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { CustomerUnavailable } from '@/components/customers/CustomerUnavailable';
 import { CustomerTimeline } from '@/components/customers/timeline/CustomerTimeline';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
@@ -16,16 +18,20 @@ export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactElement
   const query = useLocalQuery(customerQuery, route.params.customerId);
   const customer = query.currentData;
   const contact = useCustomerContact(customer);
+  const isNarrow = useIsNarrowWindow();
   if (!customer) return <CustomerUnavailable query={query} />;
 
   const blockedNumbers = contact.phoneContacts
     .filter(({ blocked }) => blocked)
     .map(({ number }) => number);
+  // The actions stay in reach above the list, unless that would leave too little room for it.
+  const actions = <CustomerActions customer={customer} contact={contact} />;
   return (
     <Screen>
       <CustomerHeader customer={customer} blockedNumbers={blockedNumbers} />
+      {!isNarrow && <View className="z-10 px-4 pt-3">{actions}</View>}
       <CustomerTimeline customer={customer}>
-        <CustomerActions customer={customer} contact={contact} />
+        {isNarrow && actions}
         <CustomerNotices customer={customer} blockedNumbers={blockedNumbers} />
         <OpenWork customerId={customer.id} />
         <CustomerDetailRows customer={customer} contact={contact} />

@@ -29,12 +29,12 @@ export function OpenWork({ customerId }: { customerId: string }): ReactElement |
         <ListRow
           icon="calendar"
           tone="info"
-          title={t('page.nextVisit', { time: formatDayAndTime(visit.start) })}
+          title={formatDayAndTime(visit.start)}
           subtitle={joinDetails(
             visit.assignee_id === user.id
               ? t('page.withYou')
               : t('page.withTeammate', { name: getShortName(visit.assignee_id) }),
-            visit.title,
+            !cards.some((card) => card.title === visit.title) && visit.title,
           )}
           hasChevron
           onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
