@@ -32,6 +32,16 @@ test("the line filter hides another line's conversations", async () => {
   expect(await listConversations({ lineId: company.lines.service.id })).toEqual([]);
 });
 
+test('pull to refresh while offline keeps the list and marks it stale', async () => {
+  const { phone, listConversations } = await createTextingPhone();
+  phone.backend.isReachable = false;
+
+  await phone.sync.reconnect();
+
+  expect(await listConversations()).toHaveLength(1);
+  expect(phone.sync.status.get().state).toBe('stale');
+});
+
 test('the Inbox and thread pages are read in index order, without a sort', async () => {
   const { phone, company, listConversations, getThread } = await createTextingPhone();
   const querySpy = jest.spyOn(phone.database, 'query');

@@ -41,6 +41,7 @@ export function ConversationView({
   const [menuTextId, setMenuTextId] = useState<string | null>(null);
   const menuItem = items.find(({ id }) => id === menuTextId);
   const customerFirstName = getFirstName(details.customer?.name ?? '');
+  const canSend = details.restriction === null;
   useMarkRead(details.conversation);
 
   function renderItem(item: ThreadItem): ReactElement {
@@ -50,6 +51,7 @@ export function ConversationView({
         text={item}
         customerFirstName={customerFirstName}
         isHighlighted={item.id === messageId}
+        canSend={canSend}
         onOpenMenu={setMenuTextId}
       />
     );
@@ -57,7 +59,7 @@ export function ConversationView({
 
   function renderEmptyState(): ReactElement | null {
     if (!isLoaded || paging.olderRowsStatus === 'loading') return <ConversationSkeleton />;
-    if (paging.olderRowsStatus !== 'idle' || details.restriction) return null;
+    if (paging.olderRowsStatus !== 'idle' || !canSend) return null;
     return (
       <EmptyState
         isCompact
@@ -102,7 +104,7 @@ export function ConversationView({
       </ThreadLayout>
       <TextMenu
         text={menuItem?.kind === 'text' ? menuItem : null}
-        canSend={details.restriction === null}
+        canSend={canSend}
         onEdit={async (body, attachments) => composerRef.current?.addToDraft(body, attachments)}
         onClose={() => setMenuTextId(null)}
       />

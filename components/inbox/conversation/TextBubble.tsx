@@ -16,6 +16,8 @@ interface TextBubbleProps {
   text: ThreadText;
   customerFirstName: string;
   isHighlighted: boolean;
+  /** False while the composer is disabled. */
+  canSend: boolean;
   onOpenMenu: (textId: string) => void;
 }
 
@@ -23,6 +25,7 @@ export const TextBubble = memo(function TextBubble({
   text,
   customerFirstName,
   isHighlighted,
+  canSend,
   onOpenMenu,
 }: TextBubbleProps): ReactElement {
   const { t } = useTranslation('inbox');
@@ -59,7 +62,7 @@ export const TextBubble = memo(function TextBubble({
           />
         }
         isHighlighted={isHighlighted}
-        onRetry={isFailed ? () => retryText(text) : undefined}
+        onRetry={isFailed && canSend ? () => retryText(text) : undefined}
         onPress={isFailed ? openMenu : undefined}
         onLongPress={openMenu}
       />
