@@ -6,11 +6,17 @@ import type { FilePicker } from './useFilePicker';
 interface FileSourceSheetProps {
   picker: FilePicker;
   title: string;
+  /** Listed after the file sources. */
+  extraActions?: SheetAction[];
   isVisible: boolean;
   onClose(): void;
 }
 
-export function FileSourceSheet({ picker, ...sheetProps }: FileSourceSheetProps): ReactElement {
+export function FileSourceSheet({
+  picker,
+  extraActions = [],
+  ...sheetProps
+}: FileSourceSheetProps): ReactElement {
   const { t } = useTranslation('media');
   const actions = picker.options.map<SheetAction>(({ source, icon, tone }) => ({
     label: t(`sources.${source}.label`),
@@ -19,6 +25,7 @@ export function FileSourceSheet({ picker, ...sheetProps }: FileSourceSheetProps)
     tone,
     onPress: () => picker.pickFiles(source),
   }));
+  actions.push(...extraActions);
   if (picker.permissionNotice) {
     actions.push({
       label: picker.permissionNotice,

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { SheetAction } from '@/components/common/overlays/ActionSheet';
 import { showToast } from '@/components/common/overlays/toast';
 import { useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
@@ -26,7 +27,10 @@ export interface AttachmentDraft {
 }
 
 /** A composer's attachments, stored under `draftKey` so that they survive a restart. */
-export function useAttachments(draftKey: string): AttachmentDraft {
+export function useAttachments(
+  draftKey: string,
+  extraActions: SheetAction[] = [],
+): AttachmentDraft {
   const { t } = useTranslation(['media', 'common']);
   const { store } = useSession();
   const attachments = useLocalQuery(attachmentDraftQuery, draftKey).currentData ?? [];
@@ -69,6 +73,7 @@ export function useAttachments(draftKey: string): AttachmentDraft {
         )}
         <FileSourceSheet
           picker={picker}
+          extraActions={extraActions}
           title={t('attach.title')}
           isVisible={isSheetVisible}
           onClose={() => setIsSheetVisible(false)}

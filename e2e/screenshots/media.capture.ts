@@ -4,7 +4,6 @@ import { CustomerPhone } from '@/e2e/support/CustomerPhone';
 import { expect, test } from '@/e2e/support/fixtures';
 import {
   addMainLineConversation,
-  countLocalMediaFiles,
   createPhotoFile,
   denyPermission,
   pickFiles,
@@ -35,12 +34,19 @@ test('received attachments and the viewer', async ({ company, openPhone, server 
   ]);
   const phone = await openPhone(company.users.maya);
   await phone.restart(conversationPath);
-  await expect.poll(() => countLocalMediaFiles(phone)).toBe(4);
+  await phone.getButton('Photo: Water heater.jpg').locator('img').first().waitFor();
+  await expect(phone.page.getByLabel(/^Progress of/)).toHaveCount(0);
   await captureScreen(phone, 'media-thread');
 
   await phone.tap('Photo: Water heater.jpg');
   await captureScreen(phone, 'media-viewer');
-  await phone.page.mouse.dblclick(195, 420, { delay: 30 });
+  const photo = phone.page.getByAltText('Water heater.jpg').last();
+  await expect(async () => {
+    await phone.page.mouse.dblclick(195, 420);
+    await expect
+      .poll(async () => (await photo.boundingBox()).width, { timeout: 5000 })
+      .toBeGreaterThan(900);
+  }).toPass({ timeout: 30_000 });
   await captureScreen(phone, 'media-viewer-zoomed');
   await phone.setOffline(true);
   await phone.tap('Show Dripping valve.mp4');
