@@ -40,7 +40,7 @@ export function AttachmentStrip({
       showsHorizontalScrollIndicator={false}
     >
       {items.map((item) => (
-        <View key={item.media.id} className="pb-1 pr-2 pt-2">
+        <View key={item.media.id} className="pb-1 pr-4 pt-4">
           {isPhotoOrVideo(item.media) ? (
             <MediaTile
               {...item}
@@ -53,7 +53,7 @@ export function AttachmentStrip({
           <PressableScale
             aria-label={t('attach.remove', { name: item.media.name })}
             onPress={() => onRemove(item.media)}
-            className="absolute right-0 top-0 h-11 w-11 items-end p-px"
+            className="absolute right-0 top-0 h-11 w-11 items-end p-2"
           >
             <View className="h-6 w-6 items-center justify-center rounded-pill border-2 border-surface bg-surface-inverse">
               <Icon name="close" size={14} color="onPrimary" />
@@ -62,7 +62,7 @@ export function AttachmentStrip({
         </View>
       ))}
       {isPreparing && (
-        <View className="mb-1 mt-2 h-16 w-16 items-center justify-center rounded-icon-tile bg-surface-muted">
+        <View className="mb-1 mt-4 h-16 w-16 items-center justify-center rounded-icon-tile bg-surface-muted">
           <Spinner />
         </View>
       )}

@@ -3,7 +3,12 @@ import { addFile } from '@/domain/commands/files/addFile';
 import { createMedia } from '@/domain/media/attachments';
 import type { MediaParent } from '@/domain/media/mediaParents';
 import { listEntries, type OutboxEntry } from '@/services/outbox/outboxEntries';
+import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
+
+/** A card's files include the photos of its visits. */
+const TARGET_CLAUSE = `WHERE data ->> 'card_id' = ? OR data ->> 'visit_id' = ?
+  OR data ->> 'visit_id' IN (SELECT data ->> 'id' FROM visits WHERE data ->> 'card_id' = ?)`;
 
 /** The card or visit that files belong to. */
 export interface FileTarget {
@@ -25,7 +30,7 @@ export interface UnsentFile extends Pick<OutboxEntry, 'status' | 'error_code'> {
   media: Media;
 }
 
-/** Newest first. A card's files include the photos of its visits. */
+/** Newest first. */
 export const filesQuery = defineQuery({
   name: 'files',
   tables: ['files', 'visits', 'outbox'],
@@ -34,13 +39,10 @@ export const filesQuery = defineQuery({
     target: FileTarget,
   ): Promise<{ files: FileItem[]; unsentFiles: UnsentFile[] }> {
     const unsentFiles = await listUnsentFiles(context, target);
-    const cardId = target.card_id ?? null;
     const storedFiles = await context.store.list(
       'files',
-      `WHERE data ->> 'card_id' = ? OR data ->> 'visit_id' = ?
-         OR data ->> 'visit_id' IN (SELECT data ->> 'id' FROM visits WHERE data ->> 'card_id' = ?)
-       ORDER BY data ->> 'created_at' DESC`,
-      [cardId, target.visit_id ?? null, cardId],
+      `${TARGET_CLAUSE} ORDER BY data ->> 'created_at' DESC`,
+      getTargetParameters(target),
     );
     const files = storedFiles
       .filter((file) => !unsentFiles.some(({ media }) => media.id === file.id))
@@ -54,6 +56,14 @@ export const filesQuery = defineQuery({
     return { files, unsentFiles };
   },
 });
+
+export function countFiles(store: StoreReader, target: FileTarget): Promise<number> {
+  return store.count('files', TARGET_CLAUSE, getTargetParameters(target));
+}
+
+function getTargetParameters({ card_id, visit_id }: FileTarget): (string | null)[] {
+  return [card_id ?? null, visit_id ?? null, card_id ?? null];
+}
 
 async function listUnsentFiles(
   { store, userId, orgId }: QueryContext,
