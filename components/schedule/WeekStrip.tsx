@@ -37,7 +37,7 @@ export function WeekStrip({ selectedDay, assigneeId, onSelect }: WeekStripProps)
 
   return (
     <GestureDetector gesture={swipeGesture}>
-      <View role="radiogroup" collapsable={false} className="-mx-2.5 -mb-1 flex-row">
+      <View role="radiogroup" className="-mx-2.5 -mb-1 flex-row">
         {listWeekDays(selectedDay).map((day, index) => (
           <DayCell
             key={day}
