@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/common/Banner';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { EmptyState } from '@/components/common/states/EmptyState';
@@ -34,6 +35,7 @@ export function ScheduleScreen({ navigation, route }: TabScreenProps<'Schedule'>
     ...getDayRange(day, organisation.timezone),
     assigneeId,
   });
+  const emptyTitle = t(day === today ? 'empty.today' : 'empty.otherDay');
 
   function bookVisit(start?: number): void {
     navigation.navigate('NewVisit', { start, day, assigneeId: assigneeId ?? undefined });
@@ -64,7 +66,7 @@ export function ScheduleScreen({ navigation, route }: TabScreenProps<'Schedule'>
       <ScreenScrollView onRefresh={refresh}>
         <EmptyState
           illustration="schedule"
-          title={t(day === today ? 'empty.today' : 'empty.otherDay')}
+          title={emptyTitle}
           message={t('empty.message')}
           action={{ label: t('empty.action'), icon: 'add', onPress: bookVisit }}
         />
@@ -80,6 +82,9 @@ export function ScheduleScreen({ navigation, route }: TabScreenProps<'Schedule'>
         canMoveVisits={visits?.some((visit) => visit.status === 'scheduled') ?? false}
         onChange={navigation.setParams}
       />
+      {view === 'calendar' && isLoaded && visits?.length === 0 && (
+        <Banner tone="neutral" icon="calendar-outline" title={emptyTitle} className="mx-4 mb-1" />
+      )}
       {renderContent()}
     </Screen>
   );

@@ -93,6 +93,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   return (
     <FormScreen
       title={t('booking.title')}
+      footerHint={Object.keys(formState.errors).length > 0 ? t('booking.incomplete') : undefined}
       footer={
         <SlotSaveButtons
           state={slotState}
