@@ -7,8 +7,8 @@ import { readCustomerRow } from './imports/readCustomerRow';
 
 const ROWS_PER_STEP = 250;
 
-/** A report ends with its total or the time at which it was made. */
-const FOOTER_PATTERN = /^\s*total\s*$|\b\d{1,2}:\d{2}\b/i;
+/** The time at which a report was made, a rule of dashes, or the end of a Markdown block. */
+const FOOTER_PATTERN = /\b\d{1,2}:\d{2}\b|^[-=`]{3,}$/;
 
 export interface ParsedCustomerCsv {
   customers: ImportedCustomer[];

@@ -4,6 +4,9 @@ import { normalizeSearchText } from './search';
 /** What people type between the digits of a phone number. */
 export const NUMBER_SEPARATORS = [' ', '-', '.', '(', ')'];
 
+/** A typed country code is ignored, because a number in a text rarely has one. */
+const NATIONAL_NUMBER_LENGTH = 10;
+
 const EXCERPT_LEAD_LENGTH = 24;
 
 export interface SearchTerm {
@@ -21,7 +24,7 @@ export interface MatchSegment {
 export function parseSearchTerms(query: string): SearchTerm[] {
   return parseCustomerSearchTerms(query).map((spellings) => ({
     spellings: spellings.filter(Boolean),
-    digits: spellings.find((spelling) => /^\d{6,15}$/.test(spelling)),
+    digits: spellings.find((spelling) => /^\d{6,15}$/.test(spelling))?.slice(-NATIONAL_NUMBER_LENGTH),
   }));
 }
 

@@ -8,7 +8,7 @@ const EXTENSION_PATTERN = /^(x|ext\.?|extension) ?\d{1,6}$/i;
 
 /** How a spreadsheet rewrites digits that it took for a quantity: 3035550142.0 or 3,035,550,142. */
 const QUANTITY_PATTERN = /^(\d{7,}|\d{1,3}(?:,\d{3}){2,})(?:[.,]00?)?$/;
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
+const SCIENTIFIC_NOTATION_PATTERN = /^(\d)[.,]?(\d*)e\+?(\d+)$/i;
 
 export interface ParsedValues {
   values: string[];
@@ -56,10 +56,17 @@ export function parseEmailCells(cells: string[]): ParsedValues {
 function splitPhoneCell(text: string): string[] {
   const quantity = QUANTITY_PATTERN.exec(text)?.[1];
   if (quantity) return [quantity.replaceAll(',', '')];
+  if (isScientificNotation(text)) return [expandScientificNotation(text)];
   return text
     .split(PHONE_SEPARATOR_PATTERN)
     .map((entry) => entry.trim())
     .filter((entry) => entry !== '' && !entry.endsWith(':') && !EXTENSION_PATTERN.test(entry));
+}
+
+/** Returns `text` itself unless it still holds every digit, as 3.035550142E+09 does. */
+function expandScientificNotation(text: string): string {
+  const [, firstDigit, decimals = '', exponent] = SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
+  return decimals.length === Number(exponent) ? `${firstDigit}${decimals}` : text;
 }
 
 function hasLabel({ text, label }: PhoneCell, pattern: RegExp): boolean {

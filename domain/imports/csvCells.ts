@@ -22,6 +22,7 @@ export function cleanCell(cell: string): string {
   const text = cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g, '')
+    .replace(/[^\P{Cc}\s]/gu, '')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
   return /^(#?n\/a|null|none|[-–—?]+)$/i.test(text) ? '' : text;

@@ -75,11 +75,16 @@ function assertDistinctNameColumns({ cells, columns, rowNumber }: CsvHeader): vo
   if (value) throw new CsvFileError({ code: 'ambiguous_column', rowNumber, value });
 }
 
+/** In `Dana, "12 Elm St, Denver"`, papaparse would read the quotes as part of two values. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`("[^"]*")|([${delimiter}]) +(?=")`, 'g'), '$1$2');
+}
+
 function readRows(text: string, header: CsvHeader): CsvRow[] {
   const headerText = header.cells.join('').trim();
   const rows: CsvRow[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(removeSpacesBeforeQuotes(text, header.delimiter), {
     delimiter: header.delimiter,
     newline: '\n',
     step({ data: cells, errors }) {

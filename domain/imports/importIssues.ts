@@ -11,6 +11,7 @@ type FileIssueCode =
 /** The row is skipped. */
 type RowIssueCode =
   | 'extra_cells'
+  | 'total_row'
   | 'do_not_service'
   | 'no_name'
   | 'no_contact'

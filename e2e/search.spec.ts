@@ -1,0 +1,34 @@
+import { addCustomer, createRandomNumber } from '@/dev/seed/company';
+import { addConversation } from '@/dev/seed/conversations';
+import { expect, test } from './support/fixtures';
+
+function addTexts({ seed }, line, bodies) {
+  const customer = addCustomer(seed, { name: 'Dana Whitfield', phone: createRandomNumber() });
+  addConversation(seed, { line, customer, texts: bodies.map((body) => ({ body })) });
+}
+
+test('an offline search opens the conversation at the matching text', async ({ company, openPhone }) => {
+  addTexts(company, company.lines.main, ['The gate code is 4471', ...Array(80).fill('Thanks')]);
+  const phone = await openPhone(company.users.maya);
+  await phone.openTab('Inbox');
+  await phone.tap('Search');
+  await phone.page.getByRole('searchbox').fill('thanks');
+  await phone.getButton('See all').waitFor();
+  await phone.setOffline(true);
+
+  await phone.page.getByRole('searchbox').fill('GATE');
+  await phone.tap(/The gate code is 4471/);
+
+  await expect(phone.page.getByTestId('message').filter({ hasText: 'gate code' })).toBeInViewport();
+});
+
+test('a member without the line gets none of its search results', async ({ company, openPhone }) => {
+  addTexts(company, company.lines.main, ['A leak on the Main line']);
+  addTexts(company, company.lines.service, ['A leak on the Service line']);
+  const phone = await openPhone(company.users.luis);
+  await phone.tap('Search');
+
+  await phone.page.getByRole('searchbox').fill('leak');
+
+  await expect(phone.page.getByTestId('search-result')).toHaveText([/Service line/]);
+});
