@@ -18,23 +18,45 @@ describe('exports', () => {
     'the %s export gives the name, mobile number, e-mail and address of each customer',
     (name) => {
       expect(parseExport(name).customers.slice(0, 3)).toMatchObject([
-        { ...DANA, email: 'dana@example.com', address: '2214 Larkmoor Ln, Denver, CO 80205', additional_phones: ['+17205550188'] },
-        { name: "José O'Neil", phone: '+16175550119', email: null, address: '77 Quarry Bend, Boston, MA 02134' },
-        { name: 'Bell & Sons, Inc.', phone: '+13035550167', email: 'office@bell.example', address: null },
+        {
+          ...DANA,
+          email: 'dana@example.com',
+          address: '2214 Larkmoor Ln, Denver, CO 80205',
+          additional_phones: ['+17205550188'],
+        },
+        {
+          name: "José O'Neil",
+          phone: '+16175550119',
+          email: null,
+          address: '77 Quarry Bend, Boston, MA 02134',
+        },
+        {
+          name: 'Bell & Sons, Inc.',
+          phone: '+13035550167',
+          email: 'office@bell.example',
+          address: null,
+        },
       ]);
     },
   );
 
-  test.each(['google', 'outlook', 'jobber', 'quickBooks'])('the fax number in the %s export is left out', (name) => {
-    expect(JSON.stringify(parseExport(name).customers)).not.toContain('+16175550199');
-  });
+  test.each(['google', 'outlook', 'jobber', 'quickBooks'])(
+    'the fax number in the %s export is left out',
+    (name) => {
+      expect(JSON.stringify(parseExport(name).customers)).not.toContain('+16175550199');
+    },
+  );
 
   test('a second Jobber property becomes a second address', () => {
-    expect(parseExport('jobber').customers[0].additional_addresses).toMatchObject([{ address: '18 Aspen Ct, Unit 4, Golden, CO 80401' }]);
+    expect(parseExport('jobber').customers[0].additional_addresses).toMatchObject([
+      { address: '18 Aspen Ct, Unit 4, Golden, CO 80401' },
+    ]);
   });
 
   test('a customer marked Do Not Service is skipped', () => {
-    expect(parseExport('housecallPro').errors).toEqual([{ code: 'do_not_service', rowNumber: 5, customerName: 'Rex Doyle' }]);
+    expect(parseExport('housecallPro').errors).toEqual([
+      { code: 'do_not_service', rowNumber: 5, customerName: 'Rex Doyle' },
+    ]);
   });
 
   test('the title and footer of a QuickBooks report are not reported as rows', () => {
@@ -67,27 +89,45 @@ describe('files as people save them', () => {
     expect(parseLines(text)).toMatchObject({ customers: [DANA], errors: [] });
   });
 
-  test.each(['3035550142.0', '3.035550142E+09', '"3,035,550,142"', '="3035550142"', "'+13035550142", '"303-555-0142, ext. 4"', '303-555-0142 after 5'])(
-    'the phone cell %s is read as one number',
-    (cell) => {
-      expect(parseLines('Name,Phone', `Dana Whitfield,${cell}`)).toMatchObject({ customers: [DANA], errors: [] });
+  test.each([
+    '3035550142.0',
+    '3.035550142E+09',
+    '"3,035,550,142"',
+    '="3035550142"',
+    "'+13035550142",
+    '"303-555-0142, ext. 4"',
+    '303-555-0142 after 5',
+  ])('the phone cell %s is read as one number', (cell) => {
+    expect(parseLines('Name,Phone', `Dana Whitfield,${cell}`)).toMatchObject({
+      customers: [DANA],
+      errors: [],
+    });
+  });
+
+  test.each([';', ', ', ' / ', '/', ' or ', ' ', '\n', ' ::: '])(
+    'numbers separated by %j are both kept',
+    (separator) => {
+      const { customers } = parseLines(
+        'Name,Phone',
+        `Dana Whitfield,"303-555-0142${separator}720-555-0188"`,
+      );
+
+      expect(customers).toEqual([{ ...DANA, additional_phones: ['+17205550188'] }]);
     },
   );
 
-  test.each([';', ', ', ' / ', '/', ' or ', ' ', '\n', ' ::: '])('numbers separated by %j are both kept', (separator) => {
-    const { customers } = parseLines('Name,Phone', `Dana Whitfield,"303-555-0142${separator}720-555-0188"`);
-
-    expect(customers).toEqual([{ ...DANA, additional_phones: ['+17205550188'] }]);
-  });
-
   test('columns that have values and are not imported are listed', () => {
-    expect(parseLines('Name,Phone,Balance,Tags', 'Dana,303-555-0142,12,').ignoredHeaders).toEqual(['Balance']);
+    expect(parseLines('Name,Phone,Balance,Tags', 'Dana,303-555-0142,12,').ignoredHeaders).toEqual([
+      'Balance',
+    ]);
   });
 });
 
 describe('reported rows', () => {
   test('one number in two spellings gives one customer and a reported duplicate', () => {
-    expect(parseLines('Name,Phone', 'Dana Whitfield,(303) 555-0142', 'Dana W,+13035550142')).toMatchObject({
+    expect(
+      parseLines('Name,Phone', 'Dana Whitfield,(303) 555-0142', 'Dana W,+13035550142'),
+    ).toMatchObject({
       customers: [DANA],
       errors: [{ code: 'duplicate_row', rowNumber: 3, value: '2' }],
     });
@@ -102,7 +142,10 @@ describe('reported rows', () => {
     ['extra_cells', 'Whitfield, Dana,303-555-0142,dana@example.com'],
     ['too_long', `${'a'.repeat(121)},303-555-0142,`],
   ])('a row is skipped with the cause %s', (code, line) => {
-    expect(parseLines('Name,Phone,Email', line)).toMatchObject({ customers: [], errors: [{ code, rowNumber: 2 }] });
+    expect(parseLines('Name,Phone,Email', line)).toMatchObject({
+      customers: [],
+      errors: [{ code, rowNumber: 2 }],
+    });
   });
 
   test('an invalid e-mail address is reported, and its row is imported', () => {
@@ -113,9 +156,16 @@ describe('reported rows', () => {
   });
 
   test('a shared second number stays with the first of two customers', () => {
-    const { customers } = parseLines('Name,Mobile,Home phone', 'Dana,303-555-0142,720-555-0188', 'Lee,303-555-0143,720-555-0188');
+    const { customers } = parseLines(
+      'Name,Mobile,Home phone',
+      'Dana,303-555-0142,720-555-0188',
+      'Lee,303-555-0143,720-555-0188',
+    );
 
-    expect(customers.map((customer) => customer.additional_phones)).toEqual([['+17205550188'], undefined]);
+    expect(customers.map((customer) => customer.additional_phones)).toEqual([
+      ['+17205550188'],
+      undefined,
+    ]);
   });
 });
 
@@ -129,12 +179,21 @@ describe('refused files', () => {
     ['too_many_rows', `Name,Phone\n${'Dana,303-555-0142\n'.repeat(50_001)}`],
     ['file_too_large', 'a'.repeat(20 * 1024 * 1024 + 1)],
   ])('a file is refused with the cause %s', (code, text) => {
-    expect(parseLines(text)).toMatchObject({ isReadable: false, customers: [], errors: [{ code }] });
+    expect(parseLines(text)).toMatchObject({
+      isReadable: false,
+      customers: [],
+      errors: [{ code }],
+    });
   });
 });
 
 test('the server accepts every customer that is parsed from arbitrary cells', () => {
-  const cell = fc.oneof(fc.string({ unit: 'binary' }), fc.string(), fc.emailAddress(), fc.constantFrom('', '303-555-0142'));
+  const cell = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.string(),
+    fc.emailAddress(),
+    fc.constantFrom('', '303-555-0142'),
+  );
   const rows = fc.array(fc.array(cell, { maxLength: 5 }).map((cells) => cells.join(',')));
 
   fc.assert(

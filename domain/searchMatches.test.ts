@@ -17,7 +17,9 @@ test.each([
 });
 
 test('an excerpt starts at a word shortly before a late match', () => {
-  expect(markMatches('We came home on Sunday and found that the heater is leaking', 'leak')).toBe('…that the heater is [leak]ing');
+  expect(markMatches('We came home on Sunday and found that the heater is leaking', 'leak')).toBe(
+    '…that the heater is [leak]ing',
+  );
 });
 
 test('the segments always join to the original text', () => {

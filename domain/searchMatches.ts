@@ -24,7 +24,9 @@ export interface MatchSegment {
 export function parseSearchTerms(query: string): SearchTerm[] {
   return parseCustomerSearchTerms(query).map((spellings) => ({
     spellings: spellings.filter(Boolean),
-    digits: spellings.find((spelling) => /^\d{6,15}$/.test(spelling))?.slice(-NATIONAL_NUMBER_LENGTH),
+    digits: spellings
+      .find((spelling) => /^\d{6,15}$/.test(spelling))
+      ?.slice(-NATIONAL_NUMBER_LENGTH),
   }));
 }
 

@@ -3,7 +3,10 @@ import { addCustomer } from '@/dev/seed/company';
 import { chooseCsvFile } from './support/chooseCsvFile';
 import { expect, test } from './support/fixtures';
 
-test('a file is previewed offline and imported once the phone is online', async ({ company, openPhone }) => {
+test('a file is previewed offline and imported once the phone is online', async ({
+  company,
+  openPhone,
+}) => {
   const phone = await openPhone(company.users.maya);
   await phone.restart('/import');
   await chooseCsvFile(phone, 'Name,Phone\nDana Whitfield,(303) 555-0142\nDana W,+13035550142');
@@ -23,7 +26,12 @@ test('an export is shared as a CSV file', async ({ company, openPhone }) => {
   const phone = await openPhone(company.users.maya);
   await phone.restart('/export');
 
-  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap(/^Customers 1 customer/)]);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap(/^Customers 1 customer/),
+  ]);
 
-  expect(await readFile(await download.path(), 'utf8')).toContain('"Dana Whitfield","(303) 555-0142"');
+  expect(await readFile(await download.path(), 'utf8')).toContain(
+    '"Dana Whitfield","(303) 555-0142"',
+  );
 });

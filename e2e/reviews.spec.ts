@@ -4,10 +4,19 @@ import { getQuoteFormUrl } from '@/domain/quotes/quoteFormUrl';
 import { expect, test } from './support/fixtures';
 import { openCustomerBrowser, waitForTextedLink } from './support/publicPages';
 
-test('a review left without JavaScript reaches the team and is handled', async ({ browser, company, openPhone, server }) => {
+test('a review left without JavaScript reaches the team and is handled', async ({
+  browser,
+  company,
+  openPhone,
+  server,
+}) => {
   const { seed, users } = company;
   const customer = addCustomer(seed, { name: 'Wes Calloway', phone: createRandomNumber() });
-  const visit = addVisit(seed, customer, users.maya, { start: Date.now(), status: 'completed', outcome: 'won' });
+  const visit = addVisit(seed, customer, users.maya, {
+    start: Date.now(),
+    status: 'completed',
+    outcome: 'won',
+  });
   const phone = await openPhone(users.maya);
   await phone.restart(`/visits/${visit.id}`);
   await phone.tap('Ask for a review');
@@ -25,9 +34,17 @@ test('a review left without JavaScript reaches the team and is handled', async (
   await expect(phone.getTab('Handled, 1')).toBeVisible();
 });
 
-test('a quote request sent without JavaScript becomes a lead', async ({ browser, company, openPhone, server }) => {
+test('a quote request sent without JavaScript becomes a lead', async ({
+  browser,
+  company,
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone(company.users.luis);
-  const carla = await openCustomerBrowser(browser, getQuoteFormUrl(server.settings.publicUrl, company.organisation.id));
+  const carla = await openCustomerBrowser(
+    browser,
+    getQuoteFormUrl(server.settings.publicUrl, company.organisation.id),
+  );
 
   await carla.page.getByLabel('Your name').fill('Carla Jennings');
   await carla.page.getByLabel('Phone').fill('303 555 0142');

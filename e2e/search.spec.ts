@@ -7,7 +7,10 @@ function addTexts({ seed }, line, bodies) {
   addConversation(seed, { line, customer, texts: bodies.map((body) => ({ body })) });
 }
 
-test('an offline search opens the conversation at the matching text', async ({ company, openPhone }) => {
+test('an offline search opens the conversation at the matching text', async ({
+  company,
+  openPhone,
+}) => {
   addTexts(company, company.lines.main, ['The gate code is 4471', ...Array(80).fill('Thanks')]);
   const phone = await openPhone(company.users.maya);
   await phone.openTab('Inbox');
@@ -22,7 +25,10 @@ test('an offline search opens the conversation at the matching text', async ({ c
   await expect(phone.page.getByTestId('message').filter({ hasText: 'gate code' })).toBeInViewport();
 });
 
-test('a member without the line gets none of its search results', async ({ company, openPhone }) => {
+test('a member without the line gets none of its search results', async ({
+  company,
+  openPhone,
+}) => {
   addTexts(company, company.lines.main, ['A leak on the Main line']);
   addTexts(company, company.lines.service, ['A leak on the Service line']);
   const phone = await openPhone(company.users.luis);

@@ -57,7 +57,8 @@ export function readCustomerRow(
     if (/^(true|t|yes|y|1|x)$/i.test(readCell(columns.doNotService[0])))
       return { code: 'do_not_service' };
     // The sum of a column of phone numbers can itself be a valid number.
-    if (/^(grand |sub)?totals?:?$/i.test(details.name) && !isOwnExport) return { code: 'total_row' };
+    if (/^(grand |sub)?totals?:?$/i.test(details.name) && !isOwnExport)
+      return { code: 'total_row' };
     if (details.phones.length > 0) return null;
     const [value] = phones.invalidTexts;
     if (value)

@@ -26,7 +26,9 @@ test('import', async ({ company, openPhone }) => {
   await phone.setOffline(false);
 
   const lastBatchRoute = new Promise((resolve) => {
-    phone.page.route('**/api', (route) => (route.request().postData()?.includes('Customer 159') ? resolve(route) : route.continue()));
+    phone.page.route('**/api', (route) =>
+      route.request().postData()?.includes('Customer 159') ? resolve(route) : route.continue(),
+    );
   });
   await phone.tap(/^Import \d+ customers/);
   const route = await lastBatchRoute;

@@ -23,7 +23,9 @@ test('reviews: empty, long and offline', async ({ company, openPhone, server }) 
   await phone.restart('/reviews');
   await phone.getText('No reviews yet').waitFor();
   await captureScreen(phone, 'reviews-empty');
-  const customer = addCustomer(company.seed, { name: 'Maximiliana-Konstantina Featherstonehaugh of Larkmoor Property Management' });
+  const customer = addCustomer(company.seed, {
+    name: 'Maximiliana-Konstantina Featherstonehaugh of Larkmoor Property Management',
+  });
   company.seed.add('reviews', { customer_id: customer.id, rating: 1, text: '' });
   await company.seed.write(server.firestore);
   await phone.getButton('Mark handled').waitFor();
@@ -35,8 +37,17 @@ test('reviews: empty, long and offline', async ({ company, openPhone, server }) 
 
 test('review request and page', async ({ browser, company, openPhone, server }) => {
   const { seed, users } = company;
-  const customer = addCustomer(seed, { name: 'Imani Foster', phone: createRandomNumber(), address: '2630 Live Oak Terrace, Austin, TX' });
-  const visit = addVisit(seed, customer, users.maya, { title: 'Furnace repair', start: Date.now(), status: 'completed', outcome: 'won' });
+  const customer = addCustomer(seed, {
+    name: 'Imani Foster',
+    phone: createRandomNumber(),
+    address: '2630 Live Oak Terrace, Austin, TX',
+  });
+  const visit = addVisit(seed, customer, users.maya, {
+    title: 'Furnace repair',
+    start: Date.now(),
+    status: 'completed',
+    outcome: 'won',
+  });
   const phone = await openPhone(users.maya);
   await phone.restart(`/visits/${visit.id}`);
   await phone.tap('Ask for a review');
@@ -60,7 +71,10 @@ test('review request and page', async ({ browser, company, openPhone, server }) 
 
 test('quote form', async ({ browser, company, server }) => {
   await company.seed.write(server.firestore);
-  const carla = await openCustomerBrowser(browser, getQuoteFormUrl(server.settings.publicUrl, company.organisation.id));
+  const carla = await openCustomerBrowser(
+    browser,
+    getQuoteFormUrl(server.settings.publicUrl, company.organisation.id),
+  );
   await captureScreen(carla, 'quote-form');
   await carla.page.getByLabel('Your name').fill('Carla Jennings');
   await carla.page.getByLabel('Phone').fill('12345');

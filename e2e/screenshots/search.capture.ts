@@ -5,7 +5,10 @@ import { captureQueryStates, captureScreen } from './captureScreen';
 
 test('search', async ({ company, openPhone, server }) => {
   await addSampleData(company, server.settings);
-  addCustomer(company.seed, { name: 'Stillwater Commons Homeowners Association and Property Management', phone: '+15125550199' });
+  addCustomer(company.seed, {
+    name: 'Stillwater Commons Homeowners Association and Property Management',
+    phone: '+15125550199',
+  });
   const phone = await openPhone(company.users.maya);
   const searchBox = phone.page.getByRole('searchbox');
   await phone.tap('Search');

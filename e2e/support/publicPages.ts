@@ -6,14 +6,18 @@ import { Phone } from './Phone';
 
 /** Opens `url` with JavaScript turned off. Each browser is a separate client for the rate limit. */
 export async function openCustomerBrowser(browser: Browser, url: string) {
-  const phone = await Phone.create(browser, { javaScriptEnabled: false, extraHTTPHeaders: { 'X-Forwarded-For': randomUUID() } });
+  const phone = await Phone.create(browser, {
+    javaScriptEnabled: false,
+    extraHTTPHeaders: { 'X-Forwarded-For': randomUUID() },
+  });
   await phone.page.goto(url);
   return phone;
 }
 
 /** Returns the link at the end of the organisation's only text. */
 export async function waitForTextedLink(server: Server, orgId: string) {
-  const listMessages = () => queryDocuments(server, 'messages', (query) => query.where('org_id', '==', orgId));
+  const listMessages = () =>
+    queryDocuments(server, 'messages', (query) => query.where('org_id', '==', orgId));
   await expect.poll(listMessages).toHaveLength(1);
   const [message] = await listMessages();
   return message.body.split(' ').at(-1);

@@ -60,12 +60,24 @@ test('exported customers import back unchanged', async () => {
 });
 
 test('any name, address and note imports back unchanged', () => {
-  const text = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })).map((value) => value.trim()).filter(Boolean);
+  const text = fc
+    .oneof(fc.string(), fc.string({ unit: 'grapheme' }))
+    .map((value) => value.trim())
+    .filter(Boolean);
 
   fc.assert(
     fc.property(text, text, text, (name, address, site_notes) => {
-      const details = { name, email: null, phones: [], aliases: [], sites: [{ address, site_notes, lat: null, lng: null }] };
-      const { customers } = parseCustomerCsv(formatCustomerCsv([{ ...details, id: 'id' }], 'US'), 'US');
+      const details = {
+        name,
+        email: null,
+        phones: [],
+        aliases: [],
+        sites: [{ address, site_notes, lat: null, lng: null }],
+      };
+      const { customers } = parseCustomerCsv(
+        formatCustomerCsv([{ ...details, id: 'id' }], 'US'),
+        'US',
+      );
       expect(customers).toEqual([createImportedCustomer(details)]);
     }),
     { seed: 7, numRuns: 500 },
@@ -80,20 +92,28 @@ test('a merged duplicate is not exported', async () => {
 });
 
 describe.each(['customers', 'cards', 'visits'])('in the export of %s', (kind) => {
-  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n+1'])('no cell of %j runs as a formula', async (text) => {
-    addJob(text);
+  test.each(['=1+1', '+1', '-1', '@SUM(A1)', '\t=1', ' =1', '=1\n+1'])(
+    'no cell of %j runs as a formula',
+    async (text) => {
+      addJob(text);
 
-    const [row] = await exportRows(kind);
+      const [row] = await exportRows(kind);
 
-    expect(Object.values(row).filter((cell) => /^\s*[=+@-]/.test(cell))).toEqual([]);
-  });
+      expect(Object.values(row).filter((cell) => /^\s*[=+@-]/.test(cell))).toEqual([]);
+    },
+  );
 });
 
 test('a card is exported with its stage, owner and value', async () => {
   addJob('Water heater');
 
   expect(await exportRows('cards')).toMatchObject([
-    { Title: 'Water heater', Stage: company.sales.stages[0].name, Owner: 'Maya Torres', 'Value (USD)': '2850.5' },
+    {
+      Title: 'Water heater',
+      Stage: company.sales.stages[0].name,
+      Owner: 'Maya Torres',
+      'Value (USD)': '2850.5',
+    },
   ]);
 });
 

@@ -17,7 +17,11 @@ test('a file in another encoding is refused with the cause', async () => {
 test('a long file reports its progress', async () => {
   const onProgress = jest.fn();
 
-  await parseCustomerFile(Buffer.from(`Name,Phone${'\nDana,303-555-0142'.repeat(500)}`), 'US', onProgress);
+  await parseCustomerFile(
+    Buffer.from(`Name,Phone${'\nDana,303-555-0142'.repeat(500)}`),
+    'US',
+    onProgress,
+  );
 
   expect(onProgress.mock.calls).toEqual([[0], [0.5]]);
 });

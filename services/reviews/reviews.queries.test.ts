@@ -10,13 +10,21 @@ function createPhoneWithReviews(...reviews) {
 }
 
 test('reviews to handle are listed lowest rating first', async () => {
-  const phone = await createPhoneWithReviews({ rating: 5 }, { rating: 2 }, { rating: 1, handled: true });
+  const phone = await createPhoneWithReviews(
+    { rating: 5 },
+    { rating: 2 },
+    { rating: 1, handled: true },
+  );
 
   expect(await phone.runQuery(unhandledReviewsQuery)).toMatchObject([{ rating: 2 }, { rating: 5 }]);
 });
 
 test('the summary covers handled and unhandled reviews', async () => {
-  const phone = await createPhoneWithReviews({ rating: 5 }, { rating: 5, handled: true }, { rating: 2 });
+  const phone = await createPhoneWithReviews(
+    { rating: 5 },
+    { rating: 5, handled: true },
+    { rating: 2 },
+  );
 
   expect(await phone.runQuery(reviewSummaryQuery)).toMatchObject({
     totalCount: 3,
@@ -31,11 +39,18 @@ test('marking a review handled records the member', async () => {
 
   await phone.outbox.enqueue(setReviewHandled, { review_id: 'review', handled: true });
 
-  expect(await phone.runQuery(handledReviewsQuery, { limit: 10 })).toMatchObject([{ handled_by_id: phone.account.userId }]);
+  expect(await phone.runQuery(handledReviewsQuery, { limit: 10 })).toMatchObject([
+    { handled_by_id: phone.account.userId },
+  ]);
 });
 
 test('a reopened review is to handle again', async () => {
-  const phone = await createPhoneWithReviews({ id: 'review', rating: 2, handled: true, handled_by_id: 'grace' });
+  const phone = await createPhoneWithReviews({
+    id: 'review',
+    rating: 2,
+    handled: true,
+    handled_by_id: 'grace',
+  });
 
   await phone.outbox.enqueue(setReviewHandled, { review_id: 'review', handled: false });
 

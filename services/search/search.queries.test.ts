@@ -33,13 +33,30 @@ test('every group is searched, whatever the letter case and accents', async () =
   const { seed, users, sales } = company;
   addCustomer(seed, { name: 'Café Luna' });
   addTexts('Meet me at the cafe');
-  const card = seed.add('cards', { owner_id: users.maya.id, board_id: sales.board.id, stage_id: sales.stages[0].id, stage_entered_at: 0, title: 'Café grease trap' });
-  seed.add('notes', { owner_id: users.maya.id, author_id: users.maya.id, card_id: card.id, body: 'The CAFE opens at 7' });
+  const card = seed.add('cards', {
+    owner_id: users.maya.id,
+    board_id: sales.board.id,
+    stage_id: sales.stages[0].id,
+    stage_entered_at: 0,
+    title: 'Café grease trap',
+  });
+  seed.add('notes', {
+    owner_id: users.maya.id,
+    author_id: users.maya.id,
+    card_id: card.id,
+    body: 'The CAFE opens at 7',
+  });
   addVisit(seed, dana, users.maya, { title: 'Cafe sink', start: 0 });
 
   const groups = await runSearch('CAFÉ');
 
-  expect(groups.flatMap(({ results }) => results.map(({ group }) => group))).toEqual(['customers', 'texts', 'cards', 'notes', 'visits']);
+  expect(groups.flatMap(({ results }) => results.map(({ group }) => group))).toEqual([
+    'customers',
+    'texts',
+    'cards',
+    'notes',
+    'visits',
+  ]);
 });
 
 test('a member without the line finds none of its texts', async () => {
@@ -60,22 +77,33 @@ test.each(['%', '_', '\\', "'", '"', '*'])('%s in a query is text', async (chara
   expect(await searchBodies(`a${character}b`)).toEqual([`a${character}b`]);
 });
 
-test.each(['303-555-0142', '(303) 555', '0142'])('%s finds the customer with +13035550142', async (text) => {
-  const [customers] = await runSearch(text);
+test.each(['303-555-0142', '(303) 555', '0142'])(
+  '%s finds the customer with +13035550142',
+  async (text) => {
+    const [customers] = await runSearch(text);
 
-  expect(customers.results).toMatchObject([{ id: dana.id }]);
-});
+    expect(customers.results).toMatchObject([{ id: dana.id }]);
+  },
+);
 
-test.each(['720.555.0188', '+1 720 555 0188'])('%s finds a text that formats the number differently', async (text) => {
-  addTexts('Call my wife on (720) 555-0188');
+test.each(['720.555.0188', '+1 720 555 0188'])(
+  '%s finds a text that formats the number differently',
+  async (text) => {
+    addTexts('Call my wife on (720) 555-0188');
 
-  expect(await searchBodies(text)).toHaveLength(1);
-});
+    expect(await searchBodies(text)).toHaveLength(1);
+  },
+);
 
 test.each([5, 600])('the newest of %i matching texts come first', async (count) => {
-  addTexts(...Array.from({ length: count }, (_, index) => ({ body: `leak ${index}`, created_at: index })));
+  addTexts(
+    ...Array.from({ length: count }, (_, index) => ({ body: `leak ${index}`, created_at: index })),
+  );
 
-  expect(await searchBodies('leak', { limit: 2 })).toEqual([`leak ${count - 1}`, `leak ${count - 2}`]);
+  expect(await searchBodies('leak', { limit: 2 })).toEqual([
+    `leak ${count - 1}`,
+    `leak ${count - 2}`,
+  ]);
 });
 
 test('a group says that it has more results than the limit', async () => {

@@ -19,7 +19,8 @@ function createApi(user = backend.company.users.maya) {
 async function importText(text, api = createApi()) {
   const file = parseCustomerCsv(text, 'US');
   let progress = createImportProgress(file);
-  while (progress.sentCount < file.customers.length) progress = await importNextBatch(api, file, progress);
+  while (progress.sentCount < file.customers.length)
+    progress = await importNextBatch(api, file, progress);
   return progress;
 }
 
@@ -35,12 +36,19 @@ test('one number in two spellings, imported twice, gives one customer and report
 
   const { issues } = await importText(text);
 
-  expect(await backend.list('customers')).toMatchObject([{ name: 'Dana Whitfield', phone: NUMBER }]);
-  expect(issues).toMatchObject([{ rowNumber: 2, code: 'already_customer' }, { rowNumber: 3, code: 'duplicate_row' }]);
+  expect(await backend.list('customers')).toMatchObject([
+    { name: 'Dana Whitfield', phone: NUMBER },
+  ]);
+  expect(issues).toMatchObject([
+    { rowNumber: 2, code: 'already_customer' },
+    { rowNumber: 3, code: 'duplicate_row' },
+  ]);
 });
 
 test('a member is refused', async () => {
-  await expect(importText(DANA_CSV, createApi(backend.company.users.luis))).rejects.toMatchObject({ code: 'not_admin' });
+  await expect(importText(DANA_CSV, createApi(backend.company.users.luis))).rejects.toMatchObject({
+    code: 'not_admin',
+  });
 });
 
 test('a row without a number is recognized after its customer was renamed', async () => {
@@ -76,12 +84,18 @@ test("another customer's number is left out and reported", async () => {
 
 test('importing a number keeps its opt-out', async () => {
   const { seed } = backend.company;
-  seed.add('phone_contacts', { id: getPhoneContactId(seed.orgId, NUMBER), number: NUMBER, opted_out: true });
+  seed.add('phone_contacts', {
+    id: getPhoneContactId(seed.orgId, NUMBER),
+    number: NUMBER,
+    opted_out: true,
+  });
   await backend.writeSeed();
 
   await importText(DANA_CSV);
 
-  expect(await backend.list('phone_contacts')).toMatchObject([{ opted_out: true, customer_id: expect.any(String) }]);
+  expect(await backend.list('phone_contacts')).toMatchObject([
+    { opted_out: true, customer_id: expect.any(String) },
+  ]);
 });
 
 test('an exported customer is stored unchanged', async () => {
@@ -89,7 +103,12 @@ test('an exported customer is stored unchanged', async () => {
     name: '+Dana',
     email: 'dana@example.com',
     phones: [NUMBER, '+442079460958'],
-    sites: ['2214 Larkmoor Ln', '18 Aspen Ct'].map((address) => ({ address, lat: null, lng: null, site_notes: 'Gate 4471' })),
+    sites: ['2214 Larkmoor Ln', '18 Aspen Ct'].map((address) => ({
+      address,
+      lat: null,
+      lng: null,
+      site_notes: 'Gate 4471',
+    })),
     aliases: ['Dana W'],
   };
 
@@ -99,7 +118,10 @@ test('an exported customer is stored unchanged', async () => {
 });
 
 test('a file of more than one batch is imported in full', async () => {
-  const lines = Array.from({ length: 130 }, (_, index) => `Customer ${index},303-555-${1000 + index}`);
+  const lines = Array.from(
+    { length: 130 },
+    (_, index) => `Customer ${index},303-555-${1000 + index}`,
+  );
 
   await importText(['Name,Phone', ...lines].join('\n'));
 

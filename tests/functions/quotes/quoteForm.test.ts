@@ -8,12 +8,19 @@ import { MARKUP_TEXT, fetchPage } from '@/tests/support/publicPages';
 import { setUpTestServer } from '@/tests/support/testServer';
 
 const NUMBER = '+13035550142';
-const FIELDS = { name: 'Carla Jennings', phone: '(303) 555-0142', description: 'Low water pressure' };
+const FIELDS = {
+  name: 'Carla Jennings',
+  phone: '(303) 555-0142',
+  description: 'Low water pressure',
+};
 
 const backend = setUpTestServer();
 
 function postForm(fields = {}, orgId = backend.company.organisation.id) {
-  return fetchPage(getQuoteFormUrl(backend.server.settings.publicUrl, orgId), { ...FIELDS, ...fields });
+  return fetchPage(getQuoteFormUrl(backend.server.settings.publicUrl, orgId), {
+    ...FIELDS,
+    ...fields,
+  });
 }
 
 async function addKnownCustomer() {
@@ -25,13 +32,21 @@ async function addKnownCustomer() {
 test('a request creates a lead in the first Sales stage', async () => {
   await postForm();
 
-  expect(await backend.list('cards')).toMatchObject([{ title: 'Low water pressure', source: 'website', stage_id: backend.company.sales.stages[0].id }]);
+  expect(await backend.list('cards')).toMatchObject([
+    {
+      title: 'Low water pressure',
+      source: 'website',
+      stage_id: backend.company.sales.stages[0].id,
+    },
+  ]);
 });
 
 test('a request from a new number creates the customer', async () => {
   await postForm({ email: ' Carla@Example.com', address: '18 Aspen Ct' });
 
-  expect(await backend.list('customers')).toMatchObject([{ name: 'Carla Jennings', phone: NUMBER, email: 'carla@example.com', address: '18 Aspen Ct' }]);
+  expect(await backend.list('customers')).toMatchObject([
+    { name: 'Carla Jennings', phone: NUMBER, email: 'carla@example.com', address: '18 Aspen Ct' },
+  ]);
 });
 
 test('a request notifies every member', async () => {
@@ -61,7 +76,9 @@ test('details that a known customer lacks are kept on the lead', async () => {
 
   await postForm({ address: '18 Aspen Ct' });
 
-  expect(await backend.list('cards')).toMatchObject([{ description: 'Low water pressure\n\nName given: Carla Jennings\nAddress given: 18 Aspen Ct' }]);
+  expect(await backend.list('cards')).toMatchObject([
+    { description: 'Low water pressure\n\nName given: Carla Jennings\nAddress given: 18 Aspen Ct' },
+  ]);
 });
 
 test('a blocked number creates no lead', async () => {
@@ -78,11 +95,18 @@ test.each([
   [{ phone: '' }, 'Fill this in'],
   [{ description: 'a'.repeat(3001) }, 'too long'],
 ])('invalid field %# is refused with its cause', async (fields, expectedText) => {
-  expect(await postForm(fields)).toEqual({ status: 422, markup: expect.stringContaining(expectedText) });
+  expect(await postForm(fields)).toEqual({
+    status: 422,
+    markup: expect.stringContaining(expectedText),
+  });
 });
 
 test('typed text is shown again as text', async () => {
-  const { markup } = await postForm({ name: MARKUP_TEXT, phone: MARKUP_TEXT, description: MARKUP_TEXT });
+  const { markup } = await postForm({
+    name: MARKUP_TEXT,
+    phone: MARKUP_TEXT,
+    description: MARKUP_TEXT,
+  });
 
   expect(markup).toContain('&lt;script&gt;');
   expect(markup).not.toContain('<script');
@@ -99,12 +123,19 @@ test('an oversized post is refused', async () => {
 test('a client that has posted too often is refused and keeps its text', async () => {
   for (let count = 0; count < CLIENT_POST_LIMIT.maxCount; count += 1) await postForm({ name: '' });
 
-  expect(await postForm()).toEqual({ status: 429, markup: expect.stringContaining(FIELDS.description) });
+  expect(await postForm()).toEqual({
+    status: 429,
+    markup: expect.stringContaining(FIELDS.description),
+  });
 });
 
 test('an organisation at its hourly limit gets no more requests', async () => {
   for (let count = 0; count < ORGANISATION_QUOTE_LIMIT.maxCount; count += 1) {
-    await consumeRateLimit(backend.server, ORGANISATION_QUOTE_LIMIT, backend.company.organisation.id);
+    await consumeRateLimit(
+      backend.server,
+      ORGANISATION_QUOTE_LIMIT,
+      backend.company.organisation.id,
+    );
   }
 
   expect((await postForm()).status).toBe(429);

@@ -28,7 +28,9 @@ describe('requesting a review', () => {
     const link = await requestLink();
     await backend.runEffects();
 
-    expect(backend.standIns.carrier.messages).toMatchObject([{ to: NUMBER, body: expect.stringContaining(link) }]);
+    expect(backend.standIns.carrier.messages).toMatchObject([
+      { to: NUMBER, body: expect.stringContaining(link) },
+    ]);
   });
 
   test('twice in a day sends one text', async () => {
@@ -51,7 +53,9 @@ describe('requesting a review', () => {
   });
 
   test('is refused for a customer who opted out', async () => {
-    await backend.patch('phone_contacts', getPhoneContactId(visit.org_id, NUMBER), { opted_out: true });
+    await backend.patch('phone_contacts', getPhoneContactId(visit.org_id, NUMBER), {
+      opted_out: true,
+    });
 
     await expect(requestLink()).rejects.toMatchObject({ code: 'opted_out' });
   });
@@ -68,7 +72,9 @@ describe('the review page', () => {
 
     await fetchPage(link, { rating: '4', text: 'Quick\r\nand tidy ' });
 
-    expect(await backend.list('reviews')).toMatchObject([{ rating: 4, text: 'Quick\nand tidy', customer_id: visit.customer_id, handled: false }]);
+    expect(await backend.list('reviews')).toMatchObject([
+      { rating: 4, text: 'Quick\nand tidy', customer_id: visit.customer_id, handled: false },
+    ]);
   });
 
   test('keeps the first review when the link is used again', async () => {
@@ -101,7 +107,10 @@ describe('the review page', () => {
   });
 
   test('refuses a rating of 6 and keeps the comment', async () => {
-    expect(await fetchPage(link, { rating: '6', text: 'Very tidy' })).toEqual({ status: 422, markup: expect.stringContaining('Very tidy') });
+    expect(await fetchPage(link, { rating: '6', text: 'Very tidy' })).toEqual({
+      status: 422,
+      markup: expect.stringContaining('Very tidy'),
+    });
   });
 
   test("escapes the company's name and the comment", async () => {
