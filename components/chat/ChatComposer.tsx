@@ -31,8 +31,16 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
   const [body, setBody] = useDraft(`chat:${chat.id}`);
   const [cardId, setCardId] = useDraft(`chat-card:${chat.id}`);
   const { currentData: card } = useLocalQuery(cardSummaryQuery, cardId);
-  const media = useAttachments(`chat:${chat.id}`);
   const [isPickingCard, setIsPickingCard] = useState(false);
+  const media = useAttachments(`chat:${chat.id}`, [
+    {
+      label: t('card.share'),
+      subtitle: t('card.shareHint'),
+      icon: 'board',
+      tone: 'info',
+      onPress: () => setIsPickingCard(true),
+    },
+  ]);
   const [isSending, setIsSending] = useState(false);
   const isDirect = chat.kind === 'direct';
 
@@ -68,16 +76,6 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
         isSending={isSending || media.isPreparing}
         disabledReason={
           isDirect && members.length === 0 ? t('composer.inactive', { name: title }) : undefined
-        }
-        inputActions={
-          <View className="-ml-2">
-            <IconButton
-              icon="board-outline"
-              label={t('card.share')}
-              variant="text"
-              onPress={() => setIsPickingCard(true)}
-            />
-          </View>
         }
       >
         {cardId !== '' && card !== undefined && (

@@ -25,7 +25,8 @@ test('team chats with sample data', async ({ company, server, openPhone }) => {
   await phone.setOffline(true);
   await phone.page.getByLabel('Message the team').fill('Perfect, thanks both');
   await phone.tap('Send');
-  await phone.tap('Share a card');
+  await phone.tap('Attach');
+  await phone.tap(/^Share a card/);
   await phone.page.getByRole('searchbox').fill('repipe');
   await phone.tap(/^Whole-house repipe/);
   await phone.getButton('Remove the card').waitFor();
