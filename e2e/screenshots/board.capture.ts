@@ -18,9 +18,6 @@ test('board columns', async ({ company, server, openPhone }) => {
   await phone.openTab('Visit booked');
   await captureScreen(phone, 'board');
 
-  await dragOverNextColumn(phone, 'Furnace replacement');
-  await captureScreen(phone, 'board-dragging');
-  await phone.page.mouse.up();
   await phone.openTab('Quote sent');
   await phone.tap('Move Tankless upgrade to…');
   await captureScreen(phone, 'board-move');
@@ -35,6 +32,14 @@ test('board columns', async ({ company, server, openPhone }) => {
   await captureScreen(phone, 'board-search-offline');
   await phone.tap('Sales');
   await captureScreen(phone, 'board-picker');
+
+  await phone.tap('Close');
+  await phone.tap('Close search');
+  await phone.setOffline(false);
+  await phone.getText('Stale').waitFor({ state: 'hidden' });
+  await phone.openTab('Visit booked');
+  await dragOverNextColumn(phone, 'Furnace replacement');
+  await captureScreen(phone, 'board-dragging');
 });
 
 test('card page', async ({ company, server, openPhone }) => {
@@ -45,6 +50,7 @@ test('card page', async ({ company, server, openPhone }) => {
   await cardRow.waitFor();
   await captureScreen(phone, 'card-new-note');
   await cardRow.click();
+  await phone.page.getByTestId('message').first().waitFor();
   await captureScreen(phone, 'card-notes');
 
   await phone.getText('Yes. Grace can file it tomorrow.').click();

@@ -19,7 +19,7 @@ export function CardControls({ card }: { card: CardDetails }): ReactElement {
   const [isMoving, setIsMoving] = useState(false);
   return (
     <View className="gap-2 px-1">
-      <View className="flex-row items-center gap-1.5">
+      <View className="-mx-1 flex-row items-center gap-1.5">
         <View className="flex-1 items-start">
           <DropdownPill
             label={card.stage.name}

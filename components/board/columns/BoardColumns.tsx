@@ -66,7 +66,7 @@ export function BoardColumns({
           paddingLeft: BOARD_PADDING,
           // Lets the last column snap to the left edge.
           paddingRight: layout.viewportWidth - layout.columnWidth - BOARD_PADDING,
-          paddingBottom: tabBarHeight + COLUMN_GAP,
+          paddingBottom: tabBarHeight + COLUMN_PADDING,
         }}
       >
         {columns.map((column, index) => (

@@ -14,7 +14,7 @@ import type { CardRow } from '@/services/board/cardRows';
 
 const CONTENT_STYLE = {
   paddingHorizontal: COLUMN_PADDING,
-  paddingBottom: FLOATING_ACTION_BUTTON_SIZE,
+  paddingBottom: FLOATING_ACTION_BUTTON_SIZE + 2 * COLUMN_PADDING,
 };
 
 export interface ColumnCardListProps {

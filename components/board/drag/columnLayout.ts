@@ -1,9 +1,9 @@
 export const BOARD_PADDING = 12;
-export const COLUMN_GAP = 8;
+export const COLUMN_GAP = 12;
 export const COLUMN_PADDING = 8;
 export const COLUMN_HEADER_HEIGHT = 46;
 
-const MAX_COLUMN_WIDTH = 284;
+const MAX_COLUMN_WIDTH = 280;
 /** Keeps the edge of the next column visible in a narrow window. */
 const MIN_WIDTH_BESIDE_COLUMN = 60;
 const EDGE_ZONE_WIDTH = 44;
