@@ -56,6 +56,7 @@ test('card page', async ({ company, server, openPhone }) => {
   await phone.getText('Yes. Grace can file it tomorrow.').click();
   await captureScreen(phone, 'card-note-actions');
   await phone.tap('Reply');
+  await phone.getText('Replying to').waitFor();
   await phone.page.getByLabel('Add a note').pressSequentially('Thanks @Lu');
   await captureScreen(phone, 'card-reply');
 
@@ -65,6 +66,7 @@ test('card page', async ({ company, server, openPhone }) => {
   await captureScreen(phone, 'card-edit');
   await phone.tap('Save changes');
   await phone.openTab('History');
+  await phone.getText('You changed the value').waitFor();
   await captureScreen(phone, 'card-history');
 
   await phone.tap('More options');

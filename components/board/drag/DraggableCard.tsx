@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { CardSummary } from '@/components/board/CardSummary';
 import { MoveButton } from '@/components/board/moves/MoveButton';
+import { PressableScale } from '@/components/common/PressableScale';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { DURATIONS_MS } from '@/constants/motion';
 import type { CardRow } from '@/services/board/cardRows';
@@ -42,17 +43,35 @@ export const DraggableCard = memo(function DraggableCard({
     },
   });
 
+  // Releasing a press that became a drag must not open the card.
+  const hasDraggedRef = useRef(false);
+  useEffect(() => {
+    if (isDragged) hasDraggedRef.current = true;
+  }, [isDragged]);
+
+  function resetPress(): void {
+    hasDraggedRef.current = false;
+  }
+
+  function openCard(): void {
+    if (!hasDraggedRef.current) navigation.navigate('Card', { cardId });
+    resetPress();
+  }
+
   return (
     <GestureDetector gesture={dragGesture}>
       <View collapsable={false} testID="board-card" className="pb-2">
         <View style={{ opacity: isDragged ? 0 : 1 }} collapsable={false}>
-          <SurfaceCard
+          <PressableScale
             accessibilityActions={[{ name: 'move', label: t('move.title') }]}
             onAccessibilityAction={() => onMovePress(card)}
-            onPress={() => !isDragged && navigation.navigate('Card', { cardId })}
+            onPressIn={resetPress}
+            onPress={openCard}
           >
-            <CardSummary card={card} />
-          </SurfaceCard>
+            <SurfaceCard>
+              <CardSummary card={card} />
+            </SurfaceCard>
+          </PressableScale>
           <MoveButton card={card} onPress={onMovePress} />
         </View>
         {isDragged && (

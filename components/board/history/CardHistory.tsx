@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { EmptyState } from '@/components/common/states/EmptyState';
@@ -55,7 +56,7 @@ export function CardHistory({ card: { id: cardId, org_id: orgId } }: { card: Car
       sections={sections}
       getItemKey={getEventKey}
       renderItem={renderEvent}
-      emptyState={renderEmptyState()}
+      emptyState={<View className="pt-3">{renderEmptyState()}</View>}
       onRefresh={refresh}
       onEndReached={loadMore}
       isLoadingMore={olderRowsStatus === 'loading'}
