@@ -36,7 +36,7 @@ test('board columns', async ({ company, server, openPhone }) => {
   await phone.tap('Close');
   await phone.tap('Close search');
   await phone.setOffline(false);
-  await phone.getText('Stale').waitFor({ state: 'hidden' });
+  await phone.getText('Stale').first().waitFor({ state: 'hidden' });
   await phone.openTab('Visit booked');
   await dragOverNextColumn(phone, 'Furnace replacement');
   await captureScreen(phone, 'board-dragging');
