@@ -129,7 +129,7 @@ test('a new text to a typed number creates a customer who can be named', async (
   await phone.tap(/^Text \(303\) 555-0142/);
   await sendText(phone, REPLY);
 
-  await phone.tap('Add name');
+  await phone.tap(/Add name$/);
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Dana Whitfield');
   await phone.tap('Save');
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PressableScale } from '@/components/common/PressableScale';
 import { UnreadDot } from '@/components/common/UnreadDot';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { RowFrame } from '@/components/common/lists/RowFrame';
 
 export const INBOX_AVATAR_SIZE = 46;
@@ -12,7 +13,7 @@ const AVATAR_GAP = 12;
 interface InboxRowProps {
   avatar: ReactNode;
   title: string;
-  /** Follows `title` in the width that it leaves. */
+  /** Follows `title` in the width that it leaves. Hidden in a narrow window. */
   titleDetail?: string;
   time: string;
   /** Rendered before `preview`. */
@@ -41,6 +42,7 @@ export function InboxRow({
   ...pressableProps
 }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <RowFrame dividerInset={INBOX_AVATAR_SIZE + AVATAR_GAP} testID={testID}>
       <PressableScale
@@ -62,7 +64,7 @@ export function InboxRow({
               >
                 {title}
               </AppText>
-              {!!titleDetail && (
+              {!!titleDetail && !isNarrow && (
                 <AppText
                   variant="caption"
                   color="textSecondary"

@@ -2,6 +2,8 @@ import { readDevAddresses } from '@/dev/addresses';
 import { addSampleData } from '@/dev/seed/addSampleData';
 import { addCustomer } from '@/dev/seed/company';
 import { addConversation } from '@/dev/seed/conversations';
+import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { MINUTE_MS } from '@/domain/time';
 import { CustomerPhone } from '@/e2e/support/CustomerPhone';
 import { test } from '@/e2e/support/fixtures';
 import { getBubble, getComposer, openConversation, sendText } from '@/e2e/support/texting';
@@ -21,7 +23,7 @@ test('Inbox and Conversation with sample data', async ({ company, openPhone, ser
   await phone.tap('Mark as read');
 
   await openConversation(phone, 'Dana');
-  await getBubble(phone, 'leaking faster').locator('img').first().waitFor();
+  await getBubble(phone, 'leaking faster').locator('img').nth(2).waitFor();
   await captureScreen(phone, 'inbox-conversation');
   await phone.tap('More options');
   await captureScreen(phone, 'inbox-conversation-menu');
@@ -34,6 +36,7 @@ test('Inbox and Conversation with sample data', async ({ company, openPhone, ser
   await phone.tap(/^Running late/);
   await phone.setOffline(true);
   await phone.tap('Send');
+  await getBubble(phone, 'waiting for signal').waitFor();
   await captureScreen(phone, 'inbox-conversation-offline');
   await phone.tap('Back');
   await captureScreen(phone, 'inbox-offline');
@@ -65,7 +68,7 @@ test('long names, handovers and restricted numbers', async ({ company, openPhone
   await openConversation(phone, '0177');
   await getComposer(phone).fill('Please leave the house now. '.repeat(56));
   await captureScreen(phone, 'inbox-conversation-unnamed');
-  await phone.tap('Add name');
+  await phone.tap(/Add name$/);
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Ana Ruiz');
   await captureScreen(phone, 'inbox-name-customer');
   await phone.tap('Save');
@@ -111,6 +114,36 @@ test('empty states, New text and saved replies', async ({ company, openPhone }) 
   await captureScreen(phone, 'inbox-saved-reply-form');
   await phone.tap('Save');
   await captureScreen(phone, 'inbox-saved-replies');
+});
+
+test('a time-sensitive text that waited too long', async ({ company, openPhone }) => {
+  const { seed, users, lines } = company;
+  const customer = addCustomer(seed, SAMPLE_CUSTOMERS.dana);
+  addConversation(seed, { line: lines.service, customer, texts: [{ body: 'Are you close?' }] });
+  seed.add('visits', {
+    owner_id: users.luis.id,
+    assignee_id: users.luis.id,
+    customer_id: customer.id,
+    address: customer.address,
+    start: Date.now() + 10 * MINUTE_MS,
+    duration_min: 60,
+  });
+  const phone = await openPhone(users.luis);
+  await openConversation(phone, 'Dana');
+  await phone.tap('Back');
+  await phone.openTab('Home');
+  await phone.tap('On my way');
+  await phone.setOffline(true);
+  await phone.tap('Send text');
+  await openConversation(phone, 'Dana');
+  await getBubble(phone, 'waiting for signal').waitFor();
+  await captureScreen(phone, 'inbox-conversation-queued');
+  await phone.page.clock.setFixedTime(Date.now() + 20 * MINUTE_MS);
+  await phone.getButton('Send anyway').waitFor();
+  await captureScreen(phone, 'inbox-conversation-confirmation');
+  await phone.setOffline(false);
+  await phone.tap('Send anyway');
+  await getBubble(phone, 'Delivered').waitFor();
 });
 
 test('loading and error states', async ({ company, openPhone, server }) => {

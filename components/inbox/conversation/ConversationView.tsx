@@ -10,7 +10,7 @@ import type { Paging } from '@/components/session/usePagedQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
 import type { ThreadItem } from '@/services/inbox/thread.queries';
-import { ConversationBanners } from './ConversationBanners';
+import { AssistantBanner } from './AssistantBanner';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { OlderTextsNotice } from './OlderTextsNotice';
@@ -76,7 +76,7 @@ export function ConversationView({
   return (
     <Screen>
       <ConversationHeader details={details} line={line} />
-      <ConversationBanners details={details} />
+      {details.conversation && <AssistantBanner conversation={details.conversation} />}
       <ThreadLayout
         composer={
           <TextComposer

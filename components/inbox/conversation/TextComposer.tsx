@@ -69,11 +69,16 @@ export function TextComposer({
     // A double tap can arrive before the next render.
     if (isSendingRef.current) return;
     isSendingRef.current = true;
-    if (await queueMessage({ line_id: line.id, number, body, attachments: media.attachments })) {
-      setBody('');
+    const input = { line_id: line.id, number, body, attachments: media.attachments };
+    const queueing = queueMessage(input);
+    // Cleared at once, so that the user can keep typing. SQLite stores the text before the empty draft.
+    setBody('');
+    if (await queueing) {
       playHaptic('light');
       onSent();
       await media.clear();
+    } else {
+      setBody(body);
     }
     isSendingRef.current = false;
   }

@@ -1,15 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
-import { useServices } from '@/components/session/contexts';
+import { useEffect, useRef } from 'react';
 import { useCommand } from '@/components/session/useCommand';
+import { useIsForeground } from '@/components/session/useIsForeground';
 import { markConversationRead } from '@/domain/commands/texting/conversationCommands';
 import type { Conversation } from '@/domain/documents';
 
 /** Marks `conversation` as read while it is on screen, once for each of the customer's texts. */
 export function useMarkRead(conversation: Conversation | null): void {
-  const { isForeground } = useServices().devices;
-  const isAppActive = useSyncExternalStore(isForeground.subscribe, () => isForeground.get());
-  const isOnScreen = useIsFocused() && isAppActive;
+  const isForeground = useIsForeground();
+  const isOnScreen = useIsFocused() && isForeground;
   const markRead = useCommand(markConversationRead);
   // Without it, a refused command would be queued again endlessly, and "Mark as unread" undone.
   const markedMessageIdRef = useRef<string | null>(undefined);

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ChipGroup } from '@/components/common/controls/ChipGroup';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ErrorState } from '@/components/common/states/ErrorState';
@@ -40,7 +41,13 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
 
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!data || !isLoaded) return <ListSkeleton hasMargin={false} />;
+    if (!data || !isLoaded) {
+      return (
+        <View className="pt-3">
+          <ListSkeleton hasMargin={false} />
+        </View>
+      );
+    }
     return <EmptyConversationList filter={filter} lineId={lineId} />;
   }
 
