@@ -29,6 +29,7 @@ test('route, calendar and team', async ({ company, server, openPhone }) => {
   await phone.tap('Move visits');
   await phone.tap(/^Give to/);
   await chooseOption(phone, 'Luis Ortega');
+  await phone.getText('Overlaps').first().waitFor();
   await captureScreen(phone, 'schedule-move');
   await phone.tap('Close');
 
@@ -47,6 +48,7 @@ test('visit and its sheets', async ({ company, server, openPhone }) => {
   await phone.openTab('Schedule');
   await phone.getText(/min driving/).waitFor();
   await getStops(phone, 'Dana').click();
+  await phone.getText('Last visit').waitFor();
   await captureScreen(phone, 'visit');
 
   for (const [buttonName, fileName] of [
@@ -70,13 +72,21 @@ test('visit and its sheets', async ({ company, server, openPhone }) => {
     .fill('Approved the new heater. Wants it installed on Friday morning.');
   await captureScreen(phone, 'visit-outcome');
   await phone.tap('Save outcome');
-  await phone.getButton('Change outcome').waitFor();
+  await phone.getText('Outcome saved').waitFor();
+  await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'visit-won');
   await phone
     .getText(/^Visit booked$/)
     .last()
     .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'visit-history');
+
+  await phone.tap('Back');
+  await getStops(phone, 'Owen').click();
+  await phone.tap('More options');
+  await phone.tap(/Edit job or address/);
+  await phone.getButton('Save').waitFor();
+  await captureScreen(phone, 'visit-edit');
 });
 
 test('booking', async ({ company, openPhone }) => {

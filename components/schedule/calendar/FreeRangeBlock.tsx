@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
@@ -33,17 +34,19 @@ export function FreeRangeBlock({
     <PressableScale
       aria-label={label}
       onPress={() => onBook(range.startMs)}
-      className="absolute flex-row items-center justify-center gap-1.5 rounded-input border border-dashed border-border-strong bg-surface px-2"
+      className="absolute rounded-input border border-dashed border-border-strong bg-surface px-2"
       style={{
         width,
         top: getOffsetMinutes(range.startMs, dayRange) * pointsPerMinute + VERTICAL_INSET,
         height: getOffsetMinutes(range.endMs, range) * pointsPerMinute - 2 * VERTICAL_INSET,
       }}
     >
-      <Icon name="add-circle-outline" size={18} />
-      <AppText variant="footnote" weight="semibold" color="textSecondary" className="shrink">
-        {label}
-      </AppText>
+      <View className="max-h-24 flex-1 flex-row items-center justify-center gap-1.5">
+        <Icon name="add-circle-outline" size={18} />
+        <AppText variant="footnote" weight="semibold" color="textSecondary" className="shrink">
+          {label}
+        </AppText>
+      </View>
     </PressableScale>
   );
 }

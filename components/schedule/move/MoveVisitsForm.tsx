@@ -61,10 +61,10 @@ export function MoveVisitsForm({ day, visits }: MoveVisitsFormProps): ReactEleme
   return (
     <FormScreen
       title={t('move.title')}
-      footerHint={moves.length === 0 ? missingChoiceHint : t('move.keepsTimes')}
+      footerHint={changedVisits.length === 0 ? missingChoiceHint : t('move.keepsTimes')}
       footer={
         <Button
-          label={t('move.save', { count: moves.length })}
+          label={t('move.save', { count: changedVisits.length })}
           isDisabled={moves.length === 0}
           onPress={submitMoves}
         />

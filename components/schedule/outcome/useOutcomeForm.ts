@@ -65,16 +65,21 @@ export function useOutcomeForm(
     setIsSubmitted(true);
     const { outcome, shouldRebook } = values;
     if (!visit || !outcome) return;
-    const isSaved = await queueOutcome(
+    await queueOutcome(
       visit,
       { ...values, outcome },
-      { savedFollowUpDay, moveCard: cardMove.apply },
+      {
+        savedFollowUpDay,
+        moveCard: cardMove.apply,
+        onQueued() {
+          closeForm();
+          setDraftNote('');
+          if (outcome === 'no_show' && shouldRebook) {
+            navigation.navigate('NewVisit', getRebookParams(visit));
+          }
+        },
+      },
     );
-    if (!isSaved) return;
-    closeForm();
-    setDraftNote('');
-    if (outcome === 'no_show' && shouldRebook)
-      navigation.navigate('NewVisit', getRebookParams(visit));
   });
 
   return {

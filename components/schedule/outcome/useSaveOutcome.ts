@@ -16,6 +16,8 @@ interface OutcomeEntry {
 interface SaveOptions {
   /** The follow-up day that Undo restores. */
   savedFollowUpDay: string;
+  /** Called as soon as the outcome is on disk, before the card moves. */
+  onQueued(): void;
   /** Queues the card's move, and resolves with a function that undoes it. */
   moveCard(): Promise<(() => Promise<void>) | null>;
 }
@@ -24,7 +26,7 @@ type SaveOutcome = (
   visit: VisitWithCustomer,
   entry: OutcomeEntry,
   options: SaveOptions,
-) => Promise<boolean>;
+) => Promise<void>;
 
 /** Returns a function that queues an outcome and its card move, and offers to undo both. */
 export function useSaveOutcome(): SaveOutcome {
@@ -42,8 +44,9 @@ export function useSaveOutcome(): SaveOutcome {
     return record({ visit_id: visit.id, expected: visit, outcome, note, follow_up: followUp });
   }
 
-  return async (visit, entry, { savedFollowUpDay, moveCard }) => {
-    if (!(await queueEntry(visit, entry))) return false;
+  return async (visit, entry, { savedFollowUpDay, onQueued, moveCard }) => {
+    if (!(await queueEntry(visit, entry))) return;
+    onQueued();
     const undoCardMove = await moveCard();
 
     async function undoOutcome(): Promise<void> {
@@ -63,6 +66,5 @@ export function useSaveOutcome(): SaveOutcome {
       message: t('outcome.saved', { outcome: t(`outcomes.${entry.outcome}.label`) }),
       action: { label: t('common:actions.undo'), onPress: undoOutcome },
     });
-    return true;
   };
 }

@@ -51,7 +51,7 @@ export function StopRow({ stop, isLast }: StopRowProps): ReactElement {
           <AppText variant="label" numberOfLines={1} className="shrink">
             {name}
           </AppText>
-          <AppText variant="footnote" weight="semibold">
+          <AppText variant="footnote" weight="semibold" className="shrink-0">
             {time}
           </AppText>
         </View>
