@@ -55,37 +55,34 @@ export function ReviewActions({ review, customerName }: ReviewActionsProps): Rea
   }
 
   const suggestedText = t('thanksText', { companyName: organisation.name });
+  const isLow = isLowRating(review.rating);
   return (
-    <View className="gap-2">
-      {isLowRating(review.rating) ? (
-        <View className="flex-row gap-2">
-          <Button {...callAction} size="medium" className="flex-1" />
-          <Button {...textAction} variant="subtle" size="medium" className="flex-1" />
-        </View>
+    <View className="flex-row flex-wrap items-center gap-2">
+      {isLow ? (
+        <Button {...callAction} size="medium" className="max-w-full grow" />
       ) : (
-        <View className="flex-row gap-2">
-          <Button
-            {...textAction}
-            label={t('actions.sayThanks')}
-            size="medium"
-            className="flex-1"
-            onPress={() => contact.openConversation({ suggestedText })}
-          />
-          <Button {...callAction} variant="subtle" size="medium" className="flex-1" />
-        </View>
+        <Button
+          {...textAction}
+          label={t('actions.sayThanks')}
+          variant="subtle"
+          size="medium"
+          className="grow"
+          onPress={() => contact.openConversation({ suggestedText })}
+        />
       )}
-      {!!contact.textDisabledReason && (
-        <AppText variant="footnote" color="textSecondary" className="text-center">
-          {contact.textDisabledReason}
-        </AppText>
-      )}
+      <IconButton {...(isLow ? textAction : callAction)} tone="accent" />
       <Button
-        icon="checkmark"
         label={t('actions.markHandled')}
         variant="outlined"
         size="medium"
+        className="grow"
         onPress={() => setReviewHandled(review.id, true)}
       />
+      {!!contact.textDisabledReason && (
+        <AppText variant="footnote" color="textSecondary" className="w-full text-center">
+          {contact.textDisabledReason}
+        </AppText>
+      )}
     </View>
   );
 }
