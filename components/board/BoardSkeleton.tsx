@@ -21,7 +21,7 @@ export function BoardSkeleton(): ReactElement {
           className="rounded-header bg-surface-muted"
           style={{ width: columnWidth, padding: COLUMN_PADDING, paddingTop: COLUMN_HEADER_HEIGHT }}
         >
-          <CardListSkeleton />
+          {index === 0 && <CardListSkeleton />}
         </View>
       ))}
     </View>

@@ -23,11 +23,13 @@ test('board columns', async ({ company, server, openPhone }) => {
   await captureScreen(phone, 'board-move');
   await phone.tap('Close');
   await moveCardWithSheet(phone, 'Tankless upgrade', 'Won');
+  await phone.getButton('Not now').waitFor();
   await captureScreen(phone, 'board-won');
   await phone.tap('Not now');
 
   await phone.tap('Search cards');
   await phone.page.getByRole('searchbox').fill('furnace');
+  await phone.getText('No matches in this stage').first().waitFor();
   await phone.setOffline(true);
   await captureScreen(phone, 'board-search-offline');
   await phone.tap('Sales');
@@ -98,6 +100,7 @@ test('leads and long names', async ({ company, server, openPhone }) => {
   await phone.page.getByRole('textbox', { name: 'Phone' }).fill('512 555 0142');
   await captureScreen(phone, 'lead-known-number');
   await phone.page.getByRole('textbox', { name: 'Phone' }).fill('12345');
+  await phone.page.getByRole('textbox', { name: 'Name' }).fill('Carla Jennings');
   await phone.page
     .getByLabel('What do they need?')
     .fill('Low water pressure in both upstairs showers.');

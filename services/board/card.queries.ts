@@ -2,6 +2,7 @@ import { getOnboardingCardId } from '@/domain/board/onboarding';
 import { getFirstStage } from '@/domain/board/stages';
 import { addNote } from '@/domain/commands/board/addNote';
 import type { HistoryEvent, Note } from '@/domain/documents';
+import { countFiles } from '@/services/files/files.queries';
 import { listEntries } from '@/services/outbox/outboxEntries';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
@@ -54,12 +55,15 @@ export const cardDetailsQuery = defineQuery({
 
 export const cardCountsQuery = defineQuery({
   name: 'cardCounts',
-  tables: ['todos', 'files'],
+  tables: ['todos', 'files', 'visits'],
   async run({ store }, cardId: string): Promise<{ openTodoCount: number; fileCount: number }> {
-    const ofCard = `WHERE data ->> 'card_id' = ?`;
     return {
-      openTodoCount: await store.count('todos', `${ofCard} AND NOT data ->> 'done'`, [cardId]),
-      fileCount: await store.count('files', ofCard, [cardId]),
+      openTodoCount: await store.count(
+        'todos',
+        `WHERE data ->> 'card_id' = ? AND NOT data ->> 'done'`,
+        [cardId],
+      ),
+      fileCount: await countFiles(store, { card_id: cardId }),
     };
   },
 });

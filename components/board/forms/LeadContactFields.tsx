@@ -20,8 +20,12 @@ export function LeadContactFields(): ReactElement {
   const knownName = useLocalQuery(customerByNumberQuery, number ?? skipToken).currentData?.name;
 
   useEffect(() => {
-    if (knownName && !getValues('name').trim())
-      setValue('name', knownName, { shouldValidate: true });
+    if (!knownName || getValues('name').trim()) return undefined;
+    setValue('name', knownName, { shouldValidate: true });
+    // Correcting a mistyped number removes the name that it filled in.
+    return () => {
+      if (getValues('name') === knownName) setValue('name', '');
+    };
   }, [getValues, knownName, setValue]);
 
   // Autofill would offer the member's own details.
