@@ -1,4 +1,7 @@
-import { DAY_MS } from '@/domain/time';
+import { addCustomer } from '@/dev/seed/company';
+import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { addVisit } from '@/dev/seed/sampleVisits';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { seedCard } from '@/tests/support/boardFixtures';
 import {
   dragOverNextColumn,
@@ -155,4 +158,27 @@ test('winning a card offers onboarding, which adds one card to the Onboarding bo
   await phone.tap('Sales');
   await phone.page.getByRole('radio', { name: 'Onboarding' }).click();
   await expect(getColumnCards(phone, 'Welcome')).toHaveText([/Water heater/]);
+});
+
+test('a won visit moves its card to Won and starts onboarding', async ({ company, openPhone }) => {
+  const customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
+  const card = seedCard(company, { customer_id: customer.id });
+  addVisit(company.seed, customer, company.users.maya, {
+    card_id: card.id,
+    start: Date.now() - 2 * HOUR_MS,
+  });
+  const phone = await openPhone(company.users.maya);
+  await phone.openTab('My tasks');
+  await phone.tap('Record outcome: Visit with Dana Whitfield');
+  await phone.page.getByRole('radio', { name: /^Won/ }).click();
+  await expect(phone.getText('Move card to Won')).toBeVisible();
+
+  await phone.tap('Save outcome');
+
+  await phone.openTab('Board');
+  await phone.openTab('Won');
+  await expect(getColumnCards(phone, 'Won')).toHaveCount(1);
+  await openBoardCard(phone, card.title);
+  await phone.openTab('History');
+  await expect(phone.getText('You started onboarding')).toBeVisible();
 });
