@@ -113,6 +113,7 @@ test('empty states, New text and saved replies', async ({ company, openPhone }) 
   await phone.tap('Customer’s name');
   await captureScreen(phone, 'inbox-saved-reply-form');
   await phone.tap('Save');
+  await phone.getButton(/^Thanks/).waitFor();
   await captureScreen(phone, 'inbox-saved-replies');
 });
 
