@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Banner } from '@/components/common/Banner';
 import { ChipGroup } from '@/components/common/controls/ChipGroup';
 import { SectionedList } from '@/components/common/lists/SectionedList';
@@ -37,9 +38,9 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
   const refresh = useRefresh();
   const [filter, setFilter] = useState(initialFilter);
   const [expansionById, setExpansionById] = useState<Record<string, boolean>>({});
-  const { entries, isError, olderCalls, loadMore, retry } = useCallHistory(lineId, filter);
+  const { data, isError, olderRowsStatus, loadMore, retry } = useCallHistory(lineId, filter);
   const { data: unreturnedCount } = useLocalQuery(unreturnedCallCountQuery, { lineId });
-  const sections = useDaySections(entries);
+  const sections = useDaySections(data?.entries);
 
   const setExpanded = useCallback((callId: string, isExpanded: boolean) => {
     setExpansionById((previous) => ({ ...previous, [callId]: isExpanded }));
@@ -59,8 +60,12 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
 
   function renderEmptyState(): ReactElement {
     if (isError) return <ErrorState onRetry={retry} />;
-    if (!entries || !isLoaded) return <ListSkeleton hasMargin={false} />;
-    return <EmptyCallList filter={filter} />;
+    if (data && isLoaded) return <EmptyCallList filter={filter} />;
+    return (
+      <View className="pt-3">
+        <ListSkeleton hasMargin={false} />
+      </View>
+    );
   }
 
   return (
@@ -81,7 +86,7 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
         />
       }
       footer={
-        olderCalls === 'unavailable' ? (
+        olderRowsStatus === 'unavailable' ? (
           <Banner
             tone="neutral"
             icon="cloud-offline"
@@ -91,7 +96,7 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
         ) : null
       }
       emptyState={renderEmptyState()}
-      isLoadingMore={olderCalls === 'loading'}
+      isLoadingMore={olderRowsStatus === 'loading'}
       onEndReached={loadMore}
       onRefresh={refresh}
     />

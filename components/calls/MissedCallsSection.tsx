@@ -22,7 +22,7 @@ const MAX_ROW_COUNT = 3;
 
 /** Home's missed calls that nobody has returned. Renders nothing when there are none. */
 export function MissedCallsSection(): ReactElement | null {
-  const { t } = useTranslation(['calls', 'common']);
+  const { t } = useTranslation('calls');
   const navigation = useNavigation();
   const { isOnline } = useSyncStatus();
   const { data: entries = [] } = useLocalQuery(unreturnedCallsQuery, MAX_ROW_COUNT);
@@ -36,7 +36,7 @@ export function MissedCallsSection(): ReactElement | null {
     });
   }
 
-  const detail = isOnline ? t('home.waiting', { count }) : t('common:offline.needsConnection');
+  const detail = isOnline ? t('home.waiting', { count }) : t('home.offline');
   return (
     <>
       {count > MAX_ROW_COUNT ? (

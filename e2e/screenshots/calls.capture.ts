@@ -33,6 +33,7 @@ test('incoming, active and ended call', async ({
 
   await pressButton(dana, 'Call');
   await phone.getButton('Answer').waitFor();
+  await phone.getText(/^Last text/).waitFor();
   await captureScreen(phone, 'calls-incoming');
   await captureSheet(phone, 'Text back', 'calls-text-back');
   await phone.tap('Answer');
@@ -70,6 +71,7 @@ test('dial pad', async ({ company, server, openPhone }) => {
   await phone.getButton('Paste').waitFor();
   await captureScreen(phone, 'calls-dial-empty');
   for (const digit of '512555014') await phone.tap(digit);
+  await phone.getButton(/^Dana Whitfield/).waitFor();
   await captureScreen(phone, 'calls-dial');
   await captureSheet(phone, /^Call from/, 'calls-dial-lines');
   await phone.tap('2');
@@ -117,7 +119,7 @@ test('call history', async ({ company, server, openPhone }) => {
   await phone.openTab('Calls');
   await phone.tap('Play voicemail');
   await captureScreen(phone, 'calls-history');
-  await captureSheet(phone, 'More', 'calls-history-actions');
+  await captureSheet(phone, 'More options', 'calls-history-actions');
   await phone.setOffline(true);
   await phone.page.getByRole('radio', { name: /^Missed/ }).click();
   await captureScreen(phone, 'calls-history-missed-offline');
@@ -128,6 +130,7 @@ test('call history', async ({ company, server, openPhone }) => {
 test('empty call history', async ({ company, openPhone }) => {
   const phone = await openPhone(company.users.maya);
   await phone.openTab('Inbox');
+  await phone.getText('No conversations yet').waitFor();
   await captureQueryStates(phone, 'calls-history', () => phone.openTab('Calls'));
   await phone.tap('Try again');
   await captureScreen(phone, 'calls-history-empty');

@@ -2,7 +2,9 @@ import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { addCallNote } from '@/domain/commands/calls/addCallNote';
 import { markCallReturned } from '@/domain/commands/calls/markCallReturned';
 import { recordFailedCall } from '@/domain/commands/calls/recordFailedCall';
+import { DAY_MS } from '@/domain/time';
 import { createTestPhone } from '@/tests/support/createTestPhone';
+import { waitUntil } from '@/tests/support/waitUntil';
 import { callHistoryQuery, lineTeammatesQuery, unreturnedCallCountQuery } from './calls.queries';
 
 let company;
@@ -41,6 +43,29 @@ test('the Missed filter lists the line’s missed calls and voicemails, newest f
   const entries = await listHistory(await createTestPhone(company), 'missed');
 
   expect(entries.map((entry) => entry.id)).toEqual(['voicemail', 'missed']);
+});
+
+test('an older call is listed only once every line has been loaded that far back', async () => {
+  const phone = await createTestPhone(company);
+  const lineIds = [company.lines.service.id, company.lines.main.id];
+  const instantMs = Date.now() - 90 * DAY_MS;
+  addCall('old', { started_at: instantMs, created_at: instantMs, updated_at: instantMs });
+  phone.backend.commit(company.seed.takeDocuments());
+  await phone.sync.start();
+  await waitUntil(() => phone.sync.status.get().state === 'live');
+
+  const entryCounts = [];
+  for (const scopeId of lineIds) {
+    await phone.sync.loadOlderPage({ collection: 'calls', scopeId, filters: {} });
+    const { entries } = await phone.runQuery(callHistoryQuery, {
+      lineIds,
+      filter: 'all',
+      limit: 50,
+    });
+    entryCounts.push(entries.length);
+  }
+
+  expect(entryCounts).toEqual([0, 1]);
 });
 
 test('marking a call as returned takes it out of the count', async () => {

@@ -23,35 +23,57 @@ interface LineFilter {
 
 export interface CallHistory {
   entries: CallEntry[];
-  /** The lines that have older calls on the server than this phone stores. */
-  incompleteLineIds: string[];
+  hasMoreStored: boolean;
+  hasMoreOnServer: boolean;
 }
 
+interface LineBoundary {
+  lineId: string;
+  instantMs: number;
+}
+
+/** The newest of the lines' page boundaries; null once every call of every line is stored. */
+export const callPageBoundaryQuery = defineQuery({
+  name: 'callPageBoundary',
+  tables: ['calls', 'page_boundaries'],
+  async run({ store, orgId }, lineIds: string[]): Promise<LineBoundary | null> {
+    const boundaries: LineBoundary[] = [];
+    for (const lineId of lineIds) {
+      const boundary = await getPageBoundary(store, {
+        collection: 'calls',
+        orgId,
+        scopeId: lineId,
+        filters: {},
+      });
+      if (boundary?.hasMore) boundaries.push({ lineId, instantMs: boundary.instantMs });
+    }
+    return boundaries.sort((left, right) => right.instantMs - left.instantMs)[0] ?? null;
+  },
+});
+
+/** Stops at the newest page boundary, below which the list would lack one line's calls. */
 export const callHistoryQuery = defineQuery({
   name: 'callHistory',
   tables: ['calls', 'customers', 'page_boundaries'],
   async run(
-    { store, orgId },
+    context,
     { lineIds, filter, limit }: { lineIds: string[]; filter: CallFilter; limit: number },
   ): Promise<CallHistory> {
-    const incompleteLineIds = [];
-    for (const scopeId of lineIds) {
-      const boundary = await getPageBoundary(store, {
-        collection: 'calls',
-        orgId,
-        scopeId,
-        filters: {},
-      });
-      if (boundary?.hasMore) incompleteLineIds.push(scopeId);
-    }
+    const { store } = context;
+    const boundary = await callPageBoundaryQuery.run(context, lineIds);
     // The unary plus keeps SQLite on the started_at index, which needs no sort.
     const calls = await store.list(
       'calls',
       `WHERE +(data ->> 'line_id') IN (SELECT value FROM json_each(?))
-       ${filter === 'missed' ? `AND +(${IS_MISSED})` : ''} ${NEWEST_FIRST} LIMIT ?`,
-      [JSON.stringify(lineIds), limit],
+         AND +(data ->> 'created_at') >= ? ${filter === 'missed' ? `AND +(${IS_MISSED})` : ''}
+       ${NEWEST_FIRST} LIMIT ?`,
+      [JSON.stringify(lineIds), boundary?.instantMs ?? 0, limit + 1],
     );
-    return { entries: await joinCustomers(store, calls), incompleteLineIds };
+    return {
+      entries: await joinCustomers(store, calls.slice(0, limit)),
+      hasMoreStored: calls.length > limit,
+      hasMoreOnServer: boundary !== null,
+    };
   },
 });
 

@@ -7,6 +7,8 @@ import { AppText } from '@/components/common/AppText';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { PhoneCall } from '@/services/calls/callState';
 
+const MAX_LARGE_NAME_LENGTH = 28;
+
 const PULSE_STYLE = {
   animationName: {
     from: { opacity: 1, transform: [{ scale: 0.88 }] },
@@ -32,6 +34,7 @@ export function CallerIdentity({
   const isShort = useIsShortWindow();
   const isMotionReduced = useReducedMotion();
   const { displayName, number } = call.party;
+  const largeVariant = isShort ? 'titleLarge' : 'display';
   const hasPulse = call.phase === 'ringing' && !isShort;
 
   return (
@@ -54,9 +57,9 @@ export function CallerIdentity({
       )}
       <AppText
         role="heading"
-        variant={isShort ? 'titleLarge' : 'display'}
+        variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'title' : largeVariant}
         color="onPrimary"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="text-center"
       >

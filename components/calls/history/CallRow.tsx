@@ -5,6 +5,7 @@ import { describeCallMember, describeCallResult } from '@/components/calls/callT
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import {
   ROW_CONTENT_CLASS_NAME,
   RowContent,
@@ -37,10 +38,12 @@ export const CallRow = memo(function CallRow({
   const { t } = useTranslation('calls');
   const workspace = useWorkspace();
   const { formatTime } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const name = getCallerName(call.number, customer, workspace.organisation.country);
   const line = workspace.lines.find(({ id }) => id === call.line_id);
-  const summary = [describeCallResult(call), line?.label, formatTime(call.started_at)];
+  const summary = [describeCallResult(call), !isNarrow && line?.label, formatTime(call.started_at)];
   const remarks = [
+    isNarrow && line?.label,
     !isExpanded && call.voicemail && t('kind.voicemail'),
     describeCallMember(call, workspace),
     !isExpanded && call.note && t('controls.note'),

@@ -31,7 +31,7 @@ export function CallReadinessScreen(): ReactElement {
       <GradientHeader title={t('readiness.title')} />
       <ScreenScrollView onRefresh={() => permissions.refresh()}>
         <View className="items-center gap-1 px-4 pb-1">
-          {!isShort && <Illustration name="calls" width={170} />}
+          {!isShort && <Illustration name="notifications" width={190} />}
           {checks && <ReadinessSummary problems={checks.filter((check) => !check.isPassed)} />}
         </View>
         {checks ? (

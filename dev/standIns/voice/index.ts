@@ -4,6 +4,7 @@ import { WebSocketServer } from 'ws';
 import { createPageRouter } from '@/dev/standIns/pages/createPageRouter';
 import type { StandIn, StandInContext } from '@/dev/standIns/standIn';
 import { findSipAccount } from '@/functions/src/calls/sipAccount';
+import { getCarrierAuthorization } from '@/functions/src/carrier/messagesApi';
 import { CustomerPhone } from './CustomerPhone';
 import { Exchange } from './Exchange';
 import { SipEndpoint } from './SipEndpoint';
@@ -51,12 +52,12 @@ export function createVoiceStandIn({ settings, httpServer }: StandInContext): Vo
 }
 
 function createRestRouter(exchange: Exchange): Router {
-  const { accountSid, authToken } = exchange.settings.carrier;
+  const expectedAuthorization = getCarrierAuthorization(exchange.settings.carrier);
   return Router().post(
     '/2010-04-01/Accounts/:accountSid/Calls/:legId.json',
     urlencoded(),
     (request, response) => {
-      if (request.get('Authorization') !== `Basic ${btoa(`${accountSid}:${authToken}`)}`)
+      if (request.get('Authorization') !== expectedAuthorization)
         return void response.sendStatus(401);
       const leg = exchange.dialedLegsById.get(request.params.legId);
       if (!leg) return void response.status(404).json({ code: 20404 });
