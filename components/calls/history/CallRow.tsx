@@ -63,7 +63,9 @@ export const CallRow = memo(function CallRow({
             titleColor={isUnreturnedCall(call) ? 'danger' : 'textPrimary'}
             leading={<CallerAvatar name={name} isWithheld={!call.number} />}
             trailing={
-              isExpanded && call.voicemail && <Badge label={t('kind.voicemail')} tone="accent" />
+              isExpanded &&
+              !isNarrow &&
+              call.voicemail && <Badge label={t('kind.voicemail')} tone="accent" />
             }
           >
             <View className="flex-row items-start gap-1">

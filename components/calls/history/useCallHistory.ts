@@ -15,9 +15,16 @@ export function useCallHistory(
 ): Paging & { data: CallHistory | undefined; isError: boolean } {
   const { myLines } = useWorkspace();
   const lineIds = lineId ? [lineId] : myLines.map(({ id }) => id);
-  const { data: boundary } = useLocalQuery(callPageBoundaryQuery, lineIds);
-  return usePagedQuery(callHistoryQuery, (limit) => ({ lineIds, filter, limit }), {
+  const { data: boundary, refetch } = useLocalQuery(callPageBoundaryQuery, lineIds);
+  const history = usePagedQuery(callHistoryQuery, (limit) => ({ lineIds, filter, limit }), {
     collection: 'calls',
     scopeId: boundary?.lineId ?? lineIds[0] ?? '',
   });
+  return {
+    ...history,
+    retry() {
+      refetch();
+      history.retry();
+    },
+  };
 }
