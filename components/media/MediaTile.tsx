@@ -81,7 +81,7 @@ export function MediaTile({
               variant="caption"
               color="textSecondary"
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              className="px-1.5 text-center"
+              className="px-0.5 text-center"
             >
               {status === 'loading' ? t('transfer.receiving') : t(`tile.${status}`)}
             </AppText>

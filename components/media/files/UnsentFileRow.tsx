@@ -88,7 +88,7 @@ export function UnsentFileRow({ file }: { file: UnsentFile }): ReactElement {
           icon="refresh"
           variant="subtle"
           size="compact"
-          className="self-start"
+          className="mt-1 self-start"
           onPress={() => session.outbox.retry(file.id).catch(showErrorToast)}
         />
       )}

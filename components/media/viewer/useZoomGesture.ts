@@ -95,9 +95,9 @@ export function useZoomGesture(
       'worklet';
       offsetY.set(translationY);
     },
-    onDeactivate: ({ translationY }) => {
+    onDeactivate: ({ translationY, canceled }) => {
       'worklet';
-      if (translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
+      if (!canceled && translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
       else offsetY.set(withTiming(0));
     },
   });
