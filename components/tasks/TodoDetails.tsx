@@ -25,7 +25,7 @@ export function TodoDetails({ todo }: { todo: TodoItem }): ReactElement {
   const { formatCustomerName } = useFormatters();
   const { getShortName } = useTeammateNames();
   const { setDone, confirmDeletion } = useTodoActions(todo);
-  const { customer, card_id: cardId, cardTitle } = todo;
+  const { customer, card_id: cardId, cardTitle, visit_id: visitId } = todo;
 
   async function deleteTodo(): Promise<void> {
     if (await confirmDeletion()) navigation.goBack();
@@ -69,6 +69,15 @@ export function TodoDetails({ todo }: { todo: TodoItem }): ReactElement {
             tone="info"
             hasChevron
             onPress={() => navigation.navigate('Card', { cardId, tab: 'todos' })}
+          />
+        )}
+        {visitId !== null && (
+          <ListRow
+            title={t('todo.openVisit')}
+            icon="calendar"
+            tone="info"
+            hasChevron
+            onPress={() => navigation.navigate('Visit', { visitId })}
           />
         )}
       </RowGroup>

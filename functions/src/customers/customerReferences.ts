@@ -34,8 +34,19 @@ function createNewReferenceHook(collection: (typeof REFERRING_COLLECTIONS)[numbe
   });
 }
 
-/** Together these ensure that no stored `customer_id` names a merged duplicate. */
+/** A number that is taken from one customer and given to another brings its conversations along. */
+const repointConversationsOfNumber = defineWriteHook(
+  'phone_contacts',
+  async ({ transaction }, { before, after }) => {
+    if (!before || !after?.customer_id || after.customer_id === before.customer_id) return;
+    for (const { id } of await transaction.find('conversations', { number: after.number })) {
+      await transaction.update('conversations', id, { customer_id: after.customer_id });
+    }
+  },
+);
+
 export const customerReferenceHooks: WriteHook[] = [
   repointExistingReferences,
+  repointConversationsOfNumber,
   ...REFERRING_COLLECTIONS.map(createNewReferenceHook),
 ];

@@ -2,6 +2,7 @@ import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { createLead } from '@/domain/commands/board/createLead';
 import { createCustomer } from '@/domain/commands/customers/createCustomer';
 import { setNumbersBlocked } from '@/domain/commands/customers/setNumbersBlocked';
+import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { createTodo } from '@/domain/commands/todos/createTodo';
 import { bookVisit } from '@/domain/commands/visits/bookVisit';
@@ -140,6 +141,19 @@ test("a visit queued for an offline lead's customer is booked for the existing c
     customer_id: 'dana',
     card_id: 'lead',
   });
+});
+
+test('a conversation follows its number to another customer', async () => {
+  await backend.execute(maya, sendMessage, {
+    line_id: backend.company.lines.main.id,
+    number: DUPLICATE_NUMBER,
+    body: 'Hello',
+  });
+  await backend.execute(maya, updateCustomer, { customer_id: 'duplicate', phones: [] });
+
+  await backend.execute(maya, updateCustomer, { customer_id: 'dana', phones: [DUPLICATE_NUMBER] });
+
+  expect(await backend.list('conversations')).toMatchObject([{ customer_id: 'dana' }]);
 });
 
 test('two members who add one number at the same time create one customer', async () => {
