@@ -33,11 +33,11 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
   const { data: customers, isError, refetch } = useLocalQuery(customerSearchQuery, search);
   const { data: count } = useLocalQuery(customerCountQuery);
   const isSearching = search.text.trim() !== '';
-  const sections = useMemo(
-    () =>
-      isSearching ? [{ key: 'results', items: customers ?? [] }] : groupByInitial(customers ?? []),
-    [customers, isSearching],
-  );
+  const sections = useMemo(() => {
+    const items = customers ?? [];
+    const needsLetterHeadings = !isSearching && items.length >= PAGE_SIZE;
+    return needsLetterHeadings ? groupByInitial(items) : [{ key: 'customers', items }];
+  }, [customers, isSearching]);
 
   const openCustomer = useCallback(
     ({ id }: Customer) => navigation.navigate('Customer', { customerId: id }),

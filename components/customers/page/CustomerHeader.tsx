@@ -13,6 +13,7 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { CustomerMenu, type CustomerMenuProps } from './CustomerMenu';
 
 const ACTIONS_OVERLAP = 52;
+const LARGE_NAME_MAX_LENGTH = 28;
 
 /** The header does not scroll, so its text is capped to leave room for the page. */
 const TEXT_PROPS = {
@@ -27,6 +28,7 @@ export function CustomerHeader({ customer, blockedNumbers }: CustomerMenuProps):
   const isNarrow = useIsNarrowWindow();
   const { formatCustomerName, formatPhone } = useFormatters();
   const name = formatCustomerName(customer);
+  const nameVariant = isNarrow ? 'title' : 'titleLarge';
   return (
     <GradientHeader
       overlap={ACTIONS_OVERLAP}
@@ -59,7 +61,7 @@ export function CustomerHeader({ customer, blockedNumbers }: CustomerMenuProps):
           <AppText
             {...TEXT_PROPS}
             role="heading"
-            variant={isNarrow ? 'title' : 'titleLarge'}
+            variant={name.length > LARGE_NAME_MAX_LENGTH ? 'headline' : nameVariant}
             numberOfLines={2}
           >
             {name}
