@@ -2,7 +2,7 @@ import type { Phone } from './support/Phone';
 import { expect, test } from './support/fixtures';
 
 async function sendMessage(phone: Phone, body: string, expectedStatus: string | RegExp) {
-  await phone.page.getByLabel('Message the team').fill(body);
+  await phone.page.getByLabel('Message team').fill(body);
   await phone.tap('Send');
   await expect(phone.page.getByTestId('message').filter({ hasText: body })).toContainText(
     expectedStatus,

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Company } from '@/dev/seed/company';
 import { sendTeamMessage } from '@/domain/commands/chat/messages';
+import { queryDocuments } from '@/functions/src/core/documentReads';
 import type { Server } from '@/functions/src/core/server';
 import { executeCommandOnce } from '@/functions/src/sync/executeCommandOnce';
 import { addNotification } from '@/tests/support/push/pushFixtures';
 import { expect, test } from './support/fixtures';
-import { getBadgeCount, setForeground, tapAlert, waitForDevice } from './support/pushes';
+import { setForeground, tapAlert, waitForDevice } from './support/pushes';
 
 function addCrewChat({ seed, users }: Company) {
   return seed.add('team_chats', {
@@ -38,7 +39,11 @@ test('a push tapped after time in the background shows the new message, and is t
   await tapAlert(maya, 'The part is in');
 
   await expect(phone.page.getByTestId('message')).toContainText('The part is in');
-  await expect.poll(() => getBadgeCount(phone)).toBe(0);
+  await expect
+    .poll(() =>
+      queryDocuments(server, 'notifications', (query) => query.where('user_id', '==', maya.id)),
+    )
+    .toMatchObject([{ read: true }]);
 });
 
 test('a push tapped while the app is closed opens a chat that the phone has never synced', async ({

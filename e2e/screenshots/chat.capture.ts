@@ -23,17 +23,17 @@ test('team chats with sample data', async ({ company, server, openPhone }) => {
   await captureScreen(phone, 'chat-thread');
 
   await phone.setOffline(true);
-  await phone.page.getByLabel('Message the team').fill('Perfect, thanks both');
+  await phone.page.getByLabel('Message team').fill('Perfect, thanks both');
   await phone.tap('Send');
   await phone.tap('Attach');
   await phone.tap(/^Share a card/);
   await phone.page.getByRole('searchbox').fill('repipe');
   await phone.tap(/^Whole-house repipe/);
   await phone.getButton('Remove the card').waitFor();
-  await phone.page.getByLabel('Message the team').fill('This one is next @');
+  await phone.page.getByLabel('Message team').fill('This one is next @');
   await captureScreen(phone, 'chat-offline-composer');
 
-  await phone.page.getByLabel('Message the team').fill('');
+  await phone.page.getByLabel('Message team').fill('');
   await phone.getText('Perfect, thanks both').last().click(LONG_PRESS);
   await phone.getButton('Delete message').waitFor();
   await captureScreen(phone, 'chat-message-actions');
@@ -87,7 +87,7 @@ test('a new group with long names', async ({ company, server, openPhone }) => {
       },
     }),
   );
-  await phone.page.getByLabel('Message the team').fill('Who has the van tonight?');
+  await phone.page.getByLabel('Message team').fill('Who has the van tonight?');
   await phone.tap('Send');
   await phone.getButton('Retry').waitFor();
   await captureScreen(phone, 'chat-events-failed');

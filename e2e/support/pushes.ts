@@ -23,10 +23,6 @@ export async function tapAlert(user: User, text: string) {
   await fetch(`${MESSAGES_URL}/${await findAlertIndex()}/tap`, { method: 'POST' });
 }
 
-export function getBadgeCount({ page }: Phone) {
-  return page.evaluate(() => globalThis.previewPush.notificationCenter.badgeCount);
-}
-
 /** Takes effect at the next restart. */
 export function denyNotifications({ page }: Phone) {
   return page.evaluate(() => localStorage.setItem('notification_permission', 'denied'));
