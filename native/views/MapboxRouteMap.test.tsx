@@ -29,9 +29,11 @@ test('there is no map without an access token', () => {
   expect(createNativeViews({ mapboxAccessToken: null }).RouteMap).toBeNull();
 });
 
-test('configuring Mapbox turns telemetry off', async () => {
+test('telemetry is turned off by the first map, not at start-up', async () => {
   await configureMapbox('pk.test');
+  expect(Mapbox.setTelemetryEnabled).not.toHaveBeenCalled();
 
+  await render(createMap());
   expect(Mapbox.setTelemetryEnabled).toHaveBeenCalledWith(false);
 });
 

@@ -6,13 +6,23 @@ import Mapbox, {
   ShapeSource,
   StyleURL,
 } from '@rnmapbox/maps';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { MAP_PADDING, getMapBounds } from '@/services/schedule/mapBounds';
 import type { MapLine, RouteMapProps } from '@/services/schedule/nativeViews';
 
+let isTelemetryDisabled = false;
+
 export async function configureMapbox(accessToken: string): Promise<void> {
   await Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
+}
+
+/**
+ * On Android this creates a hidden map on the main thread and never frees it. At start-up, that
+ * would delay the ringing of a call.
+ */
+function disableTelemetryOnce(): void {
+  if (!isTelemetryDisabled) Mapbox.setTelemetryEnabled(false);
+  isTelemetryDisabled = true;
 }
 
 /**
@@ -20,6 +30,7 @@ export async function configureMapbox(accessToken: string): Promise<void> {
  * attribution. One-finger panning is off, because that gesture scrolls the list around the map.
  */
 export function MapboxRouteMap({ markers, lines, isDark }: RouteMapProps): ReactElement {
+  useEffect(disableTelemetryOnce, []);
   const {
     ne: [east, north],
     sw: [west, south],
