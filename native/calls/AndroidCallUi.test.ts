@@ -79,6 +79,13 @@ test('callkeep is set up as self-managed after every listener is registered', ()
   );
 });
 
+test("a new runtime ends the previous runtime's native calls", () => {
+  createAndroidPhone();
+
+  expect(callKeepModule.endAllCalls).toHaveBeenCalledTimes(1);
+  expect(getDisplayedCalls()).toEqual([]);
+});
+
 test('the notification is posted only when Telecom asks for it', async () => {
   await createAndroidPhone().receiveCall();
   expect(getDisplayedCalls()).toEqual([]);
@@ -136,9 +143,20 @@ test('a connection that Telecom creates after the call ended is disconnected', (
 test('an answer from before Telecom created the connection connects afterwards', async () => {
   const phone = createAndroidPhone();
   await phone.receiveCall();
+  callKeepModule.answerIncomingCall.mockReturnValueOnce(undefined);
   phone.controller.answerCall(RING_ID);
 
   emitCallKeepEvent(SHOW_UI, { callUUID: RING_ID });
+  await flushPromises();
+
+  expect(phone.signalling.inviteTokens).toHaveLength(1);
+});
+
+test('an answer in the app connects while Telecom shows its own incoming call UI', async () => {
+  const phone = createAndroidPhone();
+  await phone.receiveCall();
+
+  phone.controller.answerCall(RING_ID);
   await flushPromises();
 
   expect(phone.signalling.inviteTokens).toHaveLength(1);

@@ -84,6 +84,9 @@ export class AndroidCallUi implements NativeCallUi {
     });
     // `setup` replays the buffered events, so it comes after the listeners.
     RNCallKeep.setup(CALLKEEP_OPTIONS).catch(logError);
+    // Native calls outlive a destroyed runtime, and Telecom refuses a new call while one rings.
+    RNCallKeep.endAllCalls();
+    this.callsModule.setCalls([]).catch(logError);
   }
 
   showIncomingCall(call: PhoneCall): void {
@@ -97,7 +100,9 @@ export class AndroidCallUi implements NativeCallUi {
   }
 
   answerCall(callId: string): void {
-    if (this.display.getEntry(callId)?.hasConnection) RNCallKeep.answerIncomingCall(callId);
+    // During a cellular call, Telecom creates the connection without `showIncomingCallUi`.
+    // callkeep ignores a repeated answer, and one from before the connection exists.
+    RNCallKeep.answerIncomingCall(callId);
   }
 
   updateCall(call: PhoneCall): void {

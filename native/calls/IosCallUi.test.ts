@@ -37,6 +37,7 @@ const callsModule = {
   addListener: jest.fn(),
   getVoipToken: jest.fn(),
   clearSpeakerOverride: jest.fn().mockResolvedValue(undefined),
+  resetAudioCategory: jest.fn().mockResolvedValue(undefined),
   setProximitySensorEnabled: jest.fn().mockResolvedValue(undefined),
   setRingbackPlaying: jest.fn().mockResolvedValue(undefined),
 };
@@ -200,4 +201,23 @@ test("a pushed call takes the customer's newer name", async () => {
   await flushPromises();
 
   expect(callKeepModule.updateDisplay.mock.lastCall).toContain('Dana Ortiz · Service');
+});
+
+test('the audio category is reset after the last call', () => {
+  createIphone();
+  emitCallKeepEvent(REPLAY, buildAnswerEvents());
+
+  emitCallKeepEvent(END, { callUUID: RING_ID });
+  emitCallKeepEvent(DEACTIVATE);
+
+  expect(callsModule.resetAudioCategory).toHaveBeenCalledTimes(1);
+});
+
+test('the audio category is kept while a cellular call has the audio session', () => {
+  createIphone();
+  emitCallKeepEvent(REPLAY, buildAnswerEvents());
+
+  emitCallKeepEvent(DEACTIVATE);
+
+  expect(callsModule.resetAudioCategory).not.toHaveBeenCalled();
 });

@@ -118,6 +118,7 @@ export class IosCallUi implements NativeCallUi {
     } else {
       RTCAudioSession.audioSessionDidDeactivate();
       this.callsModule.setProximitySensorEnabled(false).catch(logError);
+      if (this.calls.size === 0) this.callsModule.resetAudioCategory().catch(logError);
     }
     this.events.emit({ type: 'audioSessionChanged', isActive });
     this.reportAudioRoutes().catch(logError);

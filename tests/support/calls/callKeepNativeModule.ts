@@ -7,6 +7,7 @@ export const callKeepModule = {
   answerIncomingCall: jest.fn(),
   clearInitialEvents: jest.fn(),
   displayIncomingCall: jest.fn(),
+  endAllCalls: jest.fn(),
   endCall: jest.fn(),
   getAudioRoutes: jest.fn().mockResolvedValue([]),
   removeListeners: jest.fn(),
