@@ -45,8 +45,9 @@ export function ReviewActions({ review, customerName }: ReviewActionsProps): Rea
         </AppText>
         {!callAction.isDisabled && <IconButton {...callAction} tone="success" />}
         {!textAction.isDisabled && <IconButton {...textAction} tone="accent" />}
-        <IconButton
-          icon="arrow-undo"
+        <Button
+          variant="outlined"
+          size="compact"
           label={t('actions.reopen')}
           onPress={() => setReviewHandled(review.id, false)}
         />

@@ -37,8 +37,8 @@ export const ReviewCard = memo(function ReviewCard({
       >
         <Avatar name={name} size={44} />
         <View className="flex-1 gap-0.5">
-          <View className="flex-row justify-between gap-2">
-            <AppText variant="label" numberOfLines={2} className="shrink">
+          <View className="flex-row gap-2">
+            <AppText variant="label" numberOfLines={2} className="flex-1">
               {name}
             </AppText>
             <AppText variant="caption" color="textSecondary" className="mt-0.5">

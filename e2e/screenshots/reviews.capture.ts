@@ -28,10 +28,11 @@ test('reviews: empty, long and offline', async ({ company, openPhone, server }) 
   });
   company.seed.add('reviews', { customer_id: customer.id, rating: 1, text: '' });
   await company.seed.write(server.firestore);
-  await phone.getButton('Mark handled').waitFor();
+  await phone.getText('1 review').waitFor();
   await phone.setOffline(true);
   await captureScreen(phone, 'reviews-long-offline');
   await phone.tap('Mark handled');
+  await phone.getText('Every review is handled').waitFor();
   await captureScreen(phone, 'reviews-all-handled');
 });
 
@@ -53,6 +54,7 @@ test('review request and page', async ({ browser, company, openPhone, server }) 
   await phone.tap('Ask for a review');
   await captureScreen(phone, 'review-request');
   await phone.tap('Send text');
+  await phone.getText('Review requested').waitFor();
   await captureScreen(phone, 'review-requested');
 
   const link = await waitForTextedLink(server, seed.orgId);

@@ -19,8 +19,10 @@ test('search', async ({ company, openPhone, server }) => {
   await phone.openTab('Visits');
   await captureScreen(phone, 'search-visits');
   await searchBox.fill('555-0142');
+  await phone.getText(/^Nothing found/).waitFor();
   await captureScreen(phone, 'search-empty');
   await phone.tap('Search everything');
+  await phone.page.getByTestId('search-result').first().waitFor();
   await captureScreen(phone, 'search-number');
   await phone.restart('/search');
   await searchBox.waitFor();

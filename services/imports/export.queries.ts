@@ -4,18 +4,20 @@ import { formatCsv } from '@/domain/imports/csvCells';
 import { formatCustomerCsv } from '@/domain/imports/formatCustomerCsv';
 import { formatPhoneNumber } from '@/domain/phone';
 import { formatInstant } from '@/domain/time';
-import { customerCountQuery, customerSearchQuery } from '@/services/customers/customers.queries';
+import { customerCountQuery } from '@/services/customers/customers.queries';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
 
-const NO_LIMIT = -1;
 const TIME_PATTERN = 'yyyy-MM-dd HH:mm';
 
 const customersCsvQuery = defineQuery({
   name: 'customersCsv',
   tables: ['customers'],
-  async run(context, { country }: Organisation): Promise<string> {
-    const customers = await customerSearchQuery.run(context, { text: '', limit: NO_LIMIT });
+  async run({ store }, { country }: Organisation): Promise<string> {
+    const customers = await store.list(
+      'customers',
+      `WHERE data ->> 'merged_into_id' IS NULL ORDER BY data ->> 'name' = '', search_text`,
+    );
     return formatCustomerCsv(
       customers.map((customer) => ({ ...getCustomerDetails(customer), id: customer.id })),
       country,
