@@ -36,7 +36,7 @@ export function MissedCallsSection(): ReactElement | null {
     });
   }
 
-  const detail = isOnline ? t('home.waiting', { count }) : t('home.offline');
+  const detail = isOnline ? t('home.waiting', { count: entries.length }) : t('home.offline');
   return (
     <>
       {count > MAX_ROW_COUNT ? (

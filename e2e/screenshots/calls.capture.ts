@@ -122,8 +122,10 @@ test('call history', async ({ company, server, openPhone }) => {
   await captureSheet(phone, 'More options', 'calls-history-actions');
   await phone.setOffline(true);
   await phone.page.getByRole('radio', { name: /^Missed/ }).click();
+  await phone.getText('Called by you').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'calls-history-missed-offline');
   await phone.tap('Text');
+  await phone.getText(/^Voicemail · /).waitFor();
   await captureScreen(phone, 'calls-conversation');
 });
 
