@@ -11,11 +11,11 @@ void runMain(async () => {
   const exporter = startProcess(process.execPath, [
     require.resolve('expo/bin/cli'),
     'export',
-    'dev',
     '--platform',
     'web',
     '--output-dir',
     OUTPUT_DIRECTORY,
+    'dev',
   ]);
   const exitCode = await waitForExitCode(exporter);
   if (exitCode !== 0) return exitCode;
