@@ -1,17 +1,15 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner } from '@/components/common/Banner';
 import { ChipGroup } from '@/components/common/controls/ChipGroup';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
-import { useWorkspace } from '@/components/session/contexts';
-import { useFormatters } from '@/components/session/useFormatters';
+import { OlderRowsBanner } from '@/components/common/states/OlderRowsBanner';
+import { useDaySections } from '@/components/session/useDaySections';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
 import { isUnreturnedCall } from '@/domain/calls/missedCalls';
-import { getDay } from '@/domain/time';
 import {
   unreturnedCallCountQuery,
   type CallEntry,
@@ -33,14 +31,14 @@ export function CallList({ lineId, initialFilter = 'all' }: CallListProps): Reac
 }
 
 function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): ReactElement {
-  const { t } = useTranslation(['calls', 'common']);
+  const { t } = useTranslation('calls');
   const { isLoaded, isOnline } = useSyncStatus();
   const refresh = useRefresh();
   const [filter, setFilter] = useState(initialFilter);
   const [expansionById, setExpansionById] = useState<Record<string, boolean>>({});
   const { data, isError, olderRowsStatus, loadMore, retry } = useCallHistory(lineId, filter);
   const { data: unreturnedCount } = useLocalQuery(unreturnedCallCountQuery, { lineId });
-  const sections = useDaySections(data?.entries);
+  const sections = useDaySections(data?.entries, getEntryInstant);
 
   const setExpanded = useCallback((callId: string, isExpanded: boolean) => {
     setExpansionById((previous) => ({ ...previous, [callId]: isExpanded }));
@@ -87,11 +85,9 @@ function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): R
       }
       footer={
         olderRowsStatus === 'unavailable' ? (
-          <Banner
-            tone="neutral"
-            icon="cloud-offline"
+          <OlderRowsBanner
             title={t('history.olderUnavailable')}
-            action={isOnline ? { label: t('common:actions.retry'), onPress: retry } : undefined}
+            onRetry={isOnline ? retry : undefined}
           />
         ) : null
       }
@@ -107,21 +103,6 @@ function getEntryKey(entry: CallEntry): string {
   return entry.id;
 }
 
-function useDaySections(
-  entries: CallEntry[] | undefined,
-): { key: string; title: string; items: CallEntry[] }[] {
-  const { timezone } = useWorkspace().organisation;
-  const { formatDayLabel } = useFormatters();
-  return useMemo(() => {
-    const entriesByDay = new Map<string, CallEntry[]>();
-    for (const entry of entries ?? []) {
-      const day = getDay(entry.call.started_at, timezone);
-      entriesByDay.set(day, [...(entriesByDay.get(day) ?? []), entry]);
-    }
-    return [...entriesByDay].map(([day, items]) => ({
-      key: day,
-      title: formatDayLabel(day),
-      items,
-    }));
-  }, [entries, formatDayLabel, timezone]);
+function getEntryInstant(entry: CallEntry): number {
+  return entry.call.started_at;
 }

@@ -4,10 +4,10 @@ import { Button } from '@/components/common/Button';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useCommand } from '@/components/session/useCommand';
+import { useTeammates } from '@/components/session/useTeammates';
 import { addChatMembers } from '@/domain/commands/chat/membership';
 import type { TeamChat } from '@/domain/documents';
 import { TeammatePicker } from './TeammatePicker';
-import { useTeammates } from './useTeammates';
 
 export interface GroupSheetProps {
   chat: TeamChat;

@@ -9,6 +9,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useTeammates } from '@/components/session/useTeammates';
 import { sendTeamMessage } from '@/domain/commands/chat/messages';
 import type { TeamChat } from '@/domain/documents';
 import { LONG_TEXT_MAX_LENGTH } from '@/domain/fields';
@@ -16,7 +17,6 @@ import { getFirstName } from '@/domain/names';
 import { cardSummaryQuery } from '@/services/chat/cardSummary.queries';
 import { SharedCard } from './SharedCard';
 import { getChatTitle } from './chatText';
-import { useTeammates } from './useTeammates';
 
 interface ChatComposerProps {
   chat: TeamChat;

@@ -1,9 +1,9 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/common/Banner';
 import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
 import { EmptyState } from '@/components/common/states/EmptyState';
+import { OlderRowsBanner } from '@/components/common/states/OlderRowsBanner';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
 import type { ChatThread, ThreadMessage } from '@/services/chat/thread.queries';
@@ -22,7 +22,7 @@ interface ChatThreadViewProps {
 }
 
 export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const { formatDayLabel } = useFormatters();
   const listRef = useRef<MessageListHandle>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
@@ -57,12 +57,7 @@ export function ChatThreadView({ thread, paging }: ChatThreadViewProps): ReactEl
           isLoadingOlder={paging.olderRowsStatus === 'loading'}
           header={
             paging.olderRowsStatus === 'unavailable' && (
-              <Banner
-                tone="neutral"
-                icon="cloud-offline"
-                title={t('thread.olderUnavailable')}
-                action={{ label: t('common:actions.retry'), onPress: paging.retry }}
-              />
+              <OlderRowsBanner title={t('thread.olderUnavailable')} onRetry={paging.retry} />
             )
           }
           emptyState={

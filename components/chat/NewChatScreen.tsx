@@ -9,11 +9,11 @@ import { FormScreen } from '@/components/common/layout/FormScreen';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import type { ScreenProps } from '@/components/navigation/routes';
+import { useTeammates } from '@/components/session/useTeammates';
 import { chatNameSchema } from '@/domain/commands/chat/membership';
 import { translateErrorCode } from '@/i18n/lookups';
 import { TeammatePicker } from './TeammatePicker';
 import { useStartChat } from './useStartChat';
-import { useTeammates } from './useTeammates';
 
 export function NewChatScreen({ navigation }: ScreenProps<'NewChat'>): ReactElement {
   const { t } = useTranslation('chat');

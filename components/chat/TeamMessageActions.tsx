@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import { useSession } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
@@ -22,18 +22,16 @@ export function TeamMessageActions({
   message,
   onClose,
 }: TeamMessageActionsProps): ReactElement {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation('chat');
   const { outbox, userId } = useSession();
   const { formatDayAndTime } = useFormatters();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const deleteSentMessage = useCommand(deleteTeamMessage);
 
   async function deleteMessage({ id, status }: ThreadMessage): Promise<void> {
-    const isConfirmed = await confirm({
+    const isConfirmed = await confirmDelete({
       title: t('message.deleteTitle'),
       message: status === 'sent' ? t('message.deleteMessage') : t('message.discardMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await outbox.discard(id).catch(showErrorToast);

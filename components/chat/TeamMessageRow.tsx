@@ -6,13 +6,14 @@ import type { MessageFooterProps } from '@/components/common/messaging/MessageFo
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
+import { getFullName } from '@/components/session/memberNames';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { findMentionRanges } from '@/domain/mentions';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadMessage } from '@/services/chat/thread.queries';
 import { SharedCard } from './SharedCard';
-import { describeChatEvent, getMemberName } from './chatText';
+import { describeChatEvent } from './chatText';
 
 const OWN_VARIANTS = { sent: 'outgoing', queued: 'queued', failed: 'failed' } as const;
 
@@ -73,7 +74,7 @@ export const TeamMessageRow = memo(function TeamMessageRow({
     ),
   };
   if (authorId !== workspace.user.id) {
-    const author = getMemberName(authorId, workspace);
+    const author = getFullName(authorId, workspace);
     return <MessageBubble {...contentProps} variant="incoming" hasAvatar author={author} />;
   }
   return (

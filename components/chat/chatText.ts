@@ -1,14 +1,8 @@
+import { getFullName, getShortName, type Team } from '@/components/session/memberNames';
 import type { ChatEvent } from '@/domain/collections/chat';
 import type { TeamChat } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import { i18n } from '@/i18n/i18n';
-import type { Workspace } from '@/services/auth/workspace.queries';
-
-type Team = Pick<Workspace, 'user' | 'users'>;
-
-export function getMemberName(userId: string, { users }: Team): string {
-  return users.find(({ id }) => id === userId)?.name ?? i18n.t('chat:formerTeammate');
-}
 
 /** Returns "Dev, Grace and you". */
 export function formatMemberNames(userIds: string[], { user, users }: Team): string {
@@ -26,7 +20,7 @@ export function getChatTitle(chat: TeamChat, team: Team): string {
   const [teammateId] = teammateIds;
   if (!teammateId) return i18n.t('chat:onlyYou');
   return chat.kind === 'direct'
-    ? getMemberName(teammateId, team)
+    ? getFullName(teammateId, team)
     : formatMemberNames(teammateIds, team);
 }
 
@@ -52,8 +46,4 @@ export function describeChatEvent(event: ChatEvent, authorId: string, team: Team
     case 'left':
       return i18n.t('chat:events.left', { author });
   }
-}
-
-function getShortName(userId: string, team: Team): string {
-  return userId === team.user.id ? i18n.t('you') : getFirstName(getMemberName(userId, team));
 }

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSession } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
-import { useIsForeground } from '@/components/session/useIsForeground';
+import { useIsOnScreen } from '@/components/session/useIsOnScreen';
 import { markChatRead } from '@/domain/commands/chat/messages';
 import type { ChatThread } from '@/services/chat/thread.queries';
 
@@ -10,9 +9,8 @@ import type { ChatThread } from '@/services/chat/thread.queries';
 export function useMarkChatRead({ chat, latestIncomingSequence: sequence }: ChatThread): void {
   const { userId } = useSession();
   const markRead = useCommand(markChatRead);
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isDue = isFocused && isForeground && sequence > (chat.read_sequences[userId] ?? 0);
+  const isOnScreen = useIsOnScreen();
+  const isDue = isOnScreen && sequence > (chat.read_sequences[userId] ?? 0);
 
   useEffect(() => {
     if (isDue) void markRead({ chat_id: chat.id, sequence });

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/forms/FormTextField';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import { useCommand } from '@/components/session/useCommand';
 import { deleteReply, saveReply } from '@/domain/commands/texting/savedReplies';
 import { PLACEHOLDERS, savedReplySchema, type SavedReply } from '@/domain/texting/savedReplies';
@@ -20,7 +20,7 @@ interface SavedReplyFormSheetProps {
 
 export function SavedReplyFormSheet({ reply, onClose }: SavedReplyFormSheetProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const queueSave = useCommand(saveReply);
   const queueDelete = useCommand(deleteReply);
   const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
@@ -37,12 +37,10 @@ export function SavedReplyFormSheet({ reply, onClose }: SavedReplyFormSheetProps
     if (reply && (await queueSave({ ...values, reply_id: reply.id }))) onClose();
   });
 
-  async function confirmDelete(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteWithConfirmation(): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('savedReplies.deleteTitle'),
       message: t('savedReplies.deleteMessage'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed && reply && (await queueDelete({ reply_id: reply.id }))) onClose();
   }
@@ -66,7 +64,7 @@ export function SavedReplyFormSheet({ reply, onClose }: SavedReplyFormSheetProps
               variant="subtle"
               tone="danger"
               className="flex-1"
-              onPress={confirmDelete}
+              onPress={deleteWithConfirmation}
             />
           )}
           <Button label={t('common:actions.save')} className="flex-1" onPress={submitForm} />

@@ -1,21 +1,16 @@
+import { getShortName, type Team } from '@/components/session/memberNames';
 import type { Message } from '@/domain/documents';
-import { getFirstName } from '@/domain/names';
 import type { MessageSummary } from '@/domain/texting/saveConversation';
 import { i18n } from '@/i18n/i18n';
-import type { Workspace } from '@/services/auth/workspace.queries';
-
-type Team = Pick<Workspace, 'user' | 'users'>;
 
 /** Returns who sent an outbound text, and null for a customer's text. */
 export function describeSender(
   { author, user_id }: Pick<Message, 'author' | 'user_id'>,
-  { user, users }: Team,
+  team: Team,
 ): string | null {
   if (author === 'customer') return null;
   if (author !== 'user') return i18n.t(`inbox:authors.${author}`);
-  if (user_id === user.id) return i18n.t('you');
-  const sender = users.find(({ id }) => id === user_id);
-  return sender ? getFirstName(sender.name) : i18n.t('inbox:authors.formerMember');
+  return getShortName(user_id, team);
 }
 
 /** Returns the single line that stands for a text in the Inbox. It is never blank. */

@@ -2,9 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionedList } from '@/components/common/lists/SectionedList';
-import { EmptyState } from '@/components/common/states/EmptyState';
-import { ErrorState } from '@/components/common/states/ErrorState';
-import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useCommand } from '@/components/session/useCommand';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
@@ -52,18 +50,16 @@ export function CardFiles({ cardId }: { cardId: string }): ReactElement {
     [data, openViewer],
   );
 
-  function renderEmptyState(): ReactElement {
-    if (isError) return <ErrorState isCompact onRetry={refetch} />;
-    if (!data || !isLoaded) return <ListSkeleton rowCount={3} hasMargin={false} />;
-    return (
-      <EmptyState
-        isCompact
-        illustration="files"
-        title={t('files.emptyTitle')}
-        message={t('files.emptyMessage')}
-      />
-    );
-  }
+  const placeholder = (
+    <ListPlaceholder
+      isError={isError}
+      isLoading={!data || !isLoaded}
+      onRetry={refetch}
+      illustration="files"
+      title={t('files.emptyTitle')}
+      message={t('files.emptyMessage')}
+    />
+  );
 
   return (
     <View className="flex-1">
@@ -73,7 +69,7 @@ export function CardFiles({ cardId }: { cardId: string }): ReactElement {
         getItemType={(row) => row.kind}
         renderItem={renderRow}
         header={<FileSourceBar picker={picker} />}
-        emptyState={<View className="pt-3">{renderEmptyState()}</View>}
+        emptyState={<View className="pt-3">{placeholder}</View>}
         onRefresh={refresh}
       />
       <FileActionSheet file={selectedFile} onClose={() => setSelectedFile(null)} />

@@ -9,11 +9,12 @@ import { IconTile } from '@/components/common/IconTile';
 import { PressableScale } from '@/components/common/PressableScale';
 import { TextSpan } from '@/components/common/TextSpan';
 import { UnreadDot } from '@/components/common/UnreadDot';
-import { RowFrame } from '@/components/common/lists/RowFrame';
 import { getTitleInset } from '@/components/common/lists/RowContent';
+import { RowFrame } from '@/components/common/lists/RowFrame';
 import { splitTextSegments } from '@/components/common/messaging/textSegments';
 import { playHaptic } from '@/components/common/theme/haptics';
 import { useWorkspace } from '@/components/session/contexts';
+import { findMember } from '@/components/session/memberNames';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
@@ -38,7 +39,7 @@ export const NotificationRow = memo(function NotificationRow({
   const markRead = useCommand(markNotificationsRead);
   const { icon, tone } = NOTIFICATION_APPEARANCES[item.kind];
   const title = item.chat ? getChatTitle(item.chat, workspace) : item.title;
-  const actor = workspace.users.find(({ id }) => id === item.actor_id);
+  const actor = findMember(item.actor_id, workspace);
   const labelParts = [title, item.body, item.cardTitle, time, !item.read && t('common:unread')];
 
   function markItemRead(): void {

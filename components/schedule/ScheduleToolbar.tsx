@@ -8,6 +8,7 @@ import { DropdownPill } from '@/components/common/controls/DropdownPill';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useToday } from '@/components/session/useNow';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
@@ -28,7 +29,8 @@ export function ScheduleToolbar({
   const { organisation, user } = useWorkspace();
   const today = useToday();
   const { isStale } = useSyncStatus();
-  const { formatUserName, formatTimezoneLabel } = useVisitFormatters();
+  const { formatTimezoneLabel } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const teammateOptions = useTeammateOptions();
   const [isPickingScope, setIsPickingScope] = useState(false);
   const timezoneLabel = formatTimezoneLabel(getInstant(day, NOON_MINUTE, organisation.timezone));
@@ -36,7 +38,7 @@ export function ScheduleToolbar({
   function getScopeLabel(): string {
     if (assigneeId === null) return t('scope.team');
     if (assigneeId === user.id) return t('scope.mine');
-    return t('scope.teammate', { name: getFirstName(formatUserName(assigneeId)) });
+    return t('scope.teammate', { name: getFirstName(getFullName(assigneeId)) });
   }
 
   return (

@@ -17,15 +17,13 @@ export interface VisitFormatters extends Formatters {
   /** "Today, 8:00–9:00 AM" */
   formatVisitDayAndTime(visit: VisitTime): string;
   formatVisitCustomer(visit: VisitWithCustomer): string;
-  formatUserName(userId: string | null): string;
   /** "Times in EST", or null while the phone's clock shows the organisation's time. */
   formatTimezoneLabel(instantMs: number): string | null;
 }
 
 export function useVisitFormatters(): VisitFormatters {
   const { t } = useTranslation('schedule');
-  const { organisation, users } = useWorkspace();
-  const { timezone } = organisation;
+  const { timezone } = useWorkspace().organisation;
   const formatters = useFormatters();
   return useMemo(() => {
     const formatVisitTime = (visit: VisitTime): string =>
@@ -38,13 +36,11 @@ export function useVisitFormatters(): VisitFormatters {
         `${formatters.formatDayLabel(visit.start)}, ${formatVisitTime(visit)}`,
       formatVisitCustomer: ({ customer }) =>
         customer ? formatters.formatCustomerName(customer) : t('unknownCustomer'),
-      formatUserName: (userId) =>
-        users.find(({ id }) => id === userId)?.name ?? t('formerTeammate'),
       formatTimezoneLabel(instantMs) {
         const date = new Date(instantMs);
         const isSameOffset = tzOffset(timezone, date) === -date.getTimezoneOffset();
         return isSameOffset ? null : t('timezone', { zone: tzName(timezone, date, 'short') });
       },
     };
-  }, [formatters, t, timezone, users]);
+  }, [formatters, t, timezone]);
 }

@@ -1,24 +1,24 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DropdownPill } from '@/components/common/controls/DropdownPill';
 import { IconButton } from '@/components/common/IconButton';
+import { DropdownPill } from '@/components/common/controls/DropdownPill';
 import { Composer } from '@/components/common/messaging/Composer';
 import { playHaptic } from '@/components/common/theme/haptics';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { createTodo } from '@/domain/commands/todos/createTodo';
 import { TODO_MAX_LENGTH } from '@/domain/todos/todoInput';
 import { DueDateChips } from './DueDateChips';
 import { TodoAssigneeSheet } from './TodoAssigneeSheet';
-import { useTeammateNames } from './useTeammateNames';
 
 /** The assignee and due date stay selected, so that several to-dos can be added in a row. */
 export function CardTodoComposer({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('tasks');
   const { user } = useWorkspace();
-  const { getFullName } = useTeammateNames();
+  const { getFullName } = useMemberNames();
   const saveTodo = useCommand(createTodo);
   const [text, setText] = useDraft(`todo:${cardId}`);
   const [assigneeId, setAssigneeId] = useState(user.id);

@@ -2,9 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
-import { EmptyState } from '@/components/common/states/EmptyState';
-import { ErrorState } from '@/components/common/states/ErrorState';
-import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { cardTodosQuery, type TodoItem } from '@/services/todos/todos.queries';
@@ -28,18 +26,16 @@ export function CardTodos({ cardId }: { cardId: string }): ReactElement {
     [t, todos],
   );
 
-  function renderEmptyState(): ReactElement {
-    if (isError) return <ErrorState isCompact onRetry={refetch} />;
-    if (!todos || !isLoaded) return <ListSkeleton rowCount={3} hasMargin={false} />;
-    return (
-      <EmptyState
-        isCompact
-        illustration="tasks"
-        title={t('empty.card.title')}
-        message={t('empty.card.message')}
-      />
-    );
-  }
+  const placeholder = (
+    <ListPlaceholder
+      isError={isError}
+      isLoading={!todos || !isLoaded}
+      onRetry={refetch}
+      illustration="tasks"
+      title={t('empty.card.title')}
+      message={t('empty.card.message')}
+    />
+  );
 
   return (
     <ThreadLayout composer={<CardTodoComposer key={cardId} cardId={cardId} />}>
@@ -47,7 +43,7 @@ export function CardTodos({ cardId }: { cardId: string }): ReactElement {
         sections={sections}
         getItemKey={getTodoKey}
         renderItem={renderTodo}
-        emptyState={renderEmptyState()}
+        emptyState={placeholder}
       />
     </ThreadLayout>
   );

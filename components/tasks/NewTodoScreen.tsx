@@ -4,17 +4,17 @@ import { showToast } from '@/components/common/overlays/toast';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useToday } from '@/components/session/useNow';
 import { createTodo } from '@/domain/commands/todos/createTodo';
 import type { TodoFormValues } from '@/domain/todos/todoInput';
 import { TodoForm } from './TodoForm';
-import { useTeammateNames } from './useTeammateNames';
 
 export function NewTodoScreen({ route }: ScreenProps<'NewTodo'>): ReactElement {
   const { t } = useTranslation('tasks');
   const { user } = useWorkspace();
   const today = useToday();
-  const { getShortName } = useTeammateNames();
+  const { getShortName } = useMemberNames();
   const saveTodo = useCommand(createTodo);
 
   async function addTodo(values: TodoFormValues): Promise<boolean> {

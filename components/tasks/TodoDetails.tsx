@@ -12,10 +12,10 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { LinkedText } from '@/components/common/messaging/LinkedText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useToday } from '@/components/session/useNow';
 import { isOverdue } from '@/domain/todos/dueGroups';
 import type { TodoItem } from '@/services/todos/todos.queries';
-import { useTeammateNames } from './useTeammateNames';
 import { useTodoActions } from './useTodoActions';
 
 export function TodoDetails({ todo }: { todo: TodoItem }): ReactElement {
@@ -23,12 +23,12 @@ export function TodoDetails({ todo }: { todo: TodoItem }): ReactElement {
   const navigation = useNavigation();
   const { user } = useWorkspace();
   const { formatCustomerName } = useFormatters();
-  const { getShortName } = useTeammateNames();
-  const { setDone, confirmDeletion } = useTodoActions(todo);
+  const { getShortName } = useMemberNames();
+  const { setDone, deleteWithConfirmation } = useTodoActions(todo);
   const { customer, card_id: cardId, cardTitle, visit_id: visitId } = todo;
 
   async function deleteTodo(): Promise<void> {
-    if (await confirmDeletion()) navigation.goBack();
+    if (await deleteWithConfirmation()) navigation.goBack();
   }
 
   return (
@@ -121,7 +121,7 @@ interface TeammateRowProps {
 
 function TeammateRow({ label, userId, atMs }: TeammateRowProps): ReactElement {
   const { formatListTime } = useFormatters();
-  const name = useTeammateNames().getFullName(userId);
+  const name = useMemberNames().getFullName(userId);
   return (
     <ListRow
       overline={label}

@@ -12,11 +12,11 @@ import { FormScreen } from '@/components/common/layout/FormScreen';
 import { CustomerPickerSheet } from '@/components/customers/CustomerPickerSheet';
 import { useCustomer } from '@/components/customers/useCustomer';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { todoFormSchema, type TodoFormValues } from '@/domain/todos/todoInput';
 import { translateErrorCode } from '@/i18n/lookups';
 import { DueDateChips } from './DueDateChips';
 import { TodoAssigneeSheet } from './TodoAssigneeSheet';
-import { useTeammateNames } from './useTeammateNames';
 
 interface TodoFormProps {
   title: string;
@@ -35,7 +35,7 @@ export function TodoForm({
   const { t } = useTranslation('tasks');
   const navigation = useNavigation();
   const { formatCustomerName } = useFormatters();
-  const { getFullName } = useTeammateNames();
+  const { getFullName } = useMemberNames();
   const [openSheet, setOpenSheet] = useState<'assignee' | 'customer' | null>(null);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(todoFormSchema),

@@ -8,9 +8,9 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { joinDetails } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import type { TodoItem } from '@/services/todos/todos.queries';
 import { TaskSubtitle } from './TaskSubtitle';
-import { useTeammateNames } from './useTeammateNames';
 import { useTodoActions } from './useTodoActions';
 
 interface TodoRowProps {
@@ -30,8 +30,8 @@ export const TodoRow = memo(function TodoRow({
   const navigation = useNavigation();
   const { user } = useWorkspace();
   const { formatCustomerName, formatDayLabel } = useFormatters();
-  const { getFullName, getShortName } = useTeammateNames();
-  const { setDone, confirmDeletion } = useTodoActions(todo);
+  const { getFullName, getShortName } = useMemberNames();
+  const { setDone, deleteWithConfirmation } = useTodoActions(todo);
 
   const isOwner = todo.owner_id === user.id;
   const isAssigneeShown = isOnCard || todo.assignee_id !== user.id;
@@ -61,7 +61,7 @@ export const TodoRow = memo(function TodoRow({
       trailing={isAssigneeShown && <Avatar name={getFullName(todo.assignee_id)} size={34} />}
       hasChevron={!isAssigneeShown}
       onPress={() => navigation.navigate('Todo', { todoId: todo.id })}
-      onLongPress={isOwner ? () => void confirmDeletion() : undefined}
+      onLongPress={isOwner ? () => void deleteWithConfirmation() : undefined}
     />
   );
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/common/overlays/toast';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import { useCommand } from '@/components/session/useCommand';
 import { deleteTodo } from '@/domain/commands/todos/deleteTodo';
 import { setTodoDone } from '@/domain/commands/todos/setTodoDone';
@@ -10,12 +10,12 @@ interface TodoActions {
   /** Completing offers to undo. */
   setDone(done: boolean): Promise<void>;
   /** Resolves with whether the to-do was deleted. */
-  confirmDeletion(): Promise<boolean>;
+  deleteWithConfirmation(): Promise<boolean>;
 }
 
 export function useTodoActions({ id, text }: Todo): TodoActions {
   const { t } = useTranslation(['tasks', 'common']);
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const saveDone = useCommand(setTodoDone);
   const removeTodo = useCommand(deleteTodo);
   return {
@@ -30,12 +30,10 @@ export function useTodoActions({ id, text }: Todo): TodoActions {
         },
       });
     },
-    async confirmDeletion() {
-      const isConfirmed = await confirm({
+    async deleteWithConfirmation() {
+      const isConfirmed = await confirmDelete({
         title: t('todo.deleteTitle'),
         message: text,
-        confirmLabel: t('common:actions.delete'),
-        isDestructive: true,
       });
       if (!isConfirmed || !(await removeTodo({ todo_id: id }))) return false;
       showToast({ message: t('todo.deleted') });

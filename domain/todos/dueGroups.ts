@@ -1,3 +1,5 @@
+import { groupBy } from '@/domain/groupBy';
+
 export interface DueGroup<Item> {
   /** `overdue`, `undated`, or a `YYYY-MM-DD` day that is not in the past. */
   key: string;
@@ -17,12 +19,9 @@ export function groupByDueDate<Item extends DatedItem>(
   items: Item[],
   today: string,
 ): DueGroup<Item>[] {
-  const itemsByKey = new Map<string, Item[]>();
-  for (const item of [...items].sort(compareDueDates)) {
-    const key = isOverdue(item, today) ? 'overdue' : (item.due ?? 'undated');
-    if (!itemsByKey.has(key)) itemsByKey.set(key, []);
-    itemsByKey.get(key)?.push(item);
-  }
+  const itemsByKey = groupBy([...items].sort(compareDueDates), (item) =>
+    isOverdue(item, today) ? 'overdue' : (item.due ?? 'undated'),
+  );
   return [...itemsByKey].map(([key, groupItems]) => ({ key, items: groupItems }));
 }
 

@@ -1,4 +1,5 @@
 import type { Visit } from '@/domain/documents';
+import { groupBy } from '@/domain/groupBy';
 import { MINUTE_MS } from '@/domain/time';
 import { findDrive, getLeg, type Drive, type DrivesByLeg, type Leg } from './locations';
 import { getVisitEndMs, isUpcoming } from './visitTime';
@@ -34,12 +35,7 @@ export function listRouteVisits<Item extends Visit>(visits: Item[]): Item[] {
 
 /** Returns each assignee's route visits, in order of their first visit. */
 export function groupByAssignee<Item extends Visit>(visits: Item[]): Map<string, Item[]> {
-  const visitsByAssigneeId = new Map<string, Item[]>();
-  for (const visit of listRouteVisits(visits)) {
-    const earlierVisits = visitsByAssigneeId.get(visit.assignee_id) ?? [];
-    visitsByAssigneeId.set(visit.assignee_id, [...earlierVisits, visit]);
-  }
-  return visitsByAssigneeId;
+  return groupBy(listRouteVisits(visits), (visit) => visit.assignee_id);
 }
 
 /** Returns a leg for each consecutive pair of one assignee's visits that has coordinates. */

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCustomerAndValue } from '@/components/board/cardText';
 import { BOARD_APPEARANCES } from '@/components/board/stageAppearance';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
 import { showToast } from '@/components/common/overlays/toast';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { deleteCard } from '@/domain/commands/board/deleteCard';
 import type { CardDetails } from '@/services/board/card.queries';
 
@@ -20,21 +20,19 @@ interface CardActionSheetProps {
 }
 
 export function CardActionSheet({ card, ...sheetProps }: CardActionSheetProps): ReactElement {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation('board');
   const navigation = useNavigation();
   const formatters = useFormatters();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const queueDelete = useCommand(deleteCard);
   const { getFullName } = useMemberNames();
   const { user } = useWorkspace();
   const { customer, onboardingCard } = card;
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteWithConfirmation(): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('card.confirmDelete.title'),
       message: t('card.confirmDelete.message', { title: card.title }),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed || !(await queueDelete({ card_id: card.id }))) return;
     navigation.goBack();
@@ -74,7 +72,7 @@ export function CardActionSheet({ card, ...sheetProps }: CardActionSheetProps): 
       label: t('card.delete'),
       icon: 'trash',
       isDestructive: true,
-      onPress: () => void confirmDeletion(),
+      onPress: () => void deleteWithConfirmation(),
     },
   );
 

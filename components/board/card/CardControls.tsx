@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { TimeInStageBadge } from '@/components/board/TimeInStageBadge';
 import { MoveCardSheet } from '@/components/board/moves/MoveCardSheet';
 import { useContactActions } from '@/components/board/useContactActions';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { DropdownPill } from '@/components/common/controls/DropdownPill';
 import { SyncBadge } from '@/components/session/SyncBadge';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import type { CardDetails } from '@/services/board/card.queries';
 
 /** The stage picker, the contact buttons, and the card's progress and owner. */

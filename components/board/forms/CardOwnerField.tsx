@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { Avatar } from '@/components/common/Avatar';
 import { SelectField } from '@/components/common/forms/SelectField';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { useWorkspace } from '@/components/session/contexts';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import type { EditCardFormValues } from '@/domain/board/cardForms';
 
 export function CardOwnerField(): ReactElement {

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ComposerHandle } from '@/components/common/messaging/Composer';
 import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
-import { EmptyState } from '@/components/common/states/EmptyState';
-import { ErrorState } from '@/components/common/states/ErrorState';
-import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useLocalValue } from '@/components/session/useLocalValue';
@@ -55,18 +53,16 @@ export function CardNotes({
     );
   }
 
-  function renderEmptyState(): ReactElement {
-    if (isError) return <ErrorState isCompact onRetry={refetch} />;
-    if (!entries || !isLoaded) return <ListSkeleton rowCount={3} hasMargin={false} />;
-    return (
-      <EmptyState
-        isCompact
-        illustration="chat"
-        title={t('notes.empty.title')}
-        message={t('notes.empty.message')}
-      />
-    );
-  }
+  const placeholder = (
+    <ListPlaceholder
+      isError={isError}
+      isLoading={!entries || !isLoaded}
+      onRetry={refetch}
+      illustration="chat"
+      title={t('notes.empty.title')}
+      message={t('notes.empty.message')}
+    />
+  );
 
   return (
     <ThreadLayout
@@ -92,7 +88,7 @@ export function CardNotes({
         renderItem={renderEntry}
         initialItemKey={highlightedNoteId}
         header={<CardDescription card={card} />}
-        emptyState={renderEmptyState()}
+        emptyState={placeholder}
       />
       <NoteActionSheet
         note={selectedNote}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import { useWorkspace } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { useCommand } from '@/components/session/useCommand';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { deleteNote } from '@/domain/commands/board/deleteNote';
 import type { Note } from '@/domain/documents';
 
@@ -17,19 +17,17 @@ interface NoteActionSheetProps {
 }
 
 export function NoteActionSheet({ note, onReply, onClose }: NoteActionSheetProps): ReactElement {
-  const { t } = useTranslation(['board', 'common']);
+  const { t } = useTranslation('board');
   const { user } = useWorkspace();
   const { getShortName } = useMemberNames();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const queueDelete = useCommand(deleteNote);
   const isOwnNote = note?.owner_id === user.id;
 
-  async function confirmDeletion(noteId: string): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteWithConfirmation(noteId: string): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('notes.confirmDelete.title'),
       message: t('notes.confirmDelete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) await queueDelete({ note_id: noteId });
   }
@@ -50,7 +48,7 @@ export function NoteActionSheet({ note, onReply, onClose }: NoteActionSheetProps
       label: t('notes.delete'),
       icon: 'trash',
       isDestructive: true,
-      onPress: () => void confirmDeletion(note.id),
+      onPress: () => void deleteWithConfirmation(note.id),
     });
   }
 

@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { MessageBubble } from '@/components/common/messaging/MessageBubble';
 import { QuotedMessage } from '@/components/common/messaging/QuotedMessage';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import type { Note } from '@/domain/documents';
 import { findMentionRanges } from '@/domain/mentions';
 import type { NoteEntry } from '@/services/board/card.queries';

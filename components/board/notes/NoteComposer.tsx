@@ -1,13 +1,13 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMemberNames } from '@/components/board/useMemberNames';
 import { Composer, type ComposerHandle } from '@/components/common/messaging/Composer';
 import { ReplyPreview } from '@/components/common/messaging/ReplyPreview';
 import { useAttachments } from '@/components/media/useAttachments';
-import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
 import { useDocument } from '@/components/session/useLocalQuery';
+import { useMemberNames } from '@/components/session/useMemberNames';
+import { useTeammates } from '@/components/session/useTeammates';
 import { addNote } from '@/domain/commands/board/addNote';
 import { LONG_TEXT_MAX_LENGTH } from '@/domain/fields';
 
@@ -31,7 +31,7 @@ export function NoteComposer({
   ref,
 }: NoteComposerProps): ReactElement {
   const { t } = useTranslation('board');
-  const { user, users } = useWorkspace();
+  const teammates = useTeammates();
   const { getDisplayName } = useMemberNames();
   const draftKey = `note:${cardId}`;
   const [body, setBody] = useDraft(draftKey);
@@ -64,7 +64,7 @@ export function NoteComposer({
       onSend={() => void sendNote()}
       placeholder={t('notes.placeholder')}
       sendLabel={t('notes.send')}
-      people={users.filter(({ id, is_active }) => is_active && id !== user.id)}
+      people={teammates}
       maxLength={LONG_TEXT_MAX_LENGTH}
       autoFocus={autoFocus}
       onAttach={mediaDraft.onAttach}

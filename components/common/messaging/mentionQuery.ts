@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@/domain/search';
 import type { TextRange } from './textSegments';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -26,9 +27,9 @@ export function filterMentionCandidates(
   candidates: readonly MentionCandidate[],
   prefix: string,
 ): MentionCandidate[] {
-  const searchText = ` ${foldCaseAndAccents(prefix)}`;
+  const searchText = ` ${normalizeSearchText(prefix)}`;
   return candidates
-    .filter(({ name }) => ` ${foldCaseAndAccents(name)}`.includes(searchText))
+    .filter(({ name }) => ` ${normalizeSearchText(name)}`.includes(searchText))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
@@ -42,8 +43,4 @@ export function insertMentionTrigger(text: string, caretIndex: number): string {
   const textBeforeCaret = text.slice(0, caretIndex);
   const separator = /\S$/.test(textBeforeCaret) ? ' ' : '';
   return `${textBeforeCaret}${separator}@${text.slice(caretIndex)}`;
-}
-
-function foldCaseAndAccents(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
 }

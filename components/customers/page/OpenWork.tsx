@@ -7,8 +7,8 @@ import { joinDetails } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useNow } from '@/components/session/useNow';
-import { useTeammateNames } from '@/components/tasks/useTeammateNames';
 import { openCardsQuery } from '@/services/board/board.queries';
 import { nextCustomerVisitQuery } from '@/services/schedule/visits.queries';
 
@@ -18,7 +18,7 @@ export function OpenWork({ customerId }: { customerId: string }): ReactElement |
   const navigation = useNavigation();
   const { user } = useWorkspace();
   const { formatDayAndTime, formatMoney } = useFormatters();
-  const { getShortName } = useTeammateNames();
+  const { getShortName } = useMemberNames();
   const { data: visit } = useLocalQuery(nextCustomerVisitQuery, { customerId, nowMs: useNow() });
   const { data: cards = [] } = useLocalQuery(openCardsQuery, customerId);
   if (!visit && cards.length === 0) return null;

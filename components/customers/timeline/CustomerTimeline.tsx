@@ -5,9 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import type { RowPosition } from '@/components/common/lists/rowPosition';
-import { EmptyState } from '@/components/common/states/EmptyState';
-import { ErrorState } from '@/components/common/states/ErrorState';
-import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useWorkspace } from '@/components/session/contexts';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
 import type { Customer } from '@/domain/documents';
@@ -54,19 +52,16 @@ export function CustomerTimeline({ customer, children }: CustomerTimelineProps):
     myLines.length < lines.length && t('timeline.visibility'),
   ];
 
-  function renderEmptyState(): ReactElement {
-    if (isError) return <ErrorState isCompact onRetry={refetch} />;
-    if (!entries || !isLoaded || olderStatus === 'loading')
-      return <ListSkeleton rowCount={3} hasMargin={false} />;
-    return (
-      <EmptyState
-        isCompact
-        illustration="inbox"
-        title={t('timeline.empty.title')}
-        message={t('timeline.empty.message')}
-      />
-    );
-  }
+  const placeholder = (
+    <ListPlaceholder
+      isError={isError}
+      isLoading={!entries || !isLoaded || olderStatus === 'loading'}
+      onRetry={refetch}
+      illustration="inbox"
+      title={t('timeline.empty.title')}
+      message={t('timeline.empty.message')}
+    />
+  );
 
   return (
     <SectionedList
@@ -77,7 +72,7 @@ export function CustomerTimeline({ customer, children }: CustomerTimelineProps):
       onEndReached={loadNextPage}
       isLoadingMore={olderStatus === 'loading' && Boolean(entries?.length)}
       header={<>{children}</>}
-      emptyState={<View className="pt-2.5">{renderEmptyState()}</View>}
+      emptyState={<View className="pt-2.5">{placeholder}</View>}
       footer={
         <>
           {olderStatus === 'failed' && (

@@ -7,7 +7,7 @@ import { RowFrame } from '@/components/common/lists/RowFrame';
 import type { RowPosition } from '@/components/common/lists/rowPosition';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useTeammateNames } from '@/components/tasks/useTeammateNames';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import type { TimelineEntry } from '@/services/customers/timelineEntries';
 import { TimelineMedia } from './TimelineMedia';
 import { describeTimelineEntry } from './describeTimelineEntry';
@@ -26,7 +26,7 @@ export const TimelineRow = memo(function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const workspace = useWorkspace();
   const formatters = useFormatters();
-  const { getShortName } = useTeammateNames();
+  const { getShortName } = useMemberNames();
   const openEntry = useOpenTimelineEntry();
   const { icon, tone, title, detail } = describeTimelineEntry(entry, {
     customerName,

@@ -1,14 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useCommand } from '@/components/session/useCommand';
-import { useIsForeground } from '@/components/session/useIsForeground';
+import { useIsOnScreen } from '@/components/session/useIsOnScreen';
 import { markConversationRead } from '@/domain/commands/texting/conversationCommands';
 import type { Conversation } from '@/domain/documents';
 
 /** Marks `conversation` as read while it is on screen, once for each of the customer's texts. */
 export function useMarkRead(conversation: Conversation | null): void {
-  const isForeground = useIsForeground();
-  const isOnScreen = useIsFocused() && isForeground;
+  const isOnScreen = useIsOnScreen();
   const markRead = useCommand(markConversationRead);
   // Without it, a refused command would be queued again endlessly, and "Mark as unread" undone.
   const markedMessageIdRef = useRef<string | null>(undefined);

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/common/Avatar';
 import { SelectField } from '@/components/common/forms/SelectField';
 import { OptionSheet, type SheetOption } from '@/components/common/overlays/OptionSheet';
 import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
-import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 
 interface AssigneeFieldProps {
   label: string;
@@ -21,7 +21,7 @@ export function AssigneeField({
   onChange,
 }: AssigneeFieldProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatUserName } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const [isPicking, setIsPicking] = useState(false);
   const teammateOptions = useTeammateOptions();
   const options: SheetOption<string | null>[] = nullLabel
@@ -31,11 +31,9 @@ export function AssigneeField({
     <>
       <SelectField
         label={label}
-        value={
-          options.find(({ value }) => value === assigneeId)?.label ?? formatUserName(assigneeId)
-        }
+        value={options.find(({ value }) => value === assigneeId)?.label ?? getFullName(assigneeId)}
         icon={assigneeId === null ? 'person-outline' : undefined}
-        leading={assigneeId !== null && <Avatar name={formatUserName(assigneeId)} size={30} />}
+        leading={assigneeId !== null && <Avatar name={getFullName(assigneeId)} size={30} />}
         onPress={() => setIsPicking(true)}
       />
       <OptionSheet

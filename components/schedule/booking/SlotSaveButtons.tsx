@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/common/Button';
-import { useExclusiveAction } from '@/components/schedule/useExclusiveAction';
+import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
 import { useWorkspace } from '@/components/session/contexts';
 import { formatInstant, getDay } from '@/domain/time';
 import type { VisitSlotState } from './useVisitSlot';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { getFirstName } from '@/domain/names';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 
@@ -8,12 +9,13 @@ import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 export function useDescribeOverlaps(): (visits: VisitWithCustomer[]) => string {
   const { t } = useTranslation('schedule');
   const { user } = useWorkspace();
-  const { formatUserName, formatVisitCustomer, formatVisitTime } = useVisitFormatters();
+  const { formatVisitCustomer, formatVisitTime } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   return (visits) =>
     visits
       .map((visit) =>
         t(visit.assignee_id === user.id ? 'booking.overlapMine' : 'booking.overlapTeammate', {
-          name: getFirstName(formatUserName(visit.assignee_id)),
+          name: getFirstName(getFullName(visit.assignee_id)),
           customer: formatVisitCustomer(visit),
           range: formatVisitTime(visit),
         }),

@@ -9,6 +9,7 @@ import { Gradient } from '@/components/common/Gradient';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { getStatusLabel, joinDetails, type StatusLabel } from '@/components/schedule/visitText';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useNow } from '@/components/session/useNow';
 import type { CalendarBlock } from '@/domain/visits/calendarLayout';
 import { splitAddress } from '@/domain/visits/locations';
@@ -44,13 +45,14 @@ export const VisitBlock = memo(function VisitBlock({
   const navigation = useNavigation();
   const nowMs = useNow();
   const { pointsPerMinute } = useCalendarScale();
-  const { formatVisitCustomer, formatVisitTime, formatUserName } = useVisitFormatters();
+  const { formatVisitCustomer, formatVisitTime } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const { visit, startOffsetMin, endOffsetMin, columnIndex, columnCount } = block;
   const blockMin = endOffsetMin - startOffsetMin;
   const columnWidth = (gridWidth + BLOCK_GAP) / columnCount;
   const state = isUpcoming(visit, nowMs) ? 'upcoming' : 'past';
   const { className, titleColor, detailColor } = APPEARANCES[isNext ? 'next' : state];
-  const assigneeName = formatUserName(visit.assignee_id);
+  const assigneeName = getFullName(visit.assignee_id);
 
   function getUpcomingLabel(): StatusLabel | null {
     if (isTight) return { label: t('status.tight'), tone: 'warning', icon: 'warning' };

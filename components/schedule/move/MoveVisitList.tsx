@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { joinDetails } from '@/components/schedule/visitText';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { getFirstName } from '@/domain/names';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 import type { VisitMove } from './useSaveMoves';
@@ -26,14 +27,15 @@ export function MoveVisitList({
   onChange,
 }: MoveVisitListProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const { formatVisitCustomer, formatVisitTime, formatUserName } = useVisitFormatters();
+  const { formatVisitCustomer, formatVisitTime } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const isAllSelected = visits.every(({ id }) => selectedIds.includes(id));
 
   function renderRow(visit: VisitWithCustomer): ReactElement {
     const overlap = moves.find((move) => move.visit.id === visit.id)?.overlaps[0];
     const details = joinDetails(
       formatVisitTime(visit),
-      getFirstName(formatUserName(visit.assignee_id)),
+      getFirstName(getFullName(visit.assignee_id)),
     );
     const warning =
       overlap &&

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useOutcomeCardMove } from '@/components/board/useOutcomeCardMove';
+import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
 import { getRebookParams } from '@/components/schedule/getRebookParams';
-import { useExclusiveAction } from '@/components/schedule/useExclusiveAction';
 import { useDraft } from '@/components/session/useDraft';
 import { useDocument } from '@/components/session/useLocalQuery';
 import { useToday } from '@/components/session/useNow';

@@ -4,7 +4,7 @@ import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { useRouteStops } from '@/components/schedule/useRouteStops';
-import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { ApproachRow } from './ApproachRow';
 import type { DayVisitsProps } from './RouteView';
 import { StopRow } from './StopRow';
@@ -17,7 +17,7 @@ export const RouteCard = memo(function RouteCard({
   isTeam,
 }: DayVisitsProps & { assigneeId: string }): ReactElement {
   const stops = useRouteStops(visits);
-  const assigneeName = useVisitFormatters().formatUserName(assigneeId);
+  const assigneeName = useMemberNames().getFullName(assigneeId);
   return (
     <SurfaceCard className="mt-2.5 p-1.5">
       {isTeam && (

@@ -12,6 +12,7 @@ import { useIsDark } from '@/components/common/theme/useIsDark';
 import { useDrives } from '@/components/schedule/useDrives';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useServices } from '@/components/session/contexts';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useNow } from '@/components/session/useNow';
 import { SHADOWS } from '@/constants/layout';
 import { getCoordinates } from '@/domain/visits/locations';
@@ -86,8 +87,9 @@ function MapStop({
 }): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const { formatVisitCustomer, formatUserName } = useVisitFormatters();
-  const [assigneeInitial] = formatUserName(visit.assignee_id);
+  const { formatVisitCustomer } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
+  const [assigneeInitial] = getFullName(visit.assignee_id);
   return (
     <PressableScale
       aria-label={t('route.markerLabel', { name: formatVisitCustomer(visit) })}

@@ -12,6 +12,7 @@ import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { findOverlappingVisits, getVisitEndMs } from '@/domain/visits/visitTime';
 import { visitsInRangeQuery, type VisitWithCustomer } from '@/services/schedule/visits.queries';
 
@@ -19,7 +20,8 @@ import { visitsInRangeQuery, type VisitWithCustomer } from '@/services/schedule/
 export function AssigneeRow({ visit }: VisitProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { user } = useWorkspace();
-  const { formatUserName, formatVisitTime } = useVisitFormatters();
+  const { formatVisitTime } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const teammateOptions = useTeammateOptions();
   const describeOverlaps = useDescribeOverlaps();
   const confirm = useConfirm();
@@ -30,7 +32,7 @@ export function AssigneeRow({ visit }: VisitProps): ReactElement {
     endMs: getVisitEndMs(visit),
     assigneeId: null,
   });
-  const assigneeName = formatUserName(visit.assignee_id);
+  const assigneeName = getFullName(visit.assignee_id);
   const isScheduled = visit.status === 'scheduled';
 
   function findOverlaps(assigneeId: string): VisitWithCustomer[] {
@@ -44,7 +46,7 @@ export function AssigneeRow({ visit }: VisitProps): ReactElement {
 
   async function assignTo(assigneeId: string): Promise<void> {
     if (assigneeId === visit.assignee_id) return;
-    const name = formatUserName(assigneeId);
+    const name = getFullName(assigneeId);
     const overlaps = findOverlaps(assigneeId);
     const isConfirmed =
       overlaps.length === 0 ||
@@ -71,7 +73,7 @@ export function AssigneeRow({ visit }: VisitProps): ReactElement {
         subtitle={
           visit.owner_id === user.id
             ? t('visit.bookedByYou')
-            : t('visit.bookedBy', { name: formatUserName(visit.owner_id) })
+            : t('visit.bookedBy', { name: getFullName(visit.owner_id) })
         }
         hasChevron={isScheduled}
         onPress={isScheduled ? () => setIsPicking(true) : undefined}

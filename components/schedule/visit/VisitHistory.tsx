@@ -8,6 +8,7 @@ import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { joinDetails } from '@/components/schedule/visitText';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { logError } from '@/services/common/logError';
 import { visitHistoryQuery } from '@/services/schedule/visits.queries';
@@ -15,6 +16,7 @@ import { visitHistoryQuery } from '@/services/schedule/visits.queries';
 export function VisitHistory({ visitId }: { visitId: string }): ReactElement | null {
   const { t } = useTranslation('schedule');
   const formatters = useVisitFormatters();
+  const { getFullName } = useMemberNames();
   const { currentData: events } = useLocalQuery(visitHistoryQuery, visitId);
   useOlderEvents(visitId);
   if (!events?.length) return null;
@@ -26,7 +28,7 @@ export function VisitHistory({ visitId }: { visitId: string }): ReactElement | n
           const description = describeVisitEvent(event, formatters);
           if (!description) return null;
           const { detail, ...rowProps } = description;
-          const actorName = event.actor_id && formatters.formatUserName(event.actor_id);
+          const actorName = event.actor_id && getFullName(event.actor_id);
           return (
             <ListRow
               key={event.id}

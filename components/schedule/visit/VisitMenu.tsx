@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
 import { showToast } from '@/components/common/overlays/toast';
-import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete';
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { getRebookParams } from '@/components/schedule/getRebookParams';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
+import { useMemberNames } from '@/components/session/useMemberNames';
 import { deleteVisit } from '@/domain/commands/visits/deleteVisit';
 import { removeOutcome } from '@/domain/commands/visits/removeOutcome';
 
@@ -17,18 +18,17 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
   const { user } = useWorkspace();
-  const { formatUserName, formatVisitCustomer, formatVisitDayAndTime } = useVisitFormatters();
-  const confirm = useConfirm();
+  const { formatVisitCustomer, formatVisitDayAndTime } = useVisitFormatters();
+  const { getFullName } = useMemberNames();
+  const confirmDelete = useConfirmDelete();
   const queueDeletion = useCommand(deleteVisit);
   const queueOutcomeRemoval = useCommand(removeOutcome);
   const [isOpen, setIsOpen] = useState(false);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirm({
+  async function deleteWithConfirmation(): Promise<void> {
+    const isConfirmed = await confirmDelete({
       title: t('delete.title'),
       message: t('delete.message'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed || !(await queueDeletion({ visit_id: visit.id }))) return;
     navigation.goBack();
@@ -46,7 +46,7 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
 
   const ownerOnlyProps = visit.owner_id !== user.id && {
     isDisabled: true,
-    subtitle: t('delete.ownerOnly', { name: formatUserName(visit.owner_id) }),
+    subtitle: t('delete.ownerOnly', { name: getFullName(visit.owner_id) }),
   };
   const actions: (SheetAction | null)[] = [
     {
@@ -71,7 +71,7 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
       icon: 'trash-outline',
       label: t('delete.action'),
       isDestructive: true,
-      onPress: confirmDeletion,
+      onPress: deleteWithConfirmation,
     },
   ];
 

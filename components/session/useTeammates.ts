@@ -1,5 +1,5 @@
-import { useWorkspace } from '@/components/session/contexts';
 import type { User } from '@/domain/documents';
+import { useWorkspace } from './contexts';
 
 /** Returns the active users other than the signed-in one, by name. */
 export function useTeammates(): User[] {
