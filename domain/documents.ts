@@ -70,7 +70,6 @@ export type Stage = DocumentOf<'stages'>;
 export type Card = DocumentOf<'cards'>;
 export type Note = DocumentOf<'notes'>;
 export type Todo = DocumentOf<'todos'>;
-export type StoredFile = DocumentOf<'files'>;
 export type HistoryEvent = DocumentOf<'history_events'>;
 export type Review = DocumentOf<'reviews'>;
 export type UserNotification = DocumentOf<'notifications'>;

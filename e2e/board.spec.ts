@@ -44,18 +44,18 @@ test('acceptance 10: a tagged colleague gets a notification that opens the card'
 }) => {
   const card = seedCard(company);
   const authorPhone = await openPhone(company.users.maya);
-  const colleaguePhone = await openPhone(company.users.luis);
+  const teammatePhone = await openPhone(company.users.luis);
 
   await openCreateAction(authorPhone, 'New note');
   await authorPhone.getText(card.title).click();
   await authorPhone.page.getByLabel('Add a note').pressSequentially('Bring a drain pan @Lu');
   await authorPhone.tap('Tag Luis Ortega');
   await authorPhone.tap('Send note');
-  await colleaguePhone.tap('Notifications, 1');
-  await colleaguePhone.page.getByRole('button', { name: /Maya tagged you.*Water heater/ }).click();
+  await teammatePhone.tap('Notifications, 1');
+  await teammatePhone.page.getByRole('button', { name: /Maya tagged you.*Water heater/ }).click();
 
-  await expect(colleaguePhone.page.getByRole('heading', { name: card.title })).toBeVisible();
-  await expect(colleaguePhone.page.getByTestId('message')).toContainText(
+  await expect(teammatePhone.page.getByRole('heading', { name: card.title })).toBeVisible();
+  await expect(teammatePhone.page.getByTestId('message')).toContainText(
     'Bring a drain pan @Luis Ortega',
   );
 });

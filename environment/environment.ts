@@ -24,8 +24,8 @@ export interface Environment {
 export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
   const { data, error } = variablesSchema.safeParse(variables);
   if (error) {
-    const problems = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-    throw new Error(`Invalid configuration (see .env.example): ${problems.join('; ')}`);
+    const issueMessages = error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+    throw new Error(`Invalid configuration (see .env.example): ${issueMessages.join('; ')}`);
   }
   return {
     firebase: {

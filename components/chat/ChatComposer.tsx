@@ -27,7 +27,7 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
   const { t } = useTranslation('chat');
   const title = getChatTitle(chat, useWorkspace());
   const members = useTeammates().filter(({ id }) => chat.member_ids.includes(id));
-  const send = useCommand(sendTeamMessage);
+  const queueMessage = useCommand(sendTeamMessage);
   const [body, setBody] = useDraft(`chat:${chat.id}`);
   const [cardId, setCardId] = useDraft(`chat-card:${chat.id}`);
   const { currentData: card } = useLocalQuery(cardSummaryQuery, cardId);
@@ -46,7 +46,7 @@ export function ChatComposer({ chat, onSent }: ChatComposerProps): ReactElement 
 
   async function sendDraft(): Promise<void> {
     setIsSending(true);
-    const clientId = await send({
+    const clientId = await queueMessage({
       chat_id: chat.id,
       body,
       attachments: media.attachments,

@@ -17,7 +17,7 @@ export function GroupActions({ chat }: { chat: TeamChat }): ReactElement {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const confirm = useConfirm();
-  const leave = useCommand(leaveChat);
+  const queueLeave = useCommand(leaveChat);
   const [openSheet, setOpenSheet] = useState<'rename' | 'add' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -29,7 +29,7 @@ export function GroupActions({ chat }: { chat: TeamChat }): ReactElement {
       icon: 'exit-outline',
       isDestructive: true,
     });
-    if (isConfirmed && (await leave({ chat_id: chat.id }))) {
+    if (isConfirmed && (await queueLeave({ chat_id: chat.id }))) {
       navigation.dispatch(StackActions.popToTop());
     }
   }

@@ -14,7 +14,7 @@ const formSchema = renameChat.input.pick({ name: true });
 
 export function RenameChatSheet({ chat, isVisible, onClose }: GroupSheetProps): ReactElement {
   const { t } = useTranslation(['chat', 'common']);
-  const rename = useCommand(renameChat);
+  const queueRename = useCommand(renameChat);
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
     values: { name: chat.name },
@@ -27,7 +27,7 @@ export function RenameChatSheet({ chat, isVisible, onClose }: GroupSheetProps): 
   }
 
   const submitForm = handleSubmit(async ({ name }) => {
-    if (await rename({ chat_id: chat.id, name })) closeSheet(name);
+    if (await queueRename({ chat_id: chat.id, name })) closeSheet(name);
   });
 
   return (

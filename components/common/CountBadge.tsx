@@ -9,14 +9,12 @@ const MAX_DISPLAYED_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
-  foreground?: ColorName;
   background?: ColorName;
 }
 
 /** Renders nothing when `count` is 0. */
 export function CountBadge({
   count,
-  foreground = 'onPrimary',
   background = 'dangerSolid',
 }: CountBadgeProps): ReactElement | null {
   const colors = useColors();
@@ -29,7 +27,7 @@ export function CountBadge({
       <AppText
         variant="caption"
         weight="semibold"
-        color={foreground}
+        color="onPrimary"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >

@@ -31,7 +31,7 @@ interface MediaTileProps extends MediaItem {
   onLongPress?(): void;
 }
 
-/** The thumbnail of a photo or video. A tap on one that failed to load tries again. */
+/** The thumbnail of a photo or video. A tap retries a failed load. */
 export function MediaTile({
   media,
   parent,

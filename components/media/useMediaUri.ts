@@ -20,7 +20,7 @@ interface LoadResult {
   wasOnline: boolean;
 }
 
-/** Downloads `media` unless it is cached, and tries again when the connection returns. */
+/** Downloads `media` unless it is cached, and retries when the connection returns. */
 export function useMediaUri(media: Media | null, parent: MediaParent | null): MediaUriState {
   const session = useSession();
   const { isOnline } = useSyncStatus();

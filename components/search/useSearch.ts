@@ -10,6 +10,12 @@ const OVERVIEW_LIMIT = 3;
 const PAGE_SIZE = 40;
 const TYPING_DEBOUNCE_MS = 100;
 
+interface SearchState {
+  text: string;
+  group: SearchGroup | null;
+  pageCount: number;
+}
+
 interface Search {
   group: SearchGroup | null;
   /** The latest response to a search that was not blank; undefined until there is one. */
@@ -21,9 +27,9 @@ interface Search {
 }
 
 export function useSearch(typedText: string): Search {
-  const [{ text, group, pageCount }, setState] = useState({
+  const [{ text, group, pageCount }, setState] = useState<SearchState>({
     text: '',
-    group: null as SearchGroup | null,
+    group: null,
     pageCount: 1,
   });
   const limit = group ? pageCount * PAGE_SIZE : OVERVIEW_LIMIT;

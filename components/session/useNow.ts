@@ -8,7 +8,7 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 /** Returns the time rounded down to `intervalMs`, and renders again whenever that value changes. */
 export function useNow(intervalMs = MINUTE_MS): number {
   const { clock, devices } = useServices();
-  const subscribe = useCallback(
+  const subscribeToTicks = useCallback(
     (notify: () => void) => {
       let timer: ReturnType<typeof setTimeout> | undefined;
       function scheduleTick(): void {
@@ -29,7 +29,7 @@ export function useNow(intervalMs = MINUTE_MS): number {
     [clock, devices, intervalMs],
   );
   return useSyncExternalStore(
-    subscribe,
+    subscribeToTicks,
     () => Math.floor(clock.getNowMs() / intervalMs) * intervalMs,
   );
 }

@@ -14,8 +14,6 @@ const ringAttemptSchema = z.object({
   expires_at: instantSchema,
 });
 
-export type RingAttempt = z.output<typeof ringAttemptSchema>;
-
 /** The line's members can read a call, so it holds no token. */
 export const calls = defineCollection({
   scope: 'line',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { allowNull, idSchema } from '@/domain/fields';
 import { defineCollection } from './defineCollection';
 
-export const FILE_NAME_MAX_LENGTH = 255;
+const FILE_NAME_MAX_LENGTH = 255;
 
 /** A file as a command's input describes it. */
 export const attachmentSchema = z.object({

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { getHeaderKey, getMappedIndexes, mapColumns, type CsvColumns } from './csvColumns';
 import { CsvFileError } from './importIssues';
 
-export const CSV_MAX_ROW_COUNT = 50_000;
+const CSV_MAX_ROW_COUNT = 50_000;
 export const CSV_MAX_SIZE_BYTES = 20 * 1024 * 1024;
 
 const DELIMITERS = [',', ';', '\t', '|'];

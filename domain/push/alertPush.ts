@@ -23,7 +23,7 @@ const CHANNEL_IDS_BY_KIND: Record<UserNotification['kind'], AlertChannelId> = {
 };
 
 /** The part of a notification that a tap needs, even before the document has been synced. */
-export const alertDataSchema = notifications.fields
+const alertDataSchema = notifications.fields
   .pick({
     user_id: true,
     kind: true,

@@ -4,7 +4,7 @@ import { listRouteVisits } from './route';
 import { getVisitEndMs, roundUpToMinutes } from './visitTime';
 
 /** A shorter visit is drawn this long, which keeps its block large enough to tap. */
-export const MIN_BLOCK_MIN = 40;
+const MIN_BLOCK_MIN = 40;
 const MIN_FREE_RANGE_MS = 45 * MINUTE_MS;
 
 /** Offsets are elapsed minutes from the start of the day, so they hold on 23- and 25-hour days. */

@@ -3,7 +3,7 @@ import { ADDRESS_MAX_LENGTH, TITLE_MAX_LENGTH } from '@/domain/fields';
 import { createTextField } from '@/domain/formFields';
 import { locationSchema } from './locations';
 
-export const CANCEL_REASON_MAX_LENGTH = 500;
+const CANCEL_REASON_MAX_LENGTH = 500;
 
 export const visitTitleField = createTextField(TITLE_MAX_LENGTH);
 

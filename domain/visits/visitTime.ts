@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Visit } from '@/domain/documents';
 import { MINUTE_MS } from '@/domain/time';
 
-export const MIN_DURATION_MIN = 15;
+const MIN_DURATION_MIN = 15;
 export const MAX_DURATION_MIN = 480;
 export const DEFAULT_DURATION_MIN = 60;
 

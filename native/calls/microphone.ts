@@ -3,21 +3,24 @@ import { AppState } from 'react-native';
 import { mediaDevices } from 'react-native-webrtc';
 import type { Microphone, MicrophonePermission } from '@/services/calls/callDevices';
 
-function toPermission(response: { granted: boolean; canAskAgain: boolean }): MicrophonePermission {
+function convertPermissionResponse(response: {
+  granted: boolean;
+  canAskAgain: boolean;
+}): MicrophonePermission {
   if (response.granted) return 'granted';
   return response.canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const microphone: Microphone = {
   async getPermission() {
-    return toPermission(await getRecordingPermissionsAsync());
+    return convertPermissionResponse(await getRecordingPermissionsAsync());
   },
 
   async requestPermission() {
     const permission = await microphone.getPermission();
     // The system prompt needs the app's own screen, which a lock-screen answer does not show.
     if (permission !== 'undetermined' || AppState.currentState === 'background') return permission;
-    return toPermission(await requestRecordingPermissionsAsync());
+    return convertPermissionResponse(await requestRecordingPermissionsAsync());
   },
 
   async open() {

@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { NotificationCenter, SystemNotification } from '@/services/push/pushDevices';
 
-function toSystemNotification({ request }: Notifications.Notification): SystemNotification {
+function convertNotification({ request }: Notifications.Notification): SystemNotification {
   return { id: request.identifier, data: request.content.data };
 }
 
@@ -23,7 +23,7 @@ export const notificationCenter: NotificationCenter = {
     function reportTap(response: Notifications.NotificationResponse): void {
       // Otherwise a reload of JavaScript would report the same tap again.
       Notifications.clearLastNotificationResponse();
-      listener(toSystemNotification(response.notification));
+      listener(convertNotification(response.notification));
     }
     Notifications.addNotificationResponseReceivedListener(reportTap);
     const launchResponse = Notifications.getLastNotificationResponse();
@@ -33,7 +33,7 @@ export const notificationCenter: NotificationCenter = {
   setForegroundFilter(shouldPresent) {
     Notifications.setNotificationHandler({
       async handleNotification(notification) {
-        const isPresented = shouldPresent(toSystemNotification(notification));
+        const isPresented = shouldPresent(convertNotification(notification));
         return {
           shouldShowBanner: isPresented,
           shouldShowList: isPresented,
@@ -45,7 +45,7 @@ export const notificationCenter: NotificationCenter = {
   },
 
   async listPresented() {
-    return (await Notifications.getPresentedNotificationsAsync()).map(toSystemNotification);
+    return (await Notifications.getPresentedNotificationsAsync()).map(convertNotification);
   },
 
   dismiss: (id) => Notifications.dismissNotificationAsync(id),

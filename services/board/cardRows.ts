@@ -1,7 +1,7 @@
 import { parseCustomerSearchTerms } from '@/domain/customers/searchTerms';
 import type { Card, Customer, Stage } from '@/domain/documents';
 import type { StoreReader } from '@/services/store/StoreReader';
-import type { SqlValue } from '@/services/store/sqlDatabase';
+import { buildSearchCondition, type SqlFragment } from '@/services/store/sqlFragments';
 
 export interface CardRow extends Card {
   stage: Stage;
@@ -17,11 +17,6 @@ export interface CardFilter {
 export interface CardTotals {
   cardCount: number;
   valueCents: number;
-}
-
-interface SqlFragment {
-  sql: string;
-  parameters: SqlValue[];
 }
 
 /** Leaves out a card whose stage has not been synced yet. */
@@ -84,11 +79,11 @@ export function sumCardTotals(totals: CardTotals[]): CardTotals {
 /** Returns conditions on the `cards` table, each of which starts with `AND`. */
 export function buildFilterConditions({ text = '', ownerId }: CardFilter): SqlFragment {
   const conditions: SqlFragment[] = parseCustomerSearchTerms(text).map((spellings) => {
-    const containsTerm = spellings.map(() => 'instr(search_text, ?)').join(' OR ');
+    const { sql, parameters } = buildSearchCondition(spellings);
     return {
-      sql: `AND (${containsTerm}
-        OR data ->> 'customer_id' IN (SELECT id FROM customers WHERE ${containsTerm}))`,
-      parameters: [...spellings, ...spellings],
+      sql: `AND (${sql}
+        OR data ->> 'customer_id' IN (SELECT id FROM customers WHERE ${sql}))`,
+      parameters: [...parameters, ...parameters],
     };
   });
   if (ownerId) conditions.push({ sql: `AND data ->> 'owner_id' = ?`, parameters: [ownerId] });

@@ -1,7 +1,8 @@
 import { MISSED_STATUSES } from '@/domain/calls/missedCalls';
 import type { Call, Customer, Message, User } from '@/domain/documents';
-import { defineQuery } from '@/services/store/defineQuery';
+import { joinCustomers } from '@/services/customers/joinCustomers';
 import type { StoreReader } from '@/services/store/StoreReader';
+import { defineQuery } from '@/services/store/defineQuery';
 import { getPageBoundary } from '@/services/sync/olderPages';
 
 const IS_MISSED = `data ->> 'status' IN (${MISSED_STATUSES.map((status) => `'${status}'`).join(', ')})`;
@@ -70,7 +71,7 @@ export const callHistoryQuery = defineQuery({
       [JSON.stringify(lineIds), boundary?.instantMs ?? 0, limit + 1],
     );
     return {
-      entries: await joinCustomers(store, calls.slice(0, limit)),
+      entries: await createCallEntries(store, calls.slice(0, limit)),
       hasMoreStored: calls.length > limit,
       hasMoreOnServer: boundary !== null,
     };
@@ -81,7 +82,7 @@ export const unreturnedCallsQuery = defineQuery({
   name: 'unreturnedCalls',
   tables: ['calls', 'customers'],
   run: async ({ store }, limit: number) =>
-    joinCustomers(
+    createCallEntries(
       store,
       await store.list('calls', `WHERE ${IS_UNRETURNED} ${NEWEST_FIRST} LIMIT ?`, [limit]),
     ),
@@ -129,14 +130,7 @@ export const lineTeammatesQuery = defineQuery({
     ),
 });
 
-async function joinCustomers(store: StoreReader, calls: Call[]): Promise<CallEntry[]> {
-  const customers = await store.getMany(
-    'customers',
-    calls.map((call) => call.customer_id),
-  );
-  return calls.map((call) => ({
-    id: call.id,
-    call,
-    customer: customers.get(call.customer_id ?? '') ?? null,
-  }));
+async function createCallEntries(store: StoreReader, calls: Call[]): Promise<CallEntry[]> {
+  const rows = await joinCustomers(store, calls);
+  return rows.map(({ customer, ...call }) => ({ id: call.id, call, customer }));
 }

@@ -57,7 +57,7 @@ export const chatThreadQuery = defineQuery({
       filters: {},
     });
     const messages = [
-      ...[...sentMessages, ...queuedMessages].map((message) => toThreadMessage(message, chat)),
+      ...[...sentMessages, ...queuedMessages].map((message) => createThreadMessage(message, chat)),
       ...(await listFailedMessages(context, chatId)),
     ];
     return {
@@ -76,7 +76,7 @@ export const chatThreadQuery = defineQuery({
   },
 });
 
-function toThreadMessage(message: TeamMessage, chat: TeamChat): MessageWithoutCard {
+function createThreadMessage(message: TeamMessage, chat: TeamChat): MessageWithoutCard {
   if (message.version === 0)
     return { ...message, status: 'queued', errorCode: null, readerCount: 0 };
   const readerIds = chat.member_ids.filter(

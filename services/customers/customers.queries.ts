@@ -53,13 +53,13 @@ export const possibleDuplicateQuery = defineQuery({
   tables: ['customers'],
   async run({ store }, customerId: string): Promise<Customer | null> {
     const customer = await store.get('customers', customerId);
-    const toPattern = (value: string): string => escapeGlob(normalizeSearchText(value));
+    const createGlobPattern = (value: string): string => escapeGlob(normalizeSearchText(value));
     const [duplicate] = await store.list(
       'customers',
       `WHERE search_text > '' AND (search_text GLOB ? OR search_text GLOB ?) AND id != ? LIMIT 1`,
       [
-        customer?.name ? `${toPattern(customer.name)}\n*` : null,
-        customer?.email ? `*\n${toPattern(customer.email)}\n*` : null,
+        customer?.name ? `${createGlobPattern(customer.name)}\n*` : null,
+        customer?.email ? `*\n${createGlobPattern(customer.email)}\n*` : null,
         customerId,
       ],
     );

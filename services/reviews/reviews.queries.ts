@@ -1,6 +1,6 @@
 import type { Customer, Review } from '@/domain/documents';
 import { RATINGS } from '@/domain/reviews/ratings';
-import type { StoreReader } from '@/services/store/StoreReader';
+import { joinCustomers } from '@/services/customers/joinCustomers';
 import { defineQuery } from '@/services/store/defineQuery';
 
 export type ReviewItem = Review & { customer: Customer | null };
@@ -71,14 +71,3 @@ export const reviewSummaryQuery = defineQuery({
     };
   },
 });
-
-async function joinCustomers(store: StoreReader, reviews: Review[]): Promise<ReviewItem[]> {
-  const customers = await store.getMany(
-    'customers',
-    reviews.map((review) => review.customer_id),
-  );
-  return reviews.map((review) => ({
-    ...review,
-    customer: customers.get(review.customer_id ?? '') ?? null,
-  }));
-}

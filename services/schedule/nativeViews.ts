@@ -42,7 +42,7 @@ export type DateTimePicker =
       openDialog(options: PickerOptions): Promise<Date | null>;
     };
 
-/** The views that need native code. An entry file hands them in. */
+/** The views that need native code. An entry file injects them. */
 export interface NativeViews {
   /** Null when no Mapbox access token is configured. */
   RouteMap: ComponentType<RouteMapProps> | null;

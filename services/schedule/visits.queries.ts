@@ -2,9 +2,11 @@ import type { Customer, HistoryEvent, Visit } from '@/domain/documents';
 import { MINUTE_MS, type TimeRange } from '@/domain/time';
 import { getCoordinates } from '@/domain/visits/locations';
 import { MAX_DURATION_MIN } from '@/domain/visits/visitTime';
+import { joinCustomers } from '@/services/customers/joinCustomers';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
 import type { SqlValue } from '@/services/store/sqlDatabase';
+import { type SqlFragment } from '@/services/store/sqlFragments';
 
 const START = `data ->> 'start'`;
 const END = `${START} + (data ->> 'duration_min') * ${MINUTE_MS}`;
@@ -27,8 +29,8 @@ export const visitsInRangeQuery = defineQuery({
   name: 'visitsInRange',
   tables: ['visits', 'customers'],
   run({ store }, range: VisitRange) {
-    const { condition, parameters } = buildRangeCondition(range);
-    return listVisits(store, `WHERE ${condition} ORDER BY ${START}`, parameters);
+    const { sql, parameters } = buildRangeCondition(range);
+    return listVisits(store, `WHERE ${sql} ORDER BY ${START}`, parameters);
   },
 });
 
@@ -40,12 +42,8 @@ export const visitCountsQuery = defineQuery({
     Promise.all(
       ranges
         .map(buildRangeCondition)
-        .map(({ condition, parameters }) =>
-          store.count(
-            'visits',
-            `WHERE ${condition} AND data ->> 'status' != 'cancelled'`,
-            parameters,
-          ),
+        .map(({ sql, parameters }) =>
+          store.count('visits', `WHERE ${sql} AND data ->> 'status' != 'cancelled'`, parameters),
         ),
     ),
 });
@@ -108,7 +106,7 @@ export const visitHistoryQuery = defineQuery({
     ]),
 });
 
-/** A point in the area that the team serves, which stands in for the phone's location. */
+/** A point in the area that the team serves, which substitutes for the phone's location. */
 export const serviceAreaFocusQuery = defineQuery({
   name: 'serviceAreaFocus',
   tables: ['visits'],
@@ -118,12 +116,9 @@ export const serviceAreaFocusQuery = defineQuery({
     ),
 });
 
-function buildRangeCondition({ startMs, endMs, assigneeId }: VisitRange): {
-  condition: string;
-  parameters: SqlValue[];
-} {
+function buildRangeCondition({ startMs, endMs, assigneeId }: VisitRange): SqlFragment {
   return {
-    condition: `${START} > ? AND ${START} < ? AND ${END} > ? AND (? IS NULL OR data ->> 'assignee_id' = ?)`,
+    sql: `${START} > ? AND ${START} < ? AND ${END} > ? AND (? IS NULL OR data ->> 'assignee_id' = ?)`,
     parameters: [startMs - MAX_DURATION_MS, endMs, startMs, assigneeId, assigneeId],
   };
 }
@@ -156,13 +151,5 @@ async function listVisits(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<VisitWithCustomer[]> {
-  const visits = await store.list('visits', clauses, parameters);
-  const customersById = await store.getMany(
-    'customers',
-    visits.map((visit) => visit.customer_id),
-  );
-  return visits.map((visit) => ({
-    ...visit,
-    customer: customersById.get(visit.customer_id) ?? null,
-  }));
+  return joinCustomers(store, await store.list('visits', clauses, parameters));
 }

@@ -1,7 +1,7 @@
 import type { DocumentOf } from '@/domain/documents';
 import { NUMBER_SEPARATORS, type SearchTerm } from '@/domain/searchMatches';
 import type { QueryContext } from '@/services/store/defineQuery';
-import type { SqlValue } from '@/services/store/sqlDatabase';
+import { buildSearchCondition, type SqlFragment } from '@/services/store/sqlFragments';
 
 /** Each of these fields has an index of its own. */
 const ORDER_FIELDS = {
@@ -17,11 +17,6 @@ const TEXT_WITHOUT_SEPARATORS = NUMBER_SEPARATORS.reduce(
   (sql, separator) => `replace(${sql}, '${separator}', '')`,
   'search_text',
 );
-
-interface Condition {
-  sql: string;
-  parameters: SqlValue[];
-}
 
 /**
  * A table scan finds a rare term fastest, and its few matches are then sorted. Sorting every match
@@ -52,19 +47,18 @@ export async function findNewestMatches<Name extends keyof typeof ORDER_FIELDS>(
   ]);
 }
 
-/** Uses `instr`, because `LIKE` would read `%` and `_` as wildcards. */
-function createTermCondition({ spellings, digits }: SearchTerm): Condition {
-  const sql = spellings.map(() => 'instr(search_text, ?)').join(' OR ');
-  if (!digits) return { sql, parameters: spellings };
+function createTermCondition({ spellings, digits }: SearchTerm): SqlFragment {
+  const { sql, parameters } = buildSearchCondition(spellings);
+  if (!digits) return { sql, parameters };
   // The last two digits are written together, and rule out most rows before the slower `replace`.
   return {
     sql: `instr(search_text, ?) AND (${sql} OR instr(${TEXT_WITHOUT_SEPARATORS}, ?))`,
-    parameters: [digits.slice(-2), ...spellings, digits],
+    parameters: [digits.slice(-2), ...parameters, digits],
   };
 }
 
 /** A lost line's messages are purged a moment after its assignment, and must not match meanwhile. */
-function createLineCondition(userId: string): Condition {
+function createLineCondition(userId: string): SqlFragment {
   return {
     sql: `data ->> 'line_id' IN (SELECT data ->> 'line_id' FROM line_assignments WHERE data ->> 'user_id' = ?)`,
     parameters: [userId],

@@ -13,7 +13,7 @@ function verifyCode(code: string) {
   return backend.request(null, verifySignInCode, { email: backend.company.users.luis.email, code });
 }
 
-function getWrongCode(code: string) {
+function getIncorrectCode(code: string) {
   return code === '000000' ? '000001' : '000000';
 }
 
@@ -71,14 +71,14 @@ test('a code expires after ten minutes', async () => {
 test('a code still works after four wrong attempts', async () => {
   const code = await requestCode();
   for (let attempt = 0; attempt < 4; attempt += 1)
-    await verifyCode(getWrongCode(code)).catch(() => {});
+    await verifyCode(getIncorrectCode(code)).catch(() => {});
 
   await expect(verifyCode(code)).resolves.toHaveProperty('token');
 });
 
 test('five concurrent wrong attempts void the code', async () => {
   const code = await requestCode();
-  await Promise.allSettled(Array.from({ length: 5 }, () => verifyCode(getWrongCode(code))));
+  await Promise.allSettled(Array.from({ length: 5 }, () => verifyCode(getIncorrectCode(code))));
 
   await expect(verifyCode(code)).rejects.toMatchObject({ code: 'code_void' });
 });

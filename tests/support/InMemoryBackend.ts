@@ -117,10 +117,11 @@ export class InMemoryBackend {
       onDocuments,
       isIncluded: (stored: StoredDocument) => boolean,
     ) => {
-      const report = () => onDocuments(this.countReads(this.listScope(scope).filter(isIncluded)));
-      report();
+      const reportDocuments = () =>
+        onDocuments(this.countReads(this.listScope(scope).filter(isIncluded)));
+      reportDocuments();
       return this.commits.subscribe((documents) => {
-        if (documents.some(({ collection }) => collection === scope.collection)) report();
+        if (documents.some(({ collection }) => collection === scope.collection)) reportDocuments();
       });
     };
     return {

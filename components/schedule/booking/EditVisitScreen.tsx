@@ -25,7 +25,7 @@ export function EditVisitScreen({ route }: ScreenProps<'EditVisit'>): ReactEleme
 function EditVisitForm({ visit }: VisitProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
-  const edit = useCommand(editVisit);
+  const queueEdit = useCommand(editVisit);
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(visitFormSchema),
     defaultValues: {
@@ -38,7 +38,7 @@ function EditVisitForm({ visit }: VisitProps): ReactElement {
   const { allowLeaving } = useDiscardConfirmation(isDirty);
 
   async function saveChanges({ title, location }: VisitFormValues): Promise<void> {
-    const clientId = await edit({
+    const clientId = await queueEdit({
       visit_id: visit.id,
       ...(dirtyFields.title && { title }),
       ...(dirtyFields.location && { location }),

@@ -44,7 +44,7 @@ export function OnMyWaySheet({
   const { formatTime, formatPhone } = useFormatters();
   const { isOnline } = useSyncStatus();
   const nowMs = useNow();
-  const send = useCommand(sendMessage);
+  const queueMessage = useCommand(sendMessage);
   const [chosenMin, setChosenMin] = useState<number | null>();
   const [editedBody, setEditedBody] = useState<string | null>(null);
 
@@ -67,7 +67,7 @@ export function OnMyWaySheet({
 
   const sendText = useExclusiveAction(async () => {
     if (!line || !number) return;
-    if (!(await send({ line_id: line.id, number, body, is_time_sensitive: true }))) return;
+    if (!(await queueMessage({ line_id: line.id, number, body, is_time_sensitive: true }))) return;
     closeSheet();
     showToast({
       tone: 'success',

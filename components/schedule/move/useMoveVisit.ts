@@ -9,11 +9,11 @@ type MoveVisit = (visit: Visit, slot: VisitSlot, customerText: CustomerText) => 
 
 /** Returns a function that queues whatever differs in `slot`, and resolves with whether it did. */
 export function useMoveVisit(): MoveVisit {
-  const reschedule = useCommand(rescheduleVisit);
-  const reassign = useCommand(reassignVisit);
+  const queueReschedule = useCommand(rescheduleVisit);
+  const queueReassignment = useCommand(reassignVisit);
   return async (visit, slot, customerText) => {
     if (!isSameTime(visit, slot)) {
-      const clientId = await reschedule({
+      const clientId = await queueReschedule({
         visit_id: visit.id,
         expected_start: visit.start,
         start: slot.start,
@@ -23,7 +23,7 @@ export function useMoveVisit(): MoveVisit {
       if (!clientId) return false;
     }
     if (slot.assignee_id === visit.assignee_id) return true;
-    const clientId = await reassign({
+    const clientId = await queueReassignment({
       visit_id: visit.id,
       expected_assignee_id: visit.assignee_id,
       assignee_id: slot.assignee_id,

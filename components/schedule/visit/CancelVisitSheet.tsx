@@ -30,7 +30,7 @@ export function CancelVisitSheet({
 }: CancelVisitSheetProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { formatVisitCustomer, formatVisitDayAndTime } = useVisitFormatters();
-  const cancel = useCommand(cancelVisit);
+  const queueCancellation = useCommand(cancelVisit);
   const notice = useCustomerText('cancelled', visit.customer, visit.start);
   const { control, formState, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(cancelFormSchema),
@@ -46,7 +46,7 @@ export function CancelVisitSheet({
   }
 
   async function saveCancellation({ reason }: { reason: string }): Promise<void> {
-    const clientId = await cancel({
+    const clientId = await queueCancellation({
       visit_id: visit.id,
       expected_start: visit.start,
       reason,

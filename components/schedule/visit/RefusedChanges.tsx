@@ -29,7 +29,7 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const { outbox } = useSession();
-  const record = useCommand(recordOutcome);
+  const queueOutcome = useCommand(recordOutcome);
   const outcomeInput = item.name === recordOutcome.name && recordOutcome.input.parse(item.input);
   const cause = translateErrorCode(item.error_code ?? 'unknown');
   const reviewAction = {
@@ -37,8 +37,8 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
     onPress: () => navigation.navigate('Outbox'),
   };
 
-  const recordAnyway = useExclusiveAction(async () => {
-    if (outcomeInput && (await record({ ...outcomeInput, expected: visit }))) {
+  const overrideOutcome = useExclusiveAction(async () => {
+    if (outcomeInput && (await queueOutcome({ ...outcomeInput, expected: visit }))) {
       await outbox.discard(item.id).catch(showErrorToast);
     }
   });
@@ -65,7 +65,7 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
         <Button
           size="medium"
           label={t('conflict.recordAnyway')}
-          onPress={recordAnyway}
+          onPress={overrideOutcome}
           className="shrink grow"
         />
       </View>

@@ -19,9 +19,9 @@ export function createRoute([fromLng, fromLat]: Position, [toLng, toLat]: Positi
     Math.abs(lngSpan) * METRES_PER_DEGREE_LONGITUDE +
     Math.abs(latSpan) * METRES_PER_DEGREE_LATITUDE;
   if (distance > MAX_DISTANCE_METRES) return null;
-  const interpolate = (lngShare: number, latShare: number): Position => [
-    fromLng + lngSpan * lngShare,
-    fromLat + latSpan * latShare,
+  const interpolatePosition = (lngFraction: number, latFraction: number): Position => [
+    fromLng + lngSpan * lngFraction,
+    fromLat + latSpan * latFraction,
   ];
   return {
     distance,
@@ -29,12 +29,12 @@ export function createRoute([fromLng, fromLat]: Position, [toLng, toLat]: Positi
     geometry: {
       type: 'LineString',
       coordinates: [
-        interpolate(0, 0),
-        interpolate(0.35, -0.15),
-        interpolate(0.44, 0.7),
-        interpolate(0.74, 0.56),
-        interpolate(0.8, 1.1),
-        interpolate(1, 1),
+        interpolatePosition(0, 0),
+        interpolatePosition(0.35, -0.15),
+        interpolatePosition(0.44, 0.7),
+        interpolatePosition(0.74, 0.56),
+        interpolatePosition(0.8, 1.1),
+        interpolatePosition(1, 1),
       ],
     },
   };

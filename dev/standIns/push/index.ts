@@ -11,7 +11,7 @@ export interface PushStandIn extends StandIn {
   faultsByToken: Map<string, 'unregistered' | 'unavailable' | 'stalled'>;
 }
 
-/** Takes the place of APNs and FCM: records each push, and delivers it to the browser preview. */
+/** Replaces APNs and FCM: records each push, and delivers it to the browser preview. */
 export function createPushStandIn(): PushStandIn {
   const router = createPageRouter(path.join(__dirname, 'PushPage.tsx')).use(json());
   const standIn: PushStandIn = {

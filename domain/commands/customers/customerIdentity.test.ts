@@ -26,7 +26,7 @@ beforeEach(async () => {
   );
 });
 
-async function reconnect() {
+async function reconnectPhone() {
   await phone.outbox.flush();
   phone.backend.isReachable = true;
   await phone.outbox.flush();
@@ -66,7 +66,7 @@ test('a customer created offline joins the existing one, and both keep what was 
     additional_addresses: [{ address: '77 Quarry Bend' }],
   });
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerCustomers()).toMatchObject([
     {
@@ -85,7 +85,7 @@ test('a command queued for an explicitly created customer ends on the existing o
   await phone.outbox.enqueue(createCustomer, { customer_id: 'local', name: 'Dana', phone: NUMBER });
   await enqueueTodo('local');
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.backend.list('todos')).toMatchObject([{ customer_id: 'office' }]);
 });
@@ -93,7 +93,7 @@ test('a command queued for an explicitly created customer ends on the existing o
 test('a command queued for a customer that a text created ends on the existing one', async () => {
   await enqueueTodo(await createCustomerByText());
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.backend.list('todos')).toMatchObject([{ customer_id: 'office' }]);
 });
@@ -110,7 +110,7 @@ test('the local id also resolves when the server already has the conversation', 
   );
   await enqueueTodo(await createCustomerByText());
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.backend.list('todos')).toMatchObject([{ customer_id: 'office' }]);
 });
@@ -124,7 +124,7 @@ test('the local id still resolves after a queued edit replaces its number', asyn
   });
   await enqueueTodo(localId);
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(phone.backend.list('todos')).toMatchObject([{ customer_id: 'office' }]);
 });
@@ -136,7 +136,7 @@ test("a queued edit of the local customer overwrites none of the existing one's 
     sites: [{ address: '77 Quarry Bend' }],
   });
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerCustomers()).toMatchObject([
     {
@@ -153,14 +153,14 @@ test('adding the number to a customer created without one ends on one customer',
   await phone.outbox.enqueue(createCustomer, { customer_id: 'local', name: 'Dana' });
   await phone.outbox.enqueue(updateCustomer, { customer_id: 'local', phones: [NUMBER] });
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerCustomers()).toMatchObject([{ phone: NUMBER, aliases: ['Dana Whitfield'] }]);
 });
 
 test('a page opened with the local id shows the existing customer after the sync', async () => {
   const localId = await createCustomerByText();
-  await reconnect();
+  await reconnectPhone();
 
   await phone.store.write(async (writer) => {
     await writer.storeServerDocuments('customers', phone.backend.list('customers'));

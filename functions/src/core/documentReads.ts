@@ -14,6 +14,16 @@ export async function getDocument<Name extends CollectionName>(
   return stored && !stored.deleted ? parseDocument(collection, stored) : null;
 }
 
+/** Reads a server-only document outside a transaction. */
+export async function getPrivateDocument<Data>(
+  server: Server,
+  collection: string,
+  id: string,
+): Promise<Data | null> {
+  const snapshot = await server.firestore.collection(collection).doc(id).get();
+  return (snapshot.data() ?? null) as Data | null;
+}
+
 /** Queries outside a transaction, across organisations unless `buildQuery` filters on `org_id`. */
 export async function queryDocuments<Name extends CollectionName>(
   server: Server,

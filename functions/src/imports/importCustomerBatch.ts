@@ -43,8 +43,9 @@ async function importByNumber(
   const usedNumbers: string[] = [];
   const freeNumbers: string[] = [];
   for (const additionalNumber of fields.additional_phones) {
-    const holder = await findCustomerByNumber(transaction, additionalNumber);
-    (holder && holder.id !== existing?.id ? usedNumbers : freeNumbers).push(additionalNumber);
+    const numberOwner = await findCustomerByNumber(transaction, additionalNumber);
+    if (numberOwner && numberOwner.id !== existing?.id) usedNumbers.push(additionalNumber);
+    else freeNumbers.push(additionalNumber);
   }
   const newFields = { ...fields, additional_phones: freeNumbers, lat: null, lng: null };
   if (existing) await addCustomerDetails(transaction, existing, getCustomerDetails(newFields));

@@ -5,6 +5,7 @@ import { DAY_MS } from '@/domain/time';
 import { createFailure, type DeliveryResult } from '@/functions/src/carrier/deliveryStatus';
 import type { CarrierText } from '@/functions/src/carrier/messagesApi';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
+import { getPrivateDocument } from '@/functions/src/core/documentReads';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import type { Server } from '@/functions/src/core/server';
 
@@ -28,9 +29,8 @@ export function getLatestAttemptId(message: Message): string {
   return `${message.id}_${message.attempt_count}`;
 }
 
-export async function getSendAttempt(server: Server, id: string): Promise<SendAttempt | null> {
-  const snapshot = await server.firestore.collection(SEND_ATTEMPTS_COLLECTION).doc(id).get();
-  return (snapshot.data() ?? null) as SendAttempt | null;
+export function getSendAttempt(server: Server, id: string): Promise<SendAttempt | null> {
+  return getPrivateDocument(server, SEND_ATTEMPTS_COLLECTION, id);
 }
 
 /** Moves a queued text to `sending`. Returns null if it is already claimed or must not be sent. */
