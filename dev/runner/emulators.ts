@@ -5,6 +5,8 @@ import { DEV_PROJECT_ID, type DevAddresses } from '@/dev/addresses';
 import { getFunctionsBuildOptions } from '@/scripts/bundleFunctions';
 import { startProcess, waitForUrl } from './processes';
 
+const WORKER_COUNT = 2;
+
 /** Starts the Auth, Firestore and Functions emulators. The Functions reload when their source changes. */
 export async function startEmulators(addresses: DevAddresses): Promise<void> {
   const bundler = await context(
@@ -44,6 +46,17 @@ export async function startEmulators(addresses: DevAddresses): Promise<void> {
       cause,
     });
   }
+  await startWorkers(addresses);
+}
+
+/** The emulator starts a process for each concurrent request, which can outlast the app's timeout. */
+async function startWorkers({ serverUrl }: DevAddresses): Promise<void> {
+  const urls = [new URL('api', serverUrl).href, `${serverUrl}/health`];
+  await Promise.all(
+    urls.flatMap((url) =>
+      Array.from({ length: WORKER_COUNT }, () => fetch(url, { method: 'OPTIONS' })),
+    ),
+  );
 }
 
 export function getEmulatorLogPath({ portBase }: DevAddresses): string {
