@@ -3,10 +3,20 @@ const expoConfig = require('eslint-config-expo/flat');
 const prettierConfig = require('eslint-config-prettier');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**'];
 const REACT_PACKAGES = ['react', 'react-native', 'react-redux'];
 const DATA_PACKAGES = ['firebase', 'expo-sqlite'];
-const LAYERS = ['app', 'components', 'services', 'native', 'functions', 'dev', 'tests', 'e2e'];
+const LAYERS = [
+  'app',
+  'components',
+  'services',
+  'native',
+  'functions',
+  'dev',
+  'tests',
+  'e2e',
+  'bench',
+];
 
 /** Limits a top-level directory to importing `domain/`, itself and `allowedLayers`. */
 function restrictImports(layer, allowedLayers, forbiddenPackages = []) {

@@ -1,4 +1,5 @@
 import './configureRendering';
+import './databaseImport';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createApp } from '@/app/createApp';

@@ -9,7 +9,7 @@ export class Phone {
   readonly uncaughtErrors: Error[] = [];
   private isOffline = false;
 
-  private constructor(readonly page: Page) {
+  constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
   }
 
