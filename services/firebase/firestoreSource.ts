@@ -51,22 +51,23 @@ export function createFirestoreSource(firestore: Firestore): RemoteSource {
         createScopeQuery(firestore, scope),
         where('updated_at', '>', sinceMs),
       );
-      let hasReportedPreviousSnapshot = false;
+      let isLive = false;
       return onSnapshot(
         changesQuery,
         { includeMetadataChanges: true },
         {
           error: onError,
           next(snapshot) {
-            const isConfirmed = !snapshot.metadata.fromCache;
-            if (isConfirmed) {
-              // docChanges() omits the changes that came with a skipped cached snapshot.
-              const changed = hasReportedPreviousSnapshot
-                ? snapshot.docChanges().map((change) => change.doc)
-                : snapshot.docs;
-              onDocuments(parseSnapshots(changed));
+            if (snapshot.metadata.fromCache) {
+              // The SDK reports a lost connection only by falling back to its cache.
+              if (isLive)
+                onError(new UnreachableError(`The ${scope.collection} listener is offline`));
+              return;
             }
-            hasReportedPreviousSnapshot = isConfirmed;
+            // docChanges() omits the changes that came with a skipped cached snapshot.
+            const changed = isLive ? snapshot.docChanges().map(({ doc }) => doc) : snapshot.docs;
+            isLive = true;
+            onDocuments(parseSnapshots(changed));
           },
         },
       );

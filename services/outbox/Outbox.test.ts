@@ -1,3 +1,4 @@
+import { setNumbersBlocked } from '@/domain/commands/customers/setNumbersBlocked';
 import { updatePreferences } from '@/domain/commands/profile/updatePreferences';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { DomainError } from '@/domain/errors';
@@ -164,6 +165,21 @@ test('an unfinished upload holds back only its own conversation', async () => {
   await flushOnline();
 
   expect(listServerBodies()).toEqual(['Other conversation']);
+});
+
+test('an entry waits for the retry of an earlier change to a document that it read', async () => {
+  const numbers = ['+13035550142'];
+  await enqueueText('Before the block');
+  await phone.outbox.enqueue(setNumbersBlocked, { numbers, is_blocked: true });
+  await flushOnline();
+  phone.backend.isReachable = false;
+  await phone.outbox.enqueue(setNumbersBlocked, { numbers, is_blocked: false });
+  await enqueueText('After the block');
+  jest.spyOn(phone.backend, 'interceptRequest').mockRejectedValueOnce(new ServerError('internal'));
+
+  await flushOnline(2);
+
+  expect(listServerBodies()).toEqual(['Before the block', 'After the block']);
 });
 
 test('flush waits for an upload and then sends its entry', async () => {

@@ -7,9 +7,8 @@ export function isEntryBlocked(entry: OutboxEntry, index: number, entries: Outbo
 }
 
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
-  const usesCreatedDocument = hasCommonPath(entry.accessed_paths, earlierEntry.created_paths);
   if (earlierEntry.status !== 'failed') {
-    return usesCreatedDocument || hasCommonPath(entry.written_paths, earlierEntry.written_paths);
+    return hasCommonPath(entry.accessed_paths, earlierEntry.written_paths);
   }
   // An entry that creates the document itself does not need the failed one.
   const requiredPaths = entry.accessed_paths.filter((path) => !entry.created_paths.includes(path));

@@ -3,6 +3,7 @@ import { getLineAssignmentId } from '@/domain/collections/lines';
 import { DAY_MS, SECOND_MS } from '@/domain/time';
 import { TestPhone } from '@/tests/support/TestPhone';
 import { waitUntil } from '@/tests/support/waitUntil';
+import { CONNECT_TIMEOUT_MS } from './SyncEngine';
 
 let company;
 let phone;
@@ -11,7 +12,10 @@ beforeEach(async () => {
   phone = new TestPhone(company, company.users.luis.id);
   await phone.launch();
 });
-afterEach(() => phone.dispose());
+afterEach(async () => {
+  await phone.dispose();
+  jest.useRealTimers();
+});
 
 function addMessage(body: string, { line = company.lines.service, ageInDays = 0 } = {}) {
   const instantMs = Date.now() - ageInDays * DAY_MS;
@@ -143,6 +147,19 @@ test('fault: sync recovers by itself after the server was unreachable', async ()
   await waitUntil(() => phone.sync.status.get().state === 'live');
 
   expect(await listBodies()).toEqual(['Hello']);
+});
+
+test('fault: listeners that get no response mark the data stale', async () => {
+  const backend = phone.backend.connect(phone.account.userId);
+  backend.remote.watchChanges = () => () => {};
+  jest.spyOn(phone.backend, 'connect').mockReturnValue(backend);
+  await phone.restart();
+  jest.useFakeTimers();
+
+  await phone.sync.start();
+  await jest.advanceTimersByTimeAsync(CONNECT_TIMEOUT_MS);
+
+  expect(phone.sync.status.get()).toMatchObject({ state: 'stale', errorCode: 'unreachable' });
 });
 
 test('fault: a snapshot that meets a full disk is reported, and stored once there is space', async () => {

@@ -14,6 +14,9 @@ import { getScopeKey, listReadableScopes } from './syncScopes';
 
 const MAX_RETRY_DELAY_MS = 30_000;
 
+/** After this long the data counts as stale. The subscriptions continue, as they may only be slow. */
+export const CONNECT_TIMEOUT_MS = 30_000;
+
 interface SyncDependencies {
   account: Account;
   store: LocalStore;
@@ -29,6 +32,7 @@ export class SyncEngine {
   readonly purges = new Emitter<void>();
   private readonly subscriptionsByKey = new Map<string, ScopeSubscription>();
   private readonly retryTimer = new BackoffTimer(MAX_RETRY_DELAY_MS, () => void this.reconnect());
+  private connectTimer: ReturnType<typeof setTimeout> | undefined;
   private unsubscribeFromStore: Unsubscribe | null = null;
   /** The server time at which the current connection started; null while disconnected. */
   private connectedAtMs: number | null = null;
@@ -65,6 +69,7 @@ export class SyncEngine {
       await remote.resetConnection();
       if (generation !== this.generation) return;
       this.connectedAtMs = serverTimeMs;
+      this.connectTimer = setTimeout(() => this.handleConnectTimeout(), CONNECT_TIMEOUT_MS);
       await this.reconcileScopes();
     } catch (error) {
       if (generation === this.generation) this.handleFailure(error);
@@ -85,6 +90,7 @@ export class SyncEngine {
   }
 
   private disconnect(): void {
+    clearTimeout(this.connectTimer);
     this.generation += 1;
     this.connectedAtMs = null;
     this.replaceSubscriptions([]);
@@ -134,9 +140,14 @@ export class SyncEngine {
     const failedSubscription = subscriptions.find(({ state }) => state === 'failed');
     if (failedSubscription) return this.handleFailure(failedSubscription.error);
     if (subscriptions.every(({ state }) => state === 'live')) {
+      clearTimeout(this.connectTimer);
       this.retryTimer.reset();
       this.status.markLive();
     }
+  }
+
+  private handleConnectTimeout(): void {
+    if (this.status.get().state === 'connecting') this.status.markStale('unreachable');
   }
 
   private handleFailure(error: unknown): void {

@@ -35,7 +35,7 @@ export interface RemoteSource {
     scope: SyncScope,
     request: PageRequest,
   ): Promise<{ documents: StoredDocument[]; hasMore: boolean }>;
-  /** Reports the documents updated after `sinceMs`, then each change. */
+  /** Reports the documents updated after `sinceMs`, then each change. A lost connection is an error. */
   watchChanges(scope: SyncScope, sinceMs: number, observer: SnapshotObserver): Unsubscribe;
   /** Reports the whole scope, again after each change. */
   watchAll(scope: SyncScope, observer: SnapshotObserver): Unsubscribe;

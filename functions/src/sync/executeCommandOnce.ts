@@ -46,16 +46,18 @@ export function executeCommandOnce(
   });
 }
 
+/** Reads in parallel: a repeat that outlasts the phone's timeout would block its outbox for good. */
 async function readDocuments(
   transaction: ServerTransaction,
   references: DocumentReference[],
 ): Promise<CollectionDocument[]> {
-  const documents: CollectionDocument[] = [];
-  for (const reference of references) {
-    const document = await transaction.readStored(reference);
-    if (document) documents.push({ collection: reference.collection, document });
-  }
-  return documents;
+  const results = await Promise.all(
+    references.map(async (reference) => {
+      const document = await transaction.readStored(reference);
+      return document && { collection: reference.collection, document };
+    }),
+  );
+  return results.filter((result) => result !== null);
 }
 
 async function filterReadable(
