@@ -7,7 +7,11 @@ import { showErrorToast } from '@/components/session/errorText';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import type { Attachment } from '@/domain/collections/media';
 import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
-import { attachmentDraftQuery, updateAttachmentDraft } from '@/services/media/attachmentDrafts';
+import {
+  appendAttachment,
+  attachmentDraftQuery,
+  updateAttachmentDraft,
+} from '@/services/media/attachmentDrafts';
 import { AttachmentStrip } from './AttachmentStrip';
 import { FileSourceSheet } from './FileSourceSheet';
 import { useFilePicker } from './useFilePicker';
@@ -22,7 +26,7 @@ export interface AttachmentDraft {
   onAttach(): void;
   /** Call after the command that carries `attachments` has been queued. */
   clear(): Promise<void>;
-  /** Puts the attachments of an unsent message back, for editing. */
+  /** Puts the attachments of an unsent message back, for editing. Keeps them all, even past the limit. */
   restore(attachments: Attachment[]): Promise<void>;
 }
 
@@ -38,15 +42,15 @@ export function useAttachments(
   const remainingCount = MAX_ATTACHMENT_COUNT - attachments.length;
   const picker = useFilePicker({
     maxCount: remainingCount,
-    saveAttachment: (attachment) => addAttachments([attachment]),
+    saveAttachment: addAttachment,
   });
 
   function updateDraft(update: (current: Attachment[]) => Attachment[]): Promise<void> {
     return updateAttachmentDraft(store, draftKey, update).catch(showErrorToast);
   }
 
-  function addAttachments(addedAttachments: Attachment[]): Promise<void> {
-    return updateDraft((current) => [...current, ...addedAttachments]);
+  function addAttachment(attachment: Attachment): Promise<void> {
+    return updateDraft((current) => appendAttachment(current, attachment));
   }
 
   // A photo from the camera exists nowhere else, so its removal can be undone.
@@ -54,7 +58,7 @@ export function useAttachments(
     await updateDraft((current) => current.filter(({ id }) => id !== attachment.id));
     showToast({
       message: t('attach.removed'),
-      action: { label: t('common:actions.undo'), onPress: () => addAttachments([attachment]) },
+      action: { label: t('common:actions.undo'), onPress: () => addAttachment(attachment) },
     });
   }
 
@@ -86,6 +90,6 @@ export function useAttachments(
       else if (!picker.isPreparing) setIsSheetVisible(true);
     },
     clear: () => updateDraft(() => []),
-    restore: addAttachments,
+    restore: (restored) => updateDraft((current) => [...current, ...restored]),
   };
 }

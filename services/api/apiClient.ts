@@ -2,6 +2,9 @@ import type { z } from 'zod';
 import { DomainError } from '@/domain/errors';
 import type { ApiRequest } from '@/domain/requests/defineRequest';
 
+/** SQLite and the Android and iOS file systems report a full disk only in the error message. */
+const DISK_FULL_PATTERN = /disk is full|no space left|out of space|enough space/i;
+
 export interface ApiClient {
   /** Rejects with a `DomainError` (refused), a `ServerError` or an `UnreachableError`. */
   send<Input extends z.ZodType, Output extends z.ZodType>(
@@ -25,8 +28,7 @@ export function getErrorCode(error: unknown): string {
   if (error instanceof DomainError) return error.code;
   if (error instanceof UnreachableError) return 'unreachable';
   if (error instanceof ServerError) return 'server_error';
-  // expo-sqlite reports SQLITE_FULL only in the message.
-  if (error instanceof Error && error.message.includes('disk is full')) return 'storage_full';
+  if (error instanceof Error && DISK_FULL_PATTERN.test(error.message)) return 'storage_full';
   return 'unknown';
 }
 

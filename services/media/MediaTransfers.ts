@@ -2,10 +2,19 @@ import type { Media } from '@/domain/collections/media';
 import { DomainError } from '@/domain/errors';
 import type { MediaParent } from '@/domain/media/mediaParents';
 import { completeUpload, getDownloadUrl, startUpload } from '@/domain/requests/media';
-import { ServerError, UnreachableError, type ApiClient } from '@/services/api/apiClient';
+import { MINUTE_MS } from '@/domain/time';
+import {
+  ServerError,
+  UnreachableError,
+  getErrorCode,
+  type ApiClient,
+} from '@/services/api/apiClient';
 import { Emitter } from '@/services/common/Emitter';
 import type { LocalMediaFiles } from './LocalMediaFiles';
 import type { MediaDevices, TransferOptions } from './mediaDevices';
+
+/** A connection can die without an error, so a transfer is aborted after this long without progress. */
+export const TRANSFER_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 interface ActiveTransfer {
   controller: AbortController;
@@ -38,7 +47,7 @@ export class MediaTransfers {
         if (!uri) throw new DomainError('upload_missing', `No local file for ${media.url}`);
         const status = await this.devices
           .uploadFile(uri, upload_url, options)
-          .catch(throwUnreachable);
+          .catch(throwTransferError);
         if (status >= 300) throw new ServerError(`Upload of ${media.url} returned HTTP ${status}`);
       }
       await this.api.send(completeUpload, media);
@@ -49,7 +58,7 @@ export class MediaTransfers {
   downloadMedia(media: Media, parent: MediaParent): Promise<string> {
     return this.trackTransfer(media, async (options) => {
       const { download_url } = await this.api.send(getDownloadUrl, { parent, media_id: media.id });
-      const uri = await this.devices.downloadFile(download_url, options).catch(throwUnreachable);
+      const uri = await this.devices.downloadFile(download_url, options).catch(throwTransferError);
       return this.files.storeCachedFile(uri, media);
     });
   }
@@ -65,7 +74,10 @@ export class MediaTransfers {
     run: (options: TransferOptions) => Promise<Result>,
   ): Promise<Result> {
     const transfer = { controller: new AbortController(), progress: 0 };
+    let idleTimer: ReturnType<typeof setTimeout> | undefined;
     const onProgress = (transferredBytes: number): void => {
+      clearTimeout(idleTimer);
+      idleTimer = setTimeout(() => transfer.controller.abort(), TRANSFER_IDLE_TIMEOUT_MS);
       transfer.progress = Math.floor((100 * transferredBytes) / (media.size_bytes || 1)) / 100;
       this.progressChanges.emit();
     };
@@ -74,12 +86,14 @@ export class MediaTransfers {
     try {
       return await run({ signal: transfer.controller.signal, onProgress });
     } finally {
+      clearTimeout(idleTimer);
       this.transfersByKey.delete(media.url);
       this.progressChanges.emit();
     }
   }
 }
 
-function throwUnreachable(cause: unknown): never {
+function throwTransferError(cause: unknown): never {
+  if (getErrorCode(cause) === 'storage_full') throw cause;
   throw new UnreachableError('The transfer to or from the object storage failed', { cause });
 }

@@ -1,4 +1,6 @@
 import type { Attachment } from '@/domain/collections/media';
+import { DomainError } from '@/domain/errors';
+import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
 import type { LocalStore } from '@/services/store/LocalStore';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
@@ -21,6 +23,17 @@ export function updateAttachmentDraft(
     const attachments = update(await readDraft(writer, draftKey));
     await writer.setLocalValue(KEY_PREFIX + draftKey, attachments.length > 0 ? attachments : null);
   });
+}
+
+/** Refuses with `too_many_attachments` if the draft is full. */
+export function appendAttachment(attachments: Attachment[], attachment: Attachment): Attachment[] {
+  if (attachments.length >= MAX_ATTACHMENT_COUNT) {
+    throw new DomainError(
+      'too_many_attachments',
+      `A draft holds at most ${MAX_ATTACHMENT_COUNT} attachments`,
+    );
+  }
+  return [...attachments, attachment];
 }
 
 export async function listDraftAttachments(store: StoreReader): Promise<Attachment[]> {

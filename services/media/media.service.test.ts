@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { buildTestCompany } from '@/dev/seed/company';
 import { getLineAssignmentId } from '@/domain/collections/lines';
 import { addFile } from '@/domain/commands/files/addFile';
-import { MAX_FILE_SIZE_BYTES, MAX_IMAGE_SIZE_BYTES } from '@/domain/media/attachments';
+import {
+  MAX_ATTACHMENT_COUNT,
+  MAX_FILE_SIZE_BYTES,
+  MAX_IMAGE_SIZE_BYTES,
+} from '@/domain/media/attachments';
+import { getErrorCode } from '@/services/api/apiClient';
 import { waitForValue } from '@/services/common/waitForValue';
 import { discardUnsentFile } from '@/services/files/discardUnsentFile';
 import { filesQuery } from '@/services/files/files.queries';
@@ -15,7 +20,8 @@ import {
   buildAttachment,
 } from '@/tests/support/media/mediaFixtures';
 import { waitUntil } from '@/tests/support/waitUntil';
-import { updateAttachmentDraft } from './attachmentDrafts';
+import { TRANSFER_IDLE_TIMEOUT_MS } from './MediaTransfers';
+import { appendAttachment, updateAttachmentDraft } from './attachmentDrafts';
 import { createMediaService } from './media.service';
 
 let phone, card, devices, service;
@@ -33,6 +39,8 @@ beforeEach(async () => {
   devices = new InMemoryMediaDevices();
   await startService();
 });
+
+afterEach(() => jest.useRealTimers());
 
 async function startService() {
   const { account, store, backend } = phone;
@@ -86,6 +94,22 @@ describe('importing', () => {
 
   test('an empty file is refused', async () => {
     await expect(importFile('', 'application/pdf')).rejects.toMatchObject({ code: 'file_empty' });
+  });
+
+  test('a full draft refuses another attachment', () => {
+    const attachment = buildAttachment(PDF_BYTES, 'application/pdf');
+    const fullDraft = Array(MAX_ATTACHMENT_COUNT).fill(attachment);
+
+    expect(() => appendAttachment(fullDraft, attachment)).toThrow('at most 5 attachments');
+  });
+
+  test.each([
+    'write failed: ENOSPC (No space left on device)',
+    'The file couldn’t be saved because there isn’t enough space.',
+  ])('fault: resizing a photo that fails with "%s" reports a full disk', async (message) => {
+    devices.resizePhoto = () => Promise.reject(new Error(message));
+
+    expect(await importFile('photo', 'image/jpeg').catch(getErrorCode)).toBe('storage_full');
   });
 
   test('the file of a draft survives a restart', async () => {
@@ -142,6 +166,21 @@ describe('uploading', () => {
     expect(await phone.listOutboxEntries()).toMatchObject([
       { status: 'pending', attempt_count: 0 },
     ]);
+  });
+
+  test('fault: an upload that stalls without an error is started again', async () => {
+    jest.useFakeTimers();
+    jest
+      .spyOn(devices, 'uploadFile')
+      .mockImplementationOnce(
+        (_uri, _url, { signal }) =>
+          new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+      );
+    await importFile('quote', 'application/pdf');
+
+    await jest.advanceTimersByTimeAsync(2 * TRANSFER_IDLE_TIMEOUT_MS);
+
+    expect(phone.backend.list('files')).toHaveLength(1);
   });
 
   test('fault: a file that the storage refuses three times is listed as failed and kept', async () => {

@@ -2,6 +2,7 @@ import { attachmentSchema, type Attachment } from '@/domain/collections/media';
 import { DomainError } from '@/domain/errors';
 import { assertSizeAllowed } from '@/domain/media/attachments';
 import { getMediaType, getSafeFileName, parseMime } from '@/domain/media/mediaTypes';
+import { getErrorCode } from '@/services/api/apiClient';
 import { logError } from '@/services/common/logError';
 import type { MediaDevices, PickedFile } from './mediaDevices';
 
@@ -42,5 +43,6 @@ export async function prepareAttachment(
 }
 
 function refusePhoto(cause: unknown): never {
+  if (getErrorCode(cause) === 'storage_full') throw cause;
   throw new DomainError('image_unreadable', `The picked image cannot be decoded: ${cause}`);
 }

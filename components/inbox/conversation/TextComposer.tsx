@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } fr
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Composer } from '@/components/common/messaging/Composer';
+import { showToast } from '@/components/common/overlays/toast';
 import { playHaptic } from '@/components/common/theme/haptics';
 import { useAttachments } from '@/components/media/useAttachments';
 import { useCommand } from '@/components/session/useCommand';
@@ -10,6 +11,7 @@ import { useFormatters } from '@/components/session/useFormatters';
 import type { Attachment } from '@/domain/collections/media';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import type { PhoneLine } from '@/domain/documents';
+import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
 import { getFirstName } from '@/domain/names';
 import { MESSAGE_MAX_LENGTH } from '@/domain/texting/queueOutboundMessage';
 import { translateErrorCode } from '@/i18n/lookups';
@@ -68,6 +70,9 @@ export function TextComposer({
   async function sendText(): Promise<void> {
     // A double tap can arrive before the next render.
     if (isSendingRef.current) return;
+    if (media.attachments.length > MAX_ATTACHMENT_COUNT) {
+      return showToast({ tone: 'danger', message: translateErrorCode('too_many_attachments') });
+    }
     isSendingRef.current = true;
     const input = { line_id: line.id, number, body, attachments: media.attachments };
     const queueing = queueMessage(input);
