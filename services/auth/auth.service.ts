@@ -21,11 +21,13 @@ export class AuthService {
   readonly session = new ObservableValue<Session | null>(null);
   private readonly transitions = new SerialQueue();
   private readonly signOutTasks: (() => Promise<void>)[] = [];
+  private isSigningOut = false;
 
   constructor(private readonly dependencies: SessionDependencies) {
-    dependencies.backend.onSessionError(
-      (errorCode) => void this.endSession(errorCode).catch(logError),
-    );
+    dependencies.backend.onSessionError((errorCode) => {
+      // An expiry would keep the database that the sign-out is about to erase.
+      if (!this.isSigningOut) this.endSession(errorCode).catch(logError);
+    });
     dependencies.devices.isForeground.subscribe(() => void this.restoreSession());
   }
 
@@ -59,7 +61,9 @@ export class AuthService {
 
   /** Removes the user's data from the phone, unsent work included. */
   async signOut(): Promise<void> {
+    this.isSigningOut = true;
     await Promise.all(this.signOutTasks.map((task) => task().catch(logError)));
+    this.isSigningOut = false;
     await this.endSession(null);
   }
 
