@@ -1,9 +1,10 @@
 import { COLLECTION_NAMES, getCollection, type CollectionName } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
+import { StoreWriter } from './StoreWriter';
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
 
 /** Entry N upgrades format version N to N + 1. Append new entries; never edit a released one. */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `CREATE TABLE server_documents (
      collection TEXT NOT NULL,
      id TEXT NOT NULL,
@@ -43,20 +44,36 @@ const MIGRATIONS = [
 ];
 
 /** Upgrades the stored format, then creates any collection table or index that is missing. */
-export async function migrateDatabase(database: SqlDatabase): Promise<void> {
+export async function migrateDatabase(
+  database: SqlDatabase,
+  migrations = MIGRATIONS,
+): Promise<void> {
   const [row] = await database.query<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
-  if (storedVersion > MIGRATIONS.length) {
+  if (storedVersion > migrations.length) {
     throw new DomainError(
       'unsupported',
-      `Database format version is ${storedVersion}, expected at most ${MIGRATIONS.length}`,
+      `Database format version is ${storedVersion}, expected at most ${migrations.length}`,
     );
   }
-  const upgradeStatements = MIGRATIONS.map(
-    (script, index) => `${script} PRAGMA user_version = ${index + 1};`,
-  ).slice(storedVersion);
+  const upgradeStatements = migrations
+    .map((script, index) => `${script} PRAGMA user_version = ${index + 1};`)
+    .slice(storedVersion);
   const script = [...upgradeStatements, ...COLLECTION_NAMES.flatMap(getTableStatements)].join('\n');
-  await runInTransaction(database, () => database.execute(script));
+  await runInTransaction(database, async () => {
+    await database.execute(script);
+    if (upgradeStatements.length > 0) await rebuildAllRows(new StoreWriter(database));
+  });
+}
+
+/** Rows hold the defaults and search text of the release that stored them. */
+async function rebuildAllRows(store: StoreWriter): Promise<void> {
+  store.invalidateRows(
+    await store.query(
+      'SELECT collection, id FROM server_documents UNION SELECT collection, id FROM patches',
+    ),
+  );
+  await store.rebuildInvalidRows();
 }
 
 function getTableStatements(name: CollectionName): string[] {

@@ -23,7 +23,7 @@ export class TestPhone {
   store!: LocalStore;
   outbox!: Outbox;
   sync!: SyncEngine;
-  private readonly files = new TestDatabaseFiles();
+  readonly files = new TestDatabaseFiles();
 
   constructor(
     readonly company: Company,
@@ -81,6 +81,10 @@ export class TestPhone {
   /** Returns the visible documents, oldest first. */
   list<Name extends CollectionName>(collection: Name) {
     return this.store.read((store) => store.list(collection, `ORDER BY data ->> 'created_at'`));
+  }
+
+  exportDatabase() {
+    return this.files.databasesByName.get(FILE_NAME).export();
   }
 
   listOutboxEntries() {

@@ -13,6 +13,10 @@ export class TestDatabaseFiles implements DatabaseFiles {
     return createConnection(database);
   }
 
+  async importFile(fileName: string, content: Uint8Array) {
+    this.databasesByName.set(fileName, new (await sqlJs).Database(content));
+  }
+
   async delete(fileName: string) {
     this.databasesByName.get(fileName)?.close();
     this.databasesByName.delete(fileName);
