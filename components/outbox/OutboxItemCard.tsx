@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,9 +7,9 @@ import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
-import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useSession } from '@/components/session/contexts';
+import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
@@ -41,11 +40,6 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
     if (isConfirmed) await outbox.discard(item.id).catch(showErrorToast);
   }
 
-  async function copyText(): Promise<void> {
-    await setStringAsync(item.userText);
-    showToast({ message: t('common:copied') });
-  }
-
   return (
     <SurfaceCard className="gap-3 p-4">
       <View className="flex-row items-center gap-3">
@@ -57,7 +51,11 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
           </AppText>
         </View>
         {item.userText !== '' && (
-          <IconButton icon="copy-outline" label={t('copyText')} onPress={copyText} />
+          <IconButton
+            icon="copy-outline"
+            label={t('copyText')}
+            onPress={() => copyText(item.userText)}
+          />
         )}
       </View>
       {item.userText !== '' && (

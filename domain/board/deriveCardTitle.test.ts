@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { deriveCardTitle } from './deriveCardTitle';
 
 test.each([
@@ -11,4 +12,17 @@ test.each([
 
 test('deriveCardTitle shortens a long sentence', () => {
   expect(deriveCardTitle('word '.repeat(100)).length).toBeLessThanOrEqual(80);
+});
+
+test('any description gives one line of at most 80 characters', () => {
+  const description = fc
+    .array(fc.string({ unit: 'grapheme', size: 'medium' }))
+    .map((lines) => lines.join('\n'));
+
+  fc.assert(
+    fc.property(description, (text) => {
+      expect(deriveCardTitle(text)).toMatch(/^.{0,80}$/u);
+    }),
+    { seed: 1 },
+  );
 });

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { EMPTY_DETAILS } from './customerDetails';
 import {
   BLANK_SITE,
@@ -49,4 +50,13 @@ test.each([
   ['7-Eleven', { name: '7-Eleven', phone: '' }],
 ])('parseNameOrPhone assigns %j to its field', (text, expectedValues) => {
   expect(parseNameOrPhone(text)).toEqual(expectedValues);
+});
+
+test('parseNameOrPhone keeps any text whole in one field', () => {
+  fc.assert(
+    fc.property(fc.oneof(fc.string(), fc.stringMatching(/^[\d ()+-]+$/)), (text) => {
+      expect(Object.values(parseNameOrPhone(text)).sort()).toEqual(['', text]);
+    }),
+    { seed: 1 },
+  );
 });
