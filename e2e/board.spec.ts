@@ -3,12 +3,12 @@ import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { seedCard } from '@/tests/support/boardFixtures';
+import { openCreateAction } from './support/actions';
 import {
   dragOverNextColumn,
   getColumnCards,
   moveCardWithSheet,
   openBoardCard,
-  openCreateAction,
   startCardDrag,
 } from './support/board';
 import { expect, test } from './support/fixtures';

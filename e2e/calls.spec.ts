@@ -4,14 +4,15 @@ import { addCustomer } from '@/dev/seed/company';
 import { formatPhoneNumber } from '@/domain/phone';
 import { queryDocuments } from '@/functions/src/core/documentReads';
 import { PHONE_TONE_HZ } from '@/tests/interop/tones';
+import { seedCard } from '@/tests/support/boardFixtures';
 import {
   expectTwoWayAudio,
-  listCalls,
   measureReceivedTone,
   pressButton,
   replaceMicrophone,
   test,
 } from './support/calls';
+import { listDocuments } from './support/documents';
 
 const DANA = { name: 'Dana Whitfield', phone: '+15125550142' };
 
@@ -102,11 +103,23 @@ test('an outgoing call shows the business number and carries audio and digits', 
   await phone.tap('Hang up');
 
   await expect
-    .poll(() => listCalls(server, company))
+    .poll(() => listDocuments(server, company, 'calls'))
     .toMatchObject([{ direction: 'out', status: 'answered', phase: 'ended' }]);
 });
 
-test('a held call is silent, and a transfer connects the teammate', async ({
+test('a held call is silent', async ({ company, openRingingPhone, openCustomerPhone }) => {
+  const maya = await openRingingPhone(company.users.maya);
+  const customer = await openCustomerPhone(DANA.phone);
+  await pressButton(customer, 'Call');
+  await maya.tap('Answer');
+  await expectTwoWayAudio(maya, customer);
+
+  await maya.page.getByRole('switch', { name: 'Hold' }).click();
+
+  await expect.poll(() => measureReceivedTone(customer)).toBe(0);
+});
+
+test('a transfer connects a held call to the teammate', async ({
   company,
   openRingingPhone,
   openCustomerPhone,
@@ -134,13 +147,10 @@ test('the note after a call is saved to the caller’s open card', async ({
   openRingingPhone,
   openCustomerPhone,
 }) => {
-  const card = company.seed.add('cards', {
+  const card = seedCard(company, {
     owner_id: company.users.grace.id,
-    board_id: company.sales.board.id,
-    stage_id: company.sales.stages[0].id,
     customer_id: addCustomer(company.seed, DANA).id,
     title: 'Water heater replacement',
-    stage_entered_at: Date.now(),
   });
   const phone = await openRingingPhone(company.users.maya);
   const customer = await openCustomerPhone(DANA.phone);

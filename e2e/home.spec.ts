@@ -2,24 +2,14 @@ import { addCustomer, type Company } from '@/dev/seed/company';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { getDocument } from '@/functions/src/core/documentReads';
-import type { Phone } from './support/Phone';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { startCountingTaps } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const TILE_LABELS = ['New leads', 'Sales board', 'Reviews to handle', 'Missing outcomes'];
 
 function addDana({ seed }: Company) {
   return addCustomer(seed, { name: 'Dana Whitfield', phone: '+13035550142' });
-}
-
-/** Returns how many taps the page received while `performTaps` ran. */
-async function countTaps({ page }: Phone, performTaps: () => Promise<void>) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerdown', () => (state.tapCount += 1), true);
-    return state;
-  });
-  await performTaps();
-  return counter.evaluate((state) => state.tapCount);
 }
 
 test('acceptance 1: a fresh organisation shows 0 on every tile and an empty Inbox', async ({
@@ -45,13 +35,12 @@ test('acceptance 8: an ended visit is on Home and in My tasks until three taps r
   await expect(phone.getButton('Missing outcomes: 1')).toBeVisible();
   await phone.openTab('My tasks');
 
-  const tapCount = await countTaps(phone, async () => {
-    await phone.tap('Record outcome: Visit with Dana Whitfield');
-    await phone.page.getByRole('radio', { name: /^Won/ }).click();
-    await phone.tap('Save outcome');
-  });
+  const getTapCount = await startCountingTaps(phone);
+  await phone.tap('Record outcome: Visit with Dana Whitfield');
+  await phone.page.getByRole('radio', { name: /^Won/ }).click();
+  await phone.tap('Save outcome');
 
-  expect(tapCount).toBe(3);
+  expect(await getTapCount()).toBe(3);
   await expect(phone.getText('You’re all caught up')).toBeVisible();
   await phone.openTab('Home');
   await expect(phone.getButton('Missing outcomes: 0')).toBeVisible();
@@ -66,12 +55,10 @@ test('each tile equals the length of the list that it opens', async ({ company, 
   const [leadStage, secondStage] = sales.stages;
   const wonStage = sales.stages.find(({ kind }) => kind === 'won');
   for (const stage of [leadStage, leadStage, leadStage, secondStage, wonStage]) {
-    seed.add('cards', {
+    seedCard(company, {
       owner_id: users.grace.id,
-      board_id: sales.board.id,
       stage_id: stage.id,
       title: `Job that is ${stage.kind}`,
-      stage_entered_at: Date.now(),
     });
   }
   for (const handled of [false, true]) {
@@ -105,12 +92,11 @@ test('one tap on Home returns a missed call', async ({ company, openPhone }) => 
   });
   const phone = await openPhone(company.users.maya);
 
-  const tapCount = await countTaps(phone, async () => {
-    await phone.tap('Call Dana Whitfield');
-    await expect(phone.getButton('Hang up')).toBeVisible();
-  });
+  const getTapCount = await startCountingTaps(phone);
+  await phone.tap('Call Dana Whitfield');
+  await expect(phone.getButton('Hang up')).toBeVisible();
 
-  expect(tapCount).toBe(1);
+  expect(await getTapCount()).toBe(1);
 });
 
 test('a to-do added offline survives a restart, and ticking it can be undone', async ({

@@ -3,11 +3,12 @@ import sharp from 'sharp';
 import { uploadSamplePhoto } from '@/dev/seed/sampleMedia';
 import { getLineAssignmentId } from '@/domain/collections/lines';
 import { MAX_FILE_SIZE_BYTES } from '@/domain/media/attachments';
-import { queryDocuments } from '@/functions/src/core/documentReads';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { getObject } from '@/functions/src/storage/objectStorage';
-import { addTestCard, createNoisePhoto, createVideo } from '@/tests/support/media/mediaFixtures';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { createNoisePhoto, createVideo } from '@/tests/support/media/mediaFixtures';
 import { CustomerPhone } from './support/CustomerPhone';
+import { listDocuments } from './support/documents';
 import { expect, test } from './support/fixtures';
 import {
   addMainLineConversation,
@@ -17,12 +18,6 @@ import {
   pickFiles,
 } from './support/media';
 
-function listDocuments(server, company, collection) {
-  return queryDocuments(server, collection, (query) =>
-    query.where('org_id', '==', company.organisation.id),
-  );
-}
-
 test('a 50 MB video whose upload a restart interrupts arrives intact', async ({
   company,
   openPhone,
@@ -31,7 +26,7 @@ test('a 50 MB video whose upload a restart interrupts arrives intact', async ({
   const video = createVideo(MAX_FILE_SIZE_BYTES);
   const videoPath = test.info().outputPath('walkthrough.mp4');
   await writeFile(videoPath, video);
-  const filesPath = `/cards/${addTestCard(company).id}?tab=files`;
+  const filesPath = `/cards/${seedCard(company).id}?tab=files`;
   const phone = await openPhone(company.users.maya);
   await phone.restart(filesPath);
   const removeSpeedLimit = await limitUploadSpeed(phone);

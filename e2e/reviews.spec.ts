@@ -22,7 +22,7 @@ test('a review left without JavaScript reaches the team and is handled', async (
   await phone.tap('Ask for a review');
   await phone.tap('Send text');
 
-  const wes = await openCustomerBrowser(browser, await waitForTextedLink(server, seed.orgId));
+  const wes = await openCustomerBrowser(browser, await waitForTextedLink(server, company));
   await wes.page.getByRole('radio', { name: '2 out of 5 stars' }).check();
   await wes.page.getByLabel('Tell us more').fill('Came <b>late</b>');
   await wes.tap('Send review');

@@ -3,20 +3,19 @@ import { addConversation } from '@/dev/seed/conversations';
 import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { HOUR_MS, addDays, getDay } from '@/domain/time';
 import { CustomerPhone } from './support/CustomerPhone';
+import { chooseOption, startCountingTaps } from './support/actions';
+import { listDocuments } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { openConversation } from './support/texting';
 import {
   addTodayVisit,
-  chooseOption,
   getMiddayTimezone,
   getStops,
   getTodayInstant,
-  listServerVisits,
   pickDay,
   pickStartTime,
   recordStopOutcome,
   showTeammateDay,
-  startCountingTaps,
 } from './support/visits';
 
 const { dana, harold, priya } = SAMPLE_CUSTOMERS;
@@ -73,7 +72,7 @@ test('acceptance 11: cancelling a visit without a reason is blocked with a messa
   await phone.tap('Cancel this visit');
 
   await expect(phone.getText('Give a reason to cancel this visit.')).toBeVisible();
-  expect(await listServerVisits(server, company)).toMatchObject([{ status: 'scheduled' }]);
+  expect(await listDocuments(server, company, 'visits')).toMatchObject([{ status: 'scheduled' }]);
 });
 
 test('"On my way" from Home takes two taps and names the arrival time', async ({
@@ -146,7 +145,7 @@ test('a phone in Tokyo books and shows 09:00 in New York, past a clock change', 
   await expect(getStops(phone)).toHaveText([/9:00–10:00 AM/]);
   await expect(phone.getText(/^Times in E[SD]T$/).first()).toBeVisible();
   await expect
-    .poll(() => listServerVisits(server, company))
+    .poll(() => listDocuments(server, company, 'visits'))
     .toMatchObject([{ start: Date.parse(`${day}T${utcTime}Z`) }]);
 });
 
@@ -174,7 +173,9 @@ test('a day of visits moves to a teammate’s tomorrow after an overlap is confi
 
   await expect
     .poll(async () =>
-      (await listServerVisits(server, company)).sort((left, right) => left.start - right.start),
+      (await listDocuments(server, company, 'visits')).sort(
+        (left, right) => left.start - right.start,
+      ),
     )
     .toMatchObject(
       [14, 14, 16].map((hour) => ({ assignee_id: dev.id, start: getTomorrowInstant(hour) })),
@@ -204,7 +205,7 @@ test('an outcome that is queued while the office cancels the visit is shown with
   await chooseOption(office, 'Customer cancelled');
   await office.tap('Cancel this visit');
   await expect
-    .poll(() => listServerVisits(server, company))
+    .poll(() => listDocuments(server, company, 'visits'))
     .toMatchObject([{ status: 'cancelled' }]);
   await technician.setOffline(false);
 
@@ -218,7 +219,7 @@ test('an outcome that is queued while the office cancels the visit is shown with
     await technician.tap(/Customer cancelled/);
     await technician.tap('Record it anyway');
     await expect
-      .poll(() => listServerVisits(server, company))
+      .poll(() => listDocuments(server, company, 'visits'))
       .toMatchObject([{ outcome: 'won', outcome_note: note }]);
   });
 });

@@ -1,12 +1,8 @@
 import { addSampleData } from '@/dev/seed/addSampleData';
 import { addCustomer } from '@/dev/seed/company';
 import { DAY_MS } from '@/domain/time';
-import {
-  dragOverNextColumn,
-  moveCardWithSheet,
-  openBoardCard,
-  openCreateAction,
-} from '@/e2e/support/board';
+import { openCreateAction } from '@/e2e/support/actions';
+import { dragOverNextColumn, moveCardWithSheet, openBoardCard } from '@/e2e/support/board';
 import { test } from '@/e2e/support/fixtures';
 import { seedCard } from '@/tests/support/boardFixtures';
 import { captureQueryStates, captureScreen } from './captureScreen';

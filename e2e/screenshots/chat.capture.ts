@@ -1,7 +1,7 @@
 import { addSampleData } from '@/dev/seed/addSampleData';
 import type { Phone } from '@/e2e/support/Phone';
+import { listDocuments } from '@/e2e/support/documents';
 import { expect, test } from '@/e2e/support/fixtures';
-import { queryDocuments } from '@/functions/src/core/documentReads';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const LONG_PRESS = { delay: 600 };
@@ -72,11 +72,7 @@ test('a new group with long names', async ({ company, server, openPhone }) => {
   await phone.tap('Save');
 
   await expect
-    .poll(() =>
-      queryDocuments(server, 'team_chats', (query) =>
-        query.where('org_id', '==', company.organisation.id),
-      ),
-    )
+    .poll(() => listDocuments(server, company, 'team_chats'))
     .toMatchObject([{ name: 'On call' }]);
   await phone.tap('Back');
   await phone.page.route('**/api', (route) =>

@@ -3,12 +3,8 @@ import { getSampleCardId } from '@/dev/seed/sampleCompany';
 import { MEGABYTE } from '@/domain/media/attachments';
 import { expect, test } from '@/e2e/support/fixtures';
 import { createPhotoFile, denyPermission, limitUploadSpeed, pickFiles } from '@/e2e/support/media';
-import {
-  PDF_BYTES,
-  addTestCard,
-  addTestVisit,
-  createVideo,
-} from '@/tests/support/media/mediaFixtures';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { PDF_BYTES, addTestVisit, createVideo } from '@/tests/support/media/mediaFixtures';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const LONG_NAME = 'Walkthrough of the crawl space and the north-side supply lines.mp4';
@@ -30,7 +26,7 @@ test('the Files tab', async ({ company, openPhone, server }) => {
 });
 
 test('the states of the Files tab', async ({ company, openPhone }) => {
-  const card = addTestCard(company);
+  const card = seedCard(company);
   const phone = await openPhone(company.users.maya);
   await phone.restart(`/cards/${card.id}`);
   await phone.getTab('Files').waitFor();

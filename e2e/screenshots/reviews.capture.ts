@@ -57,7 +57,7 @@ test('review request and page', async ({ browser, company, openPhone, server }) 
   await phone.getText('Review requested').waitFor();
   await captureScreen(phone, 'review-requested');
 
-  const link = await waitForTextedLink(server, seed.orgId);
+  const link = await waitForTextedLink(server, company);
   const imani = await openCustomerBrowser(browser, link);
   await imani.page.getByRole('radio', { name: '4 out of 5 stars' }).check();
   await captureScreen(imani, 'review-page');

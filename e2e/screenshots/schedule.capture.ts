@@ -2,10 +2,10 @@ import { addSampleData } from '@/dev/seed/addSampleData';
 import { addCustomer } from '@/dev/seed/company';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { HOUR_MS } from '@/domain/time';
+import { chooseOption } from '@/e2e/support/actions';
 import { test } from '@/e2e/support/fixtures';
 import {
   addTodayVisit,
-  chooseOption,
   getMiddayTimezone,
   getStops,
   getTodayInstant,

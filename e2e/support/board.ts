@@ -32,8 +32,3 @@ export async function openBoardCard(phone: Phone, title: string) {
   await phone.page.getByTestId('board-card').getByText(title).click();
   await phone.getTab('History').waitFor();
 }
-
-export async function openCreateAction(phone: Phone, label: string) {
-  await phone.tap('Create');
-  await phone.page.getByRole('dialog').getByText(label, { exact: true }).click();
-}

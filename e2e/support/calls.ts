@@ -1,12 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { readDevAddresses } from '@/dev/addresses';
-import type { Company } from '@/dev/seed/company';
 import type { User } from '@/domain/documents';
-import { queryDocuments } from '@/functions/src/core/documentReads';
-import type { Server } from '@/functions/src/core/server';
 import { CUSTOMER_TONE_HZ, PHONE_TONE_HZ, measureFrequency } from '@/tests/interop/tones';
-import { test as baseTest } from './fixtures';
 import type { Phone } from './Phone';
+import { test as baseTest } from './fixtures';
+import { waitForDevice } from './pushes';
 
 const { standInsUrl } = readDevAddresses();
 
@@ -22,9 +20,7 @@ export const test = baseTest.extend<CallFixtures>({
     provide(async (user) => {
       const phone = await openPhone(user);
       await replaceMicrophone(phone.page, PHONE_TONE_HZ);
-      const listDevices = () =>
-        queryDocuments(server, 'devices', (query) => query.where('user_id', '==', user.id));
-      await expect.poll(listDevices).not.toEqual([]);
+      await waitForDevice(server, user);
       return phone;
     }),
 
@@ -44,10 +40,6 @@ export const test = baseTest.extend<CallFixtures>({
 
 export function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).click();
-}
-
-export function listCalls(server: Server, { organisation }: Company) {
-  return queryDocuments(server, 'calls', (query) => query.where('org_id', '==', organisation.id));
 }
 
 export function replaceMicrophone(page: Page, toneHz: number) {

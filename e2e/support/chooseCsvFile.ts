@@ -1,9 +1,8 @@
 import type { Phone } from './Phone';
+import { pickFiles } from './media';
 
 export async function chooseCsvFile(phone: Phone, text: string, name = 'customers.csv') {
-  const [chooser] = await Promise.all([
-    phone.page.waitForEvent('filechooser'),
-    phone.tap('Choose a CSV file'),
+  await pickFiles(phone, 'Choose a CSV file', [
+    { name, mimeType: 'text/csv', buffer: Buffer.from(text) },
   ]);
-  await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 }

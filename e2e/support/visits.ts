@@ -2,9 +2,8 @@ import { addCustomer, type Company } from '@/dev/seed/company';
 import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { formatDay, getDay, getInstant } from '@/domain/time';
-import { queryDocuments } from '@/functions/src/core/documentReads';
-import type { Server } from '@/functions/src/core/server';
 import type { Phone } from './Phone';
+import { chooseOption } from './actions';
 
 /** Returns a timezone in which it is now between 12:00 and 13:00, so today has a past and a future. */
 export function getMiddayTimezone() {
@@ -31,18 +30,8 @@ export function addTodayVisit(
   });
 }
 
-export function listServerVisits(server: Server, company: Company) {
-  return queryDocuments(server, 'visits', (query) =>
-    query.where('org_id', '==', company.organisation.id),
-  );
-}
-
 export function getStops(phone: Phone, customerName = '') {
   return phone.getButton(new RegExp(`^Stop \\d+: ${customerName}`));
-}
-
-export async function chooseOption(phone: Phone, name: string | RegExp) {
-  await phone.page.getByRole('radio', { name, exact: true }).click();
 }
 
 export async function showTeammateDay(phone: Phone, teammateName: string) {
@@ -81,14 +70,4 @@ export async function recordStopOutcome(
   await phone.tap('Save outcome');
   await phone.getButton('Change outcome').waitFor();
   await phone.tap('Back');
-}
-
-/** Counts every tap from now on. Returns a function that reads the count. */
-export async function startCountingTaps({ page }: Phone) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    addEventListener('pointerdown', () => (state.tapCount += 1), true);
-    return state;
-  });
-  return () => counter.evaluate((state) => state.tapCount);
 }

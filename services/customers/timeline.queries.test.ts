@@ -1,6 +1,7 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { getConversationId } from '@/domain/collections/texting';
 import { DAY_MS } from '@/domain/time';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { waitUntil } from '@/tests/support/waitUntil';
 import { timelineQuery } from './timeline.queries';
@@ -52,12 +53,10 @@ async function readTimeline(user = company.users.maya, limit = 20) {
 }
 
 test('the timeline interleaves every kind of entry, newest first', async () => {
-  const { seed, lines, sales, users } = company;
+  const { seed, lines, users } = company;
   const fields = { owner_id: users.maya.id, customer_id: 'dana' };
-  const card = seed.add('cards', {
+  const card = seedCard(company, {
     ...fields,
-    board_id: sales.board.id,
-    stage_id: sales.stages[0].id,
     title: 'Heater',
     stage_entered_at: 1,
     created_at: 1,

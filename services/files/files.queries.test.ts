@@ -1,19 +1,15 @@
 import { buildTestCompany } from '@/dev/seed/company';
 import { addFile } from '@/domain/commands/files/addFile';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
-import {
-  PDF_BYTES,
-  addTestCard,
-  addTestVisit,
-  buildAttachment,
-} from '@/tests/support/media/mediaFixtures';
+import { PDF_BYTES, addTestVisit, buildAttachment } from '@/tests/support/media/mediaFixtures';
 import { filesQuery, type FileTarget } from './files.queries';
 
 let phone, card, visit;
 
 beforeEach(async () => {
   const company = buildTestCompany();
-  card = addTestCard(company);
+  card = seedCard(company);
   visit = addTestVisit(company, card.id);
   phone = await createTestPhone(company);
 });

@@ -1,6 +1,7 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { myTasksQuery } from '@/services/todos/tasks.queries';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { homeSummaryQuery } from './home.queries';
 
@@ -28,14 +29,7 @@ function addVisit(start: number, fields = {}) {
 }
 
 function addLead(enteredAtMs: number) {
-  const { seed, sales, users } = company;
-  seed.add('cards', {
-    owner_id: users.maya.id,
-    board_id: sales.board.id,
-    stage_id: sales.stages[0].id,
-    title: 'Leak',
-    stage_entered_at: enteredAtMs,
-  });
+  seedCard(company, { title: 'Leak', stage_entered_at: enteredAtMs });
 }
 
 test('a visit starts to need an outcome when its end passes, with no write', async () => {

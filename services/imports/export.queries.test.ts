@@ -5,6 +5,7 @@ import { addVisit } from '@/dev/seed/sampleVisits';
 import { parseCustomerCsv } from '@/domain/customerCsv';
 import { formatCustomerCsv } from '@/domain/imports/formatCustomerCsv';
 import { createImportedCustomer } from '@/domain/imports/importedCustomer';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { EXPORT_QUERIES } from './export.queries';
 
@@ -23,13 +24,10 @@ async function exportRows(kind) {
 }
 
 function addJob(text) {
-  const { seed, users, sales } = company;
+  const { seed, users } = company;
   const customer = addCustomer(seed, { name: text, address: text, phone: '+442079460958' });
   addVisit(seed, customer, users.luis, { title: text, start: Date.parse('2027-11-08T14:00Z') });
-  seed.add('cards', {
-    owner_id: users.maya.id,
-    board_id: sales.board.id,
-    stage_id: sales.stages[0].id,
+  seedCard(company, {
     stage_entered_at: 0,
     customer_id: customer.id,
     title: text,

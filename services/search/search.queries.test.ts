@@ -1,6 +1,7 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { addConversation } from '@/dev/seed/conversations';
 import { addVisit } from '@/dev/seed/sampleVisits';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { searchQuery } from './search.queries';
 
@@ -30,16 +31,10 @@ async function searchBodies(text, options = {}) {
 }
 
 test('every group is searched, whatever the letter case and accents', async () => {
-  const { seed, users, sales } = company;
+  const { seed, users } = company;
   addCustomer(seed, { name: 'Café Luna' });
   addTexts('Meet me at the cafe');
-  const card = seed.add('cards', {
-    owner_id: users.maya.id,
-    board_id: sales.board.id,
-    stage_id: sales.stages[0].id,
-    stage_entered_at: 0,
-    title: 'Café grease trap',
-  });
+  const card = seedCard(company, { stage_entered_at: 0, title: 'Café grease trap' });
   seed.add('notes', {
     owner_id: users.maya.id,
     author_id: users.maya.id,

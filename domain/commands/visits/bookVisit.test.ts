@@ -1,4 +1,5 @@
 import { getPhoneContactId } from '@/domain/collections/customers';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { parseTime } from '@/tests/support/visitFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 import { bookVisit } from './bookVisit';
@@ -22,13 +23,10 @@ async function bookTestVisit(fields = {}) {
 }
 
 async function addCard(stageKind: string) {
-  const card = company.seed.add('cards', {
-    owner_id: company.users.maya.id,
-    board_id: company.sales.board.id,
+  const card = seedCard(company, {
     stage_id: company.sales.stages.find((stage) => stage.kind === stageKind).id,
     customer_id: customer.id,
     title: 'Water heater',
-    stage_entered_at: Date.now(),
   });
   await phone.storeSeed();
   return card;

@@ -11,21 +11,21 @@ import { headObject } from '@/functions/src/storage/objectStorage';
 import { getSalesStageId, seedCard, seedNote } from '@/tests/support/boardFixtures';
 import { setUpTestServer } from '@/tests/support/testServer';
 
-const testServer = setUpTestServer();
+const backend = setUpTestServer();
 
 let company;
 let users;
 let card;
 beforeEach(async () => {
-  company = testServer.company;
+  company = backend.company;
   users = company.users;
   card = seedCard(company, { owner_id: users.grace.id, stage_id: getSalesStageId(company, 'Won') });
-  await testServer.writeSeed();
+  await backend.writeSeed();
 });
 
 async function deleteCardAsOwner() {
-  await testServer.writeSeed();
-  await testServer.execute(users.grace, deleteCard, { card_id: card.id });
+  await backend.writeSeed();
+  await backend.execute(users.grace, deleteCard, { card_id: card.id });
 }
 
 describe.each([
@@ -34,34 +34,34 @@ describe.each([
 ])('%s who does not own the card', (_role, login) => {
   test('cannot edit it', async () => {
     await expect(
-      testServer.execute(users[login], updateCard, { card_id: card.id, title: 'Mine' }),
+      backend.execute(users[login], updateCard, { card_id: card.id, title: 'Mine' }),
     ).rejects.toMatchObject({ code: 'not_owner' });
   });
 
   test('cannot delete it', async () => {
     await expect(
-      testServer.execute(users[login], deleteCard, { card_id: card.id }),
+      backend.execute(users[login], deleteCard, { card_id: card.id }),
     ).rejects.toMatchObject({ code: 'not_owner' });
   });
 });
 
 test('a member cannot undo a teammateâ€™s move', async () => {
   const input = { card_id: card.id, stage_id: getSalesStageId(company, 'Lost') };
-  await testServer.execute(users.luis, moveCard, input, 'move-1');
+  await backend.execute(users.luis, moveCard, input, 'move-1');
 
   await expect(
-    testServer.execute(users.dev, undoCardMove, { move_id: 'move-1' }),
+    backend.execute(users.dev, undoCardMove, { move_id: 'move-1' }),
   ).rejects.toMatchObject({ code: 'not_owner' });
 });
 
 test('two members who start onboarding at the same time create one card', async () => {
   await Promise.all(
     [users.luis, users.dev].map((user) =>
-      testServer.execute(user, startOnboarding, { card_id: card.id }),
+      backend.execute(user, startOnboarding, { card_id: card.id }),
     ),
   );
 
-  const boardIds = (await testServer.list('cards')).map(({ board_id }) => board_id);
+  const boardIds = (await backend.list('cards')).map(({ board_id }) => board_id);
   expect(boardIds).toEqual([company.sales.board.id, company.onboarding.board.id]);
 });
 
@@ -78,20 +78,20 @@ test('deleting a card deletes its notes, to-dos and history, and no other cardâ€
 
   await deleteCardAsOwner();
 
-  expect(await testServer.list('notes')).toEqual([otherNote]);
-  expect(await testServer.list('todos')).toEqual([]);
-  expect(await testServer.list('history_events')).toEqual([]);
+  expect(await backend.list('notes')).toEqual([otherNote]);
+  expect(await backend.list('todos')).toEqual([]);
+  expect(await backend.list('history_events')).toEqual([]);
 });
 
 test('deleting a card deletes its files and their stored objects', async () => {
-  const { settings } = testServer.server;
+  const { settings } = backend.server;
   const photo = await uploadSamplePhoto({ ...company, settings }, 'leak');
   company.seed.add('files', { ...photo, card_id: card.id, owner_id: users.luis.id });
 
   await deleteCardAsOwner();
-  await testServer.runEffects();
+  await backend.runEffects();
 
-  expect(await testServer.list('files')).toEqual([]);
+  expect(await backend.list('files')).toEqual([]);
   expect(await headObject(settings.storage, photo.url)).toBeNull();
 });
 
@@ -114,8 +114,8 @@ test('deleting a card unlinks its visits and their history', async () => {
 
   await deleteCardAsOwner();
 
-  expect(await testServer.list('visits')).toMatchObject([{ card_id: null }]);
-  expect(await testServer.list('history_events')).toMatchObject([
+  expect(await backend.list('visits')).toMatchObject([{ card_id: null }]);
+  expect(await backend.list('history_events')).toMatchObject([
     { card_id: null, visit_id: visit.id },
   ]);
 });
@@ -123,17 +123,14 @@ test('deleting a card unlinks its visits and their history', async () => {
 test('a generated lead belongs to an admin and starts in the first Sales stage', async () => {
   const customer = addCustomer(company.seed, { name: 'Dana' });
 
-  const lead = await runSystemTransaction(
-    testServer.server,
-    company.organisation.id,
-    (transaction) =>
-      createGeneratedLead(transaction, {
-        id: 'lead-1',
-        customer,
-        title: 'Leak',
-        description: '',
-        source: 'website',
-      }),
+  const lead = await runSystemTransaction(backend.server, company.organisation.id, (transaction) =>
+    createGeneratedLead(transaction, {
+      id: 'lead-1',
+      customer,
+      title: 'Leak',
+      description: '',
+      source: 'website',
+    }),
   );
 
   expect(lead).toMatchObject({

@@ -89,13 +89,19 @@ describe('the fallback number', () => {
 });
 
 describe('a missed call', () => {
-  test('notifies each member of the line once, and by default texts nobody', async () => {
+  test('notifies each member of the line once', async () => {
     await carrier.missCall();
     await carrier.hangUp();
 
     expect(await backend.list('notifications')).toMatchObject(
       Array(4).fill({ kind: 'missed_call', title: '(512) 555-0142' }),
     );
+  });
+
+  test('texts nobody by default', async () => {
+    await carrier.missCall();
+    await carrier.hangUp();
+
     expect(await backend.list('messages')).toEqual([]);
   });
 

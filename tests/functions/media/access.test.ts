@@ -5,10 +5,10 @@ import { deleteFile } from '@/domain/commands/files/deleteFile';
 import { getDownloadUrl } from '@/domain/requests/media';
 import { MINUTE_MS } from '@/domain/time';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
+import { seedCard } from '@/tests/support/boardFixtures';
 import {
   PDF_BYTES,
   addMainLineMessage,
-  addTestCard,
   addTestVisit,
   fetchBytes,
 } from '@/tests/support/media/mediaFixtures';
@@ -34,7 +34,7 @@ function seedMainLineMessage() {
   return seedParent('messages', (media) => addMainLineMessage(backend.company, media));
 }
 
-async function addFileAsLuis(target = { card_id: addTestCard(backend.company).id }) {
+async function addFileAsLuis(target = { card_id: seedCard(backend.company).id }) {
   const { luis } = backend.company.users;
   await backend.writeSeed();
   const attachment = await uploadFile(backend, luis, PDF_BYTES, 'application/pdf');
@@ -134,7 +134,7 @@ describe('deletion', () => {
   });
 
   test.each([
-    ['cards', 'card_id', addTestCard],
+    ['cards', 'card_id', seedCard],
     ['visits', 'visit_id', addTestVisit],
   ])(
     'deleting one of the %s deletes the stored objects of its files',

@@ -33,7 +33,7 @@ async function failCopyAttempts(attemptCount: number) {
   backend.standIns.carrier.isMediaFailing = false;
 }
 
-test('an MMS with three images and no text is one message with them in order, and has a preview', async () => {
+test('an MMS with three images and no text is one message with them in order', async () => {
   const photos = await Promise.all([16, 32, 48].map((width) => createNoisePhoto(width, 16)));
 
   await receiveMms(photos.map((bytes) => ({ contentType: 'image/jpeg', bytes })));
@@ -41,6 +41,14 @@ test('an MMS with three images and no text is one message with them in order, an
 
   expect(await backend.list('messages')).toHaveLength(1);
   expect(await readStoredContents()).toEqual(photos);
+});
+
+test('an MMS without text is previewed by its media types', async () => {
+  const photos = await Promise.all([16, 32, 48].map((width) => createNoisePhoto(width, 16)));
+
+  await receiveMms(photos.map((bytes) => ({ contentType: 'image/jpeg', bytes })));
+  await backend.runEffects();
+
   expect(await backend.list('conversations')).toMatchObject([
     { last_message: { media_types: ['image', 'image', 'image'] } },
   ]);

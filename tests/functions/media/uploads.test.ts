@@ -4,7 +4,8 @@ import { completeUpload, getDownloadUrl, startUpload } from '@/domain/requests/m
 import { DAY_MS } from '@/domain/time';
 import { getStagingKey } from '@/functions/src/media/objectKeys';
 import { getObject, putObject } from '@/functions/src/storage/objectStorage';
-import { PDF_BYTES, addTestCard, buildAttachment } from '@/tests/support/media/mediaFixtures';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { PDF_BYTES, buildAttachment } from '@/tests/support/media/mediaFixtures';
 import { stageUpload, uploadFile } from '@/tests/support/media/uploads';
 import { setUpTestServer } from '@/tests/support/testServer';
 
@@ -14,7 +15,7 @@ let luis, card, storage;
 beforeEach(async () => {
   luis = backend.company.users.luis;
   storage = backend.server.settings.storage;
-  card = addTestCard(backend.company);
+  card = seedCard(backend.company);
   await backend.writeSeed();
 });
 

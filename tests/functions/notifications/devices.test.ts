@@ -37,11 +37,17 @@ async function ringAllDevices() {
   return sendRingPushes(backend.server, rings);
 }
 
-test('a user can have several devices, and push_token holds the latest', async () => {
+test('a user can have several devices', async () => {
   await registerPhone(luis, 'phone');
   await registerPhone(luis, 'tablet');
 
   expect(await listTokens(luis)).toEqual(['phone', 'tablet']);
+});
+
+test("push_token holds the token of the user's latest device", async () => {
+  await registerPhone(luis, 'phone');
+  await registerPhone(luis, 'tablet');
+
   expect(await backend.get('users', luis.id)).toMatchObject({ push_token: 'tablet' });
 });
 

@@ -5,7 +5,7 @@ import { consumeRateLimit } from '@/functions/src/core/rateLimit';
 import { AUTOCOMPLETE_LIMIT, DRIVES_LIMIT } from '@/functions/src/maps/mapsRequests';
 import { setUpTestServer } from '@/tests/support/testServer';
 
-const testServer = setUpTestServer();
+const backend = setUpTestServer();
 const { harold, dana, priya } = SAMPLE_CUSTOMERS;
 const LEG = getLeg(harold, dana);
 
@@ -18,16 +18,16 @@ const FAULTS = {
 };
 
 function requestAddresses(text = '2214 lark', focus = null) {
-  return testServer.request(testServer.company.users.luis, suggestAddresses, { text, focus });
+  return backend.request(backend.company.users.luis, suggestAddresses, { text, focus });
 }
 
-function requestDrives(legs = [LEG], user = testServer.company.users.luis) {
-  return testServer.request(user, getDrives, { legs });
+function requestDrives(legs = [LEG], user = backend.company.users.luis) {
+  return backend.request(user, getDrives, { legs });
 }
 
 async function exhaustLimit(limit) {
   for (let count = 0; count < limit.maxCount; count += 1) {
-    await consumeRateLimit(testServer.server, limit, testServer.company.users.luis.id);
+    await consumeRateLimit(backend.server, limit, backend.company.users.luis.id);
   }
 }
 
@@ -39,11 +39,11 @@ describe('address autocomplete', () => {
   });
 
   test('sends the text as one parameter, with the focus point and the API key', async () => {
-    testServer.server.settings.geocoding.apiKey = 'key';
+    backend.server.settings.geocoding.apiKey = 'key';
 
     await requestAddresses('5th & Main #2', { lat: 30.2, lng: -97.7 });
 
-    expect(testServer.standIns.maps.requestUrls).toEqual([
+    expect(backend.standIns.maps.requestUrls).toEqual([
       '/v1/autocomplete?text=5th+%26+Main+%232&focus.point.lat=30.2&focus.point.lon=-97.7&api_key=key',
     ]);
   });
@@ -55,7 +55,7 @@ describe('address autocomplete', () => {
   });
 
   test('reports that no geocoder is configured', async () => {
-    testServer.server.settings.geocoding = undefined;
+    backend.server.settings.geocoding = undefined;
 
     await expect(requestAddresses()).rejects.toMatchObject({ code: 'geocoding_not_configured' });
   });
@@ -70,17 +70,17 @@ describe('drive times', () => {
   });
 
   test('are requested longitude first, with the configured query string', async () => {
-    testServer.server.settings.routing.url += '?access_token=token';
+    backend.server.settings.routing.url += '?access_token=token';
 
     await requestDrives();
 
-    expect(testServer.standIns.maps.requestUrls).toEqual([
+    expect(backend.standIns.maps.requestUrls).toEqual([
       '/route/v1/driving/-97.804100,30.236800;-97.763200,30.256100?access_token=token&geometries=geojson',
     ]);
   });
 
   test.each([200, 400])('are null when NoRoute arrives as HTTP %d', async (status) => {
-    testServer.standIns.maps.overrideHandler = (_request, response) =>
+    backend.standIns.maps.overrideHandler = (_request, response) =>
       response.status(status).json({ code: 'NoRoute' });
 
     expect(await requestDrives()).toEqual({ [getLegKey(LEG)]: null });
@@ -90,13 +90,13 @@ describe('drive times', () => {
     await exhaustLimit(DRIVES_LIMIT);
 
     await expect(requestDrives()).rejects.toMatchObject({ code: 'rate_limited' });
-    await expect(requestDrives([LEG], testServer.company.users.dev)).resolves.toHaveProperty([
+    await expect(requestDrives([LEG], backend.company.users.dev)).resolves.toHaveProperty([
       getLegKey(LEG),
     ]);
   });
 
   test('report that no routing server is configured', async () => {
-    testServer.server.settings.routing = undefined;
+    backend.server.settings.routing = undefined;
 
     await expect(requestDrives()).rejects.toMatchObject({ code: 'routing_not_configured' });
   });
@@ -105,7 +105,7 @@ describe('drive times', () => {
 test.each(Object.keys(FAULTS))(
   'fault: autocomplete is unavailable when the geocoder %s',
   async (fault) => {
-    testServer.standIns.maps.overrideHandler = FAULTS[fault];
+    backend.standIns.maps.overrideHandler = FAULTS[fault];
 
     await expect(requestAddresses()).rejects.toMatchObject({ code: 'geocoding_unavailable' });
   },
@@ -115,7 +115,7 @@ test.each(Object.keys(FAULTS))(
   'fault: only one leg is unknown when the routing server %s for it',
   async (fault) => {
     const failingLeg = getLeg(dana, priya);
-    testServer.standIns.maps.overrideHandler = (request, response, next) =>
+    backend.standIns.maps.overrideHandler = (request, response, next) =>
       request.url.includes(getLegKey(failingLeg)) ? FAULTS[fault](request, response) : next();
 
     expect(Object.keys(await requestDrives([LEG, failingLeg]))).toEqual([getLegKey(LEG)]);

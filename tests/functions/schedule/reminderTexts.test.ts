@@ -7,26 +7,26 @@ import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import { setUpTestServer } from '@/tests/support/testServer';
 import { parseTime } from '@/tests/support/visitFixtures';
 
-const testServer = setUpTestServer();
+const backend = setUpTestServer();
 const DAY_BEFORE = '2027-01-11';
 
 let company, customer, visit;
 beforeEach(async () => {
-  ({ company } = testServer);
+  ({ company } = backend);
   customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
   visit = addVisit(company.seed, customer, company.users.luis, { start: parseTime('09:00') });
-  await testServer.writeSeed();
+  await backend.writeSeed();
 });
 
 /** Runs the scheduled jobs at `time` on `day`, and returns every reminder so far. */
 async function runJobsAt(time: string, day = DAY_BEFORE) {
-  testServer.setClock(parseTime(time, day));
-  await testServer.runScheduledJobs();
-  return (await testServer.list('messages')).filter(({ author }) => author === 'system');
+  backend.setClock(parseTime(time, day));
+  await backend.runScheduledJobs();
+  return (await backend.list('messages')).filter(({ author }) => author === 'system');
 }
 
 function moveVisit(fromTime: string, toTime: string) {
-  return testServer.execute(company.users.luis, rescheduleVisit, {
+  return backend.execute(company.users.luis, rescheduleVisit, {
     visit_id: visit.id,
     expected_start: parseTime(fromTime),
     start: parseTime(toTime),
@@ -39,14 +39,14 @@ test('reminders are off by default', async () => {
 
 describe('with reminders on', () => {
   beforeEach(() =>
-    testServer.patch('organisations', company.organisation.id, { reminder_texts_enabled: true }),
+    backend.patch('organisations', company.organisation.id, { reminder_texts_enabled: true }),
   );
 
   test('the carrier gets one text, from the first line, however often the job runs', async () => {
     await runJobsAt('08:00');
     await runJobsAt('08:01');
 
-    expect(testServer.standIns.carrier.messages).toMatchObject([
+    expect(backend.standIns.carrier.messages).toMatchObject([
       {
         from: company.lines.main.number,
         to: customer.phone,
@@ -65,13 +65,13 @@ describe('with reminders on', () => {
   });
 
   test('a cancelled visit gets no reminder', async () => {
-    await testServer.patch('visits', visit.id, { status: 'cancelled' });
+    await backend.patch('visits', visit.id, { status: 'cancelled' });
 
     expect(await runJobsAt('10:00')).toEqual([]);
   });
 
   test('a customer who opted out gets no reminder', async () => {
-    await testServer.patch('phone_contacts', getPhoneContactId(customer.org_id, customer.phone), {
+    await backend.patch('phone_contacts', getPhoneContactId(customer.org_id, customer.phone), {
       opted_out: true,
     });
 
@@ -80,7 +80,7 @@ describe('with reminders on', () => {
 
   test('the reminder uses the customer’s last line', async () => {
     const lineId = company.lines.service.id;
-    await testServer.execute(company.users.luis, sendMessage, {
+    await backend.execute(company.users.luis, sendMessage, {
       line_id: lineId,
       number: customer.phone,
       body: 'Hello',

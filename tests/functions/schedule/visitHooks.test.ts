@@ -9,20 +9,20 @@ import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { setUpTestServer } from '@/tests/support/testServer';
 
-const testServer = setUpTestServer();
+const backend = setUpTestServer();
 const { dana, marcus } = SAMPLE_CUSTOMERS;
 const START = Date.now() + DAY_MS;
 
 let customer, users;
 beforeEach(async () => {
-  ({ users } = testServer.company);
-  customer = addCustomer(testServer.company.seed, { name: dana.name, phone: dana.phone });
-  await testServer.writeSeed();
+  ({ users } = backend.company);
+  customer = addCustomer(backend.company.seed, { name: dana.name, phone: dana.phone });
+  await backend.writeSeed();
 });
 
 /** Grace books a visit with the id `visit`. */
 function bookTestVisit({ assignee = users.luis, address = '2214 larkmoor ln' } = {}) {
-  return testServer.execute(users.grace, bookVisit, {
+  return backend.execute(users.grace, bookVisit, {
     visit_id: 'visit',
     customer_id: customer.id,
     assignee_id: assignee.id,
@@ -36,9 +36,9 @@ describe('geocoding', () => {
   test('a typed address keeps its text and gets coordinates', async () => {
     await bookTestVisit();
 
-    await testServer.runEffects();
+    await backend.runEffects();
 
-    expect(await testServer.get('visits', 'visit')).toMatchObject({
+    expect(await backend.get('visits', 'visit')).toMatchObject({
       address: '2214 larkmoor ln',
       lat: dana.lat,
       lng: dana.lng,
@@ -48,9 +48,9 @@ describe('geocoding', () => {
   test('the customer’s copy of the address gets coordinates too', async () => {
     await bookTestVisit();
 
-    await testServer.runEffects();
+    await backend.runEffects();
 
-    expect(await testServer.get('customers', customer.id)).toMatchObject({
+    expect(await backend.get('customers', customer.id)).toMatchObject({
       lat: dana.lat,
       lng: dana.lng,
     });
@@ -59,36 +59,36 @@ describe('geocoding', () => {
   test('a fallback to the city centre is not saved', async () => {
     await bookTestVisit({ address: 'The red barn past the creek' });
 
-    await testServer.runEffects();
+    await backend.runEffects();
 
-    expect((await testServer.get('visits', 'visit')).lat).toBeNull();
+    expect((await backend.get('visits', 'visit')).lat).toBeNull();
   });
 
   test('a late result does not overwrite an address that was picked since', async () => {
     await bookTestVisit();
-    await testServer.execute(users.grace, editVisit, { visit_id: 'visit', location: marcus });
+    await backend.execute(users.grace, editVisit, { visit_id: 'visit', location: marcus });
 
-    await testServer.runEffects();
+    await backend.runEffects();
 
-    expect((await testServer.get('visits', 'visit')).lat).toBe(marcus.lat);
+    expect((await backend.get('visits', 'visit')).lat).toBe(marcus.lat);
   });
 });
 
 test('fault: an address is geocoded later when the geocoder drops the connection', async () => {
-  testServer.standIns.maps.overrideHandler = (request) => request.socket.destroy();
+  backend.standIns.maps.overrideHandler = (request) => request.socket.destroy();
   await bookTestVisit();
-  await testServer.runEffects();
+  await backend.runEffects();
 
-  testServer.standIns.maps.overrideHandler = null;
-  testServer.advanceClock(MINUTE_MS);
-  await testServer.runEffects();
+  backend.standIns.maps.overrideHandler = null;
+  backend.advanceClock(MINUTE_MS);
+  await backend.runEffects();
 
-  expect((await testServer.get('visits', 'visit')).lat).toBe(dana.lat);
+  expect((await backend.get('visits', 'visit')).lat).toBe(dana.lat);
 });
 
 describe('notifications', () => {
   async function getTitlesByUserId() {
-    const notifications = await testServer.list('notifications');
+    const notifications = await backend.list('notifications');
     return Object.fromEntries(notifications.map(({ user_id, title }) => [user_id, title]));
   }
 
@@ -107,7 +107,7 @@ describe('notifications', () => {
   test('the assignee is told of a cancellation', async () => {
     await bookTestVisit();
 
-    await testServer.execute(users.maya, cancelVisit, {
+    await backend.execute(users.maya, cancelVisit, {
       visit_id: 'visit',
       expected_start: START,
       reason: 'Rain',
@@ -119,7 +119,7 @@ describe('notifications', () => {
   test('both assignees are told of a reassignment', async () => {
     await bookTestVisit();
 
-    await testServer.execute(users.maya, reassignVisit, {
+    await backend.execute(users.maya, reassignVisit, {
       visit_id: 'visit',
       expected_assignee_id: users.luis.id,
       assignee_id: users.dev.id,
@@ -134,7 +134,7 @@ describe('notifications', () => {
 
 describe('an opt-out', () => {
   function optOutCustomer() {
-    return runSystemTransaction(testServer.server, customer.org_id, (transaction) =>
+    return runSystemTransaction(backend.server, customer.org_id, (transaction) =>
       transaction.update('phone_contacts', getPhoneContactId(customer.org_id, customer.phone), {
         opted_out: true,
       }),
@@ -146,7 +146,7 @@ describe('an opt-out', () => {
 
     await optOutCustomer();
 
-    expect(await testServer.list('todos')).toMatchObject([
+    expect(await backend.list('todos')).toMatchObject([
       {
         assignee_id: users.luis.id,
         customer_id: customer.id,
@@ -157,10 +157,10 @@ describe('an opt-out', () => {
 
   test('after the last visit creates no to-do', async () => {
     await bookTestVisit();
-    testServer.advanceClock(2 * DAY_MS);
+    backend.advanceClock(2 * DAY_MS);
 
     await optOutCustomer();
 
-    expect(await testServer.list('todos')).toEqual([]);
+    expect(await backend.list('todos')).toEqual([]);
   });
 });
