@@ -1,19 +1,18 @@
-import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import {
   use,
   useCallback,
-  useEffect,
   useMemo,
-  useRef,
   useSyncExternalStore,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getForegroundCall } from '@/services/calls/callState';
 import { EndedCallBar, OngoingCallBar } from './call/CallBar';
 import { useFirstSignInReadiness } from './readiness/useFirstSignInReadiness';
+import { useCallScreenForNewCalls } from './useCallScreenForNewCalls';
 import { useCallState } from './useCallState';
 
 interface CallLayoutProps {
@@ -41,22 +40,6 @@ export function CallLayout({ isNavigationReady, children }: CallLayoutProps): Re
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </View>
   );
-}
-
-function useCallScreenForNewCalls(isNavigationReady: boolean): void {
-  const navigation = useNavigation();
-  const { calls, endedCalls } = useCallState();
-  const shownCallIdsRef = useRef<string[]>([]);
-
-  useEffect(() => {
-    if (!isNavigationReady) return;
-    const callIds = [...calls, ...endedCalls].map((call) => call.id);
-    const hasNewCall = callIds.some((id) => !shownCallIdsRef.current.includes(id));
-    shownCallIdsRef.current = callIds;
-    if (!hasNewCall) return;
-    Keyboard.dismiss();
-    navigation.navigate('Call');
-  }, [calls, endedCalls, isNavigationReady, navigation]);
 }
 
 /** This component is outside the navigator, where `useNavigationState` is not available. */

@@ -1,16 +1,8 @@
+import { findMember, type Team } from '@/components/session/memberNames';
 import type { Call } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import { i18n } from '@/i18n/i18n';
 import type { Workspace } from '@/services/auth/workspace.queries';
-
-/** "0:09", "12:05" or "1:02:03". */
-export function formatTimer(totalSeconds: number): string {
-  const wholeSeconds = Math.max(0, Math.floor(totalSeconds));
-  const hours = Math.floor(wholeSeconds / 3600);
-  const minutes = String(Math.floor(wholeSeconds / 60) % 60);
-  const seconds = String(wholeSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
 
 /** "45 sec" or "3 min". */
 export function formatCallDuration(seconds: number): string {
@@ -33,20 +25,20 @@ export function describeCallResult(call: Call): string {
 /** A title for a timeline: "Missed call", "Voicemail" or "Outgoing call". */
 export function describeCallKind(call: Call): string {
   const status = getDisplayStatus(call);
-  const isUneventful = status === 'answered' || status === 'ringing';
-  return i18n.t(`calls:kind.${isUneventful ? call.direction : status}`);
+  const isNamedByDirection = status === 'answered' || status === 'ringing';
+  return i18n.t(`calls:kind.${isNamedByDirection ? call.direction : status}`);
 }
 
 /** "you", or the teammate's first name. */
-export function getMemberName(userId: string, { user, users }: Workspace): string {
-  if (userId === user.id) return i18n.t('calls:member.you');
-  const member = users.find(({ id }) => id === userId);
+export function getNameInSentence(userId: string, team: Team): string {
+  if (userId === team.user.id) return i18n.t('calls:member.you');
+  const member = findMember(userId, team);
   return member ? getFirstName(member.name) : i18n.t('calls:member.teammate');
 }
 
 /** Who answered, placed or returned `call`; null if nobody has. */
 export function describeCallMember(call: Call, workspace: Workspace): string | null {
-  const getName = (userId: string): string => getMemberName(userId, workspace);
+  const getName = (userId: string): string => getNameInSentence(userId, workspace);
 
   if (call.returned_by) return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
   if (call.user_id && call.ring?.transferred_by) {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ConversationSkeleton } from '@/components/inbox/conversation/ConversationSkeleton';
+import { ThreadSkeleton } from '@/components/common/messaging/ThreadSkeleton';
 
 export function TeamChatSkeleton(): ReactElement {
   return (
     <View className="px-4">
-      <ConversationSkeleton />
+      <ThreadSkeleton />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatTimer } from '@/components/calls/callText';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { SECOND_MS } from '@/domain/time';
+import { formatTimer } from '@/i18n/formatTimer';
 
 interface VideoOverlayProps {
   durationMs: number | null;

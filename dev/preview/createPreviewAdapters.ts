@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { MINUTE_MS } from '@/domain/time';
 import type { Environment } from '@/environment/environment';
 import { databaseFiles } from '@/native/databaseFiles';
 import { watchForegroundState } from '@/native/foregroundState';
@@ -10,7 +11,7 @@ import { createPreviewMediaDevices } from './media/createPreviewMediaDevices';
 import { createPreviewPushDevices } from './push/createPreviewPushDevices';
 import { createPreviewViews } from './views/createPreviewViews';
 
-const BACKGROUND_TASK_INTERVAL_MS = 15 * 60_000;
+const BACKGROUND_TASK_INTERVAL_MS = 15 * MINUTE_MS;
 
 /** The real adapters where their libraries run in a browser, and stand-ins for the rest. */
 export function createPreviewAdapters(environment: Environment): Adapters {

@@ -1,7 +1,8 @@
 import { addSampleData } from '@/dev/seed/addSampleData';
 import { addCustomer } from '@/dev/seed/company';
-import { pressButton, test } from '@/e2e/support/calls';
+import { HOUR_MS } from '@/domain/time';
 import type { Phone } from '@/e2e/support/Phone';
+import { pressButton, test } from '@/e2e/support/calls';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const LONG_NAMED_CUSTOMER = {
@@ -110,7 +111,7 @@ test('call history', async ({ company, server, openPhone }) => {
     number: LONG_NAMED_CUSTOMER.phone,
     direction: 'in',
     status: 'missed',
-    started_at: Date.now() - 3_600_000,
+    started_at: Date.now() - HOUR_MS,
   });
   const phone = await openPhone(company.users.maya);
   await phone.getButton('Call Marcus Bell').scrollIntoViewIfNeeded();

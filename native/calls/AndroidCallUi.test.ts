@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { HOUR_MS } from '@/domain/time';
 import {
   buildRingPush,
   DESTINATION,
@@ -225,7 +226,7 @@ test("the service's headless task stays pending until the call ends", async () =
   const runTask = registerHeadlessTask.mock.lastCall![1]();
   void runTask({}).then(onSettled);
 
-  await jest.advanceTimersByTimeAsync(3_600_000);
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
   expect(onSettled).not.toHaveBeenCalled();
 
   await pressButton('end');

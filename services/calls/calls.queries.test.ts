@@ -5,7 +5,8 @@ import { recordFailedCall } from '@/domain/commands/calls/recordFailedCall';
 import { DAY_MS } from '@/domain/time';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { waitUntil } from '@/tests/support/waitUntil';
-import { callHistoryQuery, lineTeammatesQuery, unreturnedCallCountQuery } from './calls.queries';
+import { lineTeammatesQuery } from './callScreen.queries';
+import { callHistoryQuery, unreturnedCallCountQuery } from './calls.queries';
 
 let company;
 

@@ -1,5 +1,5 @@
 import { MISSED_STATUSES } from '@/domain/calls/missedCalls';
-import type { Call, Customer, Message, User } from '@/domain/documents';
+import type { Call, Customer } from '@/domain/documents';
 import { joinCustomers } from '@/services/customers/joinCustomers';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
@@ -97,37 +97,6 @@ export const unreturnedCallCountQuery = defineQuery({
           filter.lineId,
         ])
       : store.count('calls', `WHERE ${IS_UNRETURNED}`),
-});
-
-export const lastCustomerTextQuery = defineQuery({
-  name: 'lastCustomerText',
-  tables: ['conversations', 'messages'],
-  async run({ store }, customerId: string): Promise<Message | null> {
-    const conversations = await store.list('conversations', `WHERE data ->> 'customer_id' = ?`, [
-      customerId,
-    ]);
-    const messages = await store.getMany(
-      'messages',
-      conversations.map((conversation) => conversation.last_inbound_message_id),
-    );
-    return (
-      [...messages.values()].sort((left, right) => right.created_at - left.created_at)[0] ?? null
-    );
-  },
-});
-
-/** The other active members of a line, by name. */
-export const lineTeammatesQuery = defineQuery({
-  name: 'lineTeammates',
-  tables: ['line_assignments', 'users'],
-  run: ({ store, userId }, lineId: string): Promise<User[]> =>
-    store.list(
-      'users',
-      `WHERE id != ? AND data ->> 'is_active'
-         AND id IN (SELECT data ->> 'user_id' FROM line_assignments WHERE data ->> 'line_id' = ?)
-       ORDER BY data ->> 'name' COLLATE NOCASE`,
-      [userId, lineId],
-    ),
 });
 
 async function createCallEntries(store: StoreReader, calls: Call[]): Promise<CallEntry[]> {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { FakeNotificationCenter } from '@/dev/preview/push/FakeNotificationCenter';
 import { FakePushGateway } from '@/dev/preview/push/FakePushGateway';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
+import { MINUTE_MS } from '@/domain/time';
 import { UnreachableError } from '@/services/api/apiClient';
 import { ObservableValue } from '@/services/common/ObservableValue';
 import { RING_ID, buildRingPush } from '@/tests/support/calls/callFixtures';
@@ -10,7 +11,7 @@ import { createTestPhone } from '@/tests/support/createTestPhone';
 import { addNotification } from '@/tests/support/push/pushFixtures';
 import { createPushService } from './push.service';
 
-const LONG_CALL_MS = 45 * 60_000;
+const LONG_CALL_MS = 45 * MINUTE_MS;
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,8 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTimer } from '@/components/calls/callText';
 import { AppText, type AppTextProps } from '@/components/common/AppText';
 import { SECOND_MS } from '@/domain/time';
+import { formatTimer } from '@/i18n/formatTimer';
 import type { PhoneCall } from '@/services/calls/callState';
 
 const TICK_INTERVAL_MS = 250;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getMemberName } from '@/components/calls/callText';
+import { getNameInSentence } from '@/components/calls/callText';
 import { useNextVisit } from '@/components/calls/useNextVisit';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
@@ -8,7 +8,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { openCardsQuery } from '@/services/board/board.queries';
-import { lastCustomerTextQuery } from '@/services/calls/calls.queries';
+import { lastCustomerTextQuery } from '@/services/calls/callScreen.queries';
 
 /** What the member should know before they answer. Renders nothing for a first-time caller. */
 export function CallerContextCard({ customerId }: { customerId: string }): ReactElement | null {
@@ -29,7 +29,7 @@ export function CallerContextCard({ customerId }: { customerId: string }): React
           overline={t('context.nextVisit')}
           title={t('context.visitWith', {
             time: formatDayAndTime(visit.start),
-            name: getMemberName(visit.assignee_id, workspace),
+            name: getNameInSentence(visit.assignee_id, workspace),
           })}
         />
       )}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCallDuration, formatTimer } from '@/components/calls/callText';
+import { formatCallDuration } from '@/components/calls/callText';
 import { CallNoteFields } from '@/components/calls/note/CallNoteFields';
 import { useCallNote } from '@/components/calls/note/useCallNote';
 import { useStartCall } from '@/components/calls/useStartCall';
@@ -11,11 +11,12 @@ import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { useServices } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { formatTimer } from '@/i18n/formatTimer';
 import type { CallEndReason, EndedCall } from '@/services/calls/callState';
-import { CallerIdentity } from './CallerIdentity';
 import { CallFrame } from './CallFrame';
-import { getEndTitle, getFailureText } from './endedCallText';
+import { CallerIdentity } from './CallerIdentity';
 import { NextSteps } from './NextSteps';
+import { getEndTitle, getFailureText } from './endedCallText';
 
 const REDIAL_REASONS: CallEndReason[] = [
   'failed',
@@ -38,7 +39,7 @@ export function EndedCallView({ call }: { call: EndedCall }): ReactElement {
   const wasConnected = call.connectedAtMs !== null;
 
   async function saveAndClose(nextAction?: () => void): Promise<void> {
-    if (await note.save()) setClosing({ nextAction });
+    if (await note.saveNote()) setClosing({ nextAction });
   }
 
   function discardAndClose(): void {

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import { Icon } from '@/components/common/Icon';
+import { Spinner } from '@/components/common/Spinner';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
-import { Spinner } from '@/components/common/Spinner';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { useServices } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { lineTeammatesQuery } from '@/services/calls/calls.queries';
+import { lineTeammatesQuery } from '@/services/calls/callScreen.queries';
 import type { PhoneCall } from '@/services/calls/callState';
 
 interface TransferSheetProps {

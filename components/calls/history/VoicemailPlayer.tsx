@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatTimer } from '@/components/calls/callText';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { useMediaUri } from '@/components/media/useMediaUri';
 import type { Media } from '@/domain/collections/media';
 import type { Call } from '@/domain/documents';
 import { SECOND_MS } from '@/domain/time';
-import { useVoicemailPlayback } from './useVoicemailPlayback';
+import { formatTimer } from '@/i18n/formatTimer';
 import { Waveform } from './Waveform';
+import { useVoicemailPlayback } from './useVoicemailPlayback';
 
 const CONTAINER_CLASS_NAME =
   'flex-row items-center gap-2.5 rounded-pill bg-surface-muted py-1 pl-1 pr-3.5';

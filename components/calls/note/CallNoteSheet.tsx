@@ -25,7 +25,7 @@ export function CallNoteSheet({
   const note = useCallNote(callId, customerId);
 
   async function saveAndClose(): Promise<void> {
-    if (await note.save()) sheetProps.onClose();
+    if (await note.saveNote()) sheetProps.onClose();
   }
 
   return (

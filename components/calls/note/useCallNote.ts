@@ -18,7 +18,7 @@ export interface CallNote {
   selectCard(cardId: string | null): void;
   isSaving: boolean;
   /** Resolves with false, and keeps the text, if the note could not be stored. */
-  save(): Promise<boolean>;
+  saveNote(): Promise<boolean>;
 }
 
 /** A call's note. Its draft is stored, so it carries over from the call to its end and to the history. */
@@ -28,16 +28,16 @@ export function useCallNote(callId: string, customerId: string | null): CallNote
   const [selection, setSelection] = useState<{ cardId: string | null } | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const { currentData: openCards = [] } = useLocalQuery(openCardsQuery, customerId);
-  const saveNote = useCommand(addCallNote);
+  const queueNote = useCommand(addCallNote);
   const card =
     (selection ? openCards.find(({ id }) => id === selection.cardId) : openCards[0]) ?? null;
   const hasText = text.trim() !== '';
 
-  async function save(): Promise<boolean> {
+  async function saveNote(): Promise<boolean> {
     if (!hasText) return true;
     if (isSaving) return false;
     setIsSaving(true);
-    const clientId = await saveNote({ call_id: callId, card_id: card?.id, note: text });
+    const clientId = await queueNote({ call_id: callId, card_id: card?.id, note: text });
     setIsSaving(false);
     if (!clientId) return false;
     setText('');
@@ -53,6 +53,6 @@ export function useCallNote(callId: string, customerId: string | null): CallNote
     card,
     selectCard: (cardId) => setSelection({ cardId }),
     isSaving,
-    save,
+    saveNote,
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
+import { ThreadSkeleton } from '@/components/common/messaging/ThreadSkeleton';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import type { ScreenProps } from '@/components/navigation/routes';
@@ -16,7 +17,6 @@ import {
   getMessagePagedList,
   threadQuery,
 } from '@/services/inbox/thread.queries';
-import { ConversationSkeleton } from './ConversationSkeleton';
 import { ConversationView } from './ConversationView';
 
 export function ConversationScreen(props: ScreenProps<'Conversation'>): ReactElement {
@@ -70,7 +70,7 @@ function ConversationLoader({ navigation, route }: ScreenProps<'Conversation'>):
             message={translateErrorCode('line_not_assigned')}
           />
         )}
-        {line && (isError ? <ErrorState onRetry={retryQueries} /> : <ConversationSkeleton />)}
+        {line && (isError ? <ErrorState onRetry={retryQueries} /> : <ThreadSkeleton />)}
       </ScreenScrollView>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { CallEventRow } from '@/components/calls/CallEventRow';
 import { Screen } from '@/components/common/layout/Screen';
 import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
+import { ThreadSkeleton } from '@/components/common/messaging/ThreadSkeleton';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
@@ -12,7 +13,6 @@ import { getFirstName } from '@/domain/names';
 import type { ThreadItem } from '@/services/inbox/thread.queries';
 import { AssistantBanner } from './AssistantBanner';
 import { ConversationHeader } from './ConversationHeader';
-import { ConversationSkeleton } from './ConversationSkeleton';
 import { OlderTextsNotice } from './OlderTextsNotice';
 import { TextBubble } from './TextBubble';
 import { TextComposer, type TextComposerHandle, type TextComposerProps } from './TextComposer';
@@ -58,7 +58,7 @@ export function ConversationView({
   }
 
   function renderEmptyState(): ReactElement | null {
-    if (!isLoaded || paging.olderRowsStatus === 'loading') return <ConversationSkeleton />;
+    if (!isLoaded || paging.olderRowsStatus === 'loading') return <ThreadSkeleton />;
     if (paging.olderRowsStatus !== 'idle' || !canSend) return null;
     return (
       <EmptyState

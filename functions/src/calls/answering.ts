@@ -3,9 +3,9 @@ import { isRingingUser } from '@/domain/calls/ringAttempts';
 import { DomainError } from '@/domain/errors';
 import { assertAssignedToLine } from '@/domain/permissions';
 import type { getRingToken } from '@/domain/requests/calls';
+import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import type { RequestContext } from '@/functions/src/core/requestHandlers';
 import { runUserTransaction } from '@/functions/src/core/runTransaction';
-import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { storeCallEvent } from './callEvents';
 import { issueCallToken, type AnswerGrant } from './callTokens';
 import { REJECT_XML, renderAnswerVerbs } from './voiceXml';
@@ -66,6 +66,6 @@ export async function claimCall(
       legId,
     },
   );
-  const isWinner = call.phase === 'connected' && call.ring?.answered_leg_id === legId;
-  return isWinner ? renderAnswerVerbs(call) : REJECT_XML;
+  const isAnsweredLeg = call.phase === 'connected' && call.ring?.answered_leg_id === legId;
+  return isAnsweredLeg ? renderAnswerVerbs(call) : REJECT_XML;
 }

@@ -1,11 +1,10 @@
+import { HOUR_MS } from '@/domain/time';
 import { RING_ID } from '@/tests/support/calls/callFixtures';
 import { createCallHarness, flushPromises } from '@/tests/support/calls/createCallHarness';
 import { RECONNECT_TIMEOUT_MS } from './callTransitions';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
-
-const HOUR_MS = 3_600_000;
 
 async function createPhoneInCall() {
   const phone = createCallHarness();

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@/domain/time';
 import {
   buildListenerRing,
   buildRingPush,
@@ -10,7 +11,7 @@ import { createCallHarness } from '@/tests/support/calls/createCallHarness';
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-const buildExpiredPush = () => buildRingPush({ expires_at: String(Date.now() - 3_600_000) });
+const buildExpiredPush = () => buildRingPush({ expires_at: String(Date.now() - HOUR_MS) });
 
 test('a push rings natively before the sign-in has loaded', () => {
   const phone = createCallHarness({ signIn: { status: 'loading' } });

@@ -12,7 +12,7 @@ const BUBBLE_SIZES = [
   { width: 230, height: 58 },
 ];
 
-export function ConversationSkeleton(): ReactElement {
+export function ThreadSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('loading')} className="gap-5 pt-3">
