@@ -24,6 +24,7 @@ export interface PhoneCell {
 /** Returns E.164 numbers, with mobile numbers first because texts go to the first. Omits faxes. */
 export function parsePhoneCells(cells: PhoneCell[], region: string): ParsedValues {
   const entries = cells
+    .filter(({ text }) => text !== '')
     .flatMap(({ text, label }) => splitPhoneCell(text).map((entry) => ({ text: entry, label })))
     .filter((entry) => !hasLabel(entry, /fax/i))
     .sort((left, right) => Number(isMobile(right)) - Number(isMobile(left)))

@@ -49,7 +49,15 @@ export async function findNewestMatches<Name extends keyof typeof ORDER_FIELDS>(
 
 function createTermCondition({ spellings, digits }: SearchTerm): SqlFragment {
   const { sql, parameters } = buildSearchCondition(spellings);
-  if (!digits) return { sql, parameters };
+  if (!digits) {
+    // The spellings of "o'neil" differ in the apostrophe, so one scan for "neil" rules out both.
+    const [spelling = ''] = spellings;
+    const [longestPart = '', ...otherParts] = spelling
+      .split(/['’]/)
+      .sort((left, right) => right.length - left.length);
+    if (otherParts.length === 0) return { sql, parameters };
+    return { sql: `instr(search_text, ?) AND (${sql})`, parameters: [longestPart, ...parameters] };
+  }
   // The last two digits are written together, and rule out most rows before the slower `replace`.
   return {
     sql: `instr(search_text, ?) AND (${sql} OR instr(${TEXT_WITHOUT_SEPARATORS}, ?))`,

@@ -66,11 +66,14 @@ test('every word must match, in any order', async () => {
   expect(await searchBodies('leak heater')).toEqual(['The heater is leaking']);
 });
 
-test.each(['%', '_', '\\', "'", '"', '*'])('%s in a query is text', async (character) => {
-  addTexts(`a${character}b`, 'axb');
+test.each(['%', '_', '\\', "'", '"', '*', '?', '[x]'])(
+  '%s in a query is text',
+  async (character) => {
+    addTexts(`a${character}b`, 'axb');
 
-  expect(await searchBodies(`a${character}b`)).toEqual([`a${character}b`]);
-});
+    expect(await searchBodies(`a${character}b`)).toEqual([`a${character}b`]);
+  },
+);
 
 test.each(['303-555-0142', '(303) 555', '0142'])(
   '%s finds the customer with +13035550142',
@@ -109,4 +112,10 @@ test('a group says that it has more results than the limit', async () => {
 
 test('blank text finds nothing', async () => {
   expect(await runSearch(' ')).toEqual([]);
+});
+
+test('a straight apostrophe finds a curly one', async () => {
+  addTexts('Ask for Mr O’Neil');
+
+  expect(await searchBodies("o'neil")).toHaveLength(1);
 });
