@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SECOND_MS } from '@/domain/time';
+import { parseJson } from '@/functions/src/core/parseJson';
 import type { Settings } from '@/functions/src/settings';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
@@ -52,9 +53,11 @@ export async function requestJsonCompletion<Schema extends z.ZodType>(
       ? new EndpointBusyError(message)
       : new Error(message);
   }
-  const [choice] = completionSchema.parse(await response.json()).choices;
+  const [choice] = completionSchema.parse(
+    parseJson(await response.text(), 'The completion'),
+  ).choices;
   if (choice.finish_reason === 'length') {
     throw new Error(`The completion was truncated at max_tokens ${MAX_TOKEN_COUNT}`);
   }
-  return schema.parse(JSON.parse(choice.message.content));
+  return schema.parse(parseJson(choice.message.content, 'message.content'));
 }

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import { SECOND_MS } from '@/domain/time';
+import { parseJson } from '@/functions/src/core/parseJson';
 import type { Settings } from '@/functions/src/settings';
 import { parseCarrierStatus, type DeliveryResult } from './deliveryStatus';
 
@@ -87,7 +88,7 @@ export async function findCarrierMessages(
   for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex += 1) {
     const response = await fetchCarrier(carrier, url);
     if (!response.ok) throw new Error(`Listing messages returned HTTP ${response.status}`);
-    const page = messagePageSchema.parse(await response.json());
+    const page = messagePageSchema.parse(parseJson(await response.text(), 'The message list'));
     messages.push(...page.messages);
     if (!page.next_page_uri?.startsWith('/')) break;
     url = `${new URL(carrier.baseUrl).origin}${page.next_page_uri}`;
@@ -105,7 +106,9 @@ async function readSendOutcome(response: Response): Promise<SendOutcome> {
     const { data } = carrierErrorSchema.safeParse(await response.json().catch(() => null));
     return { kind: 'answered', result: parseCarrierStatus('failed', data?.code), sid: null };
   }
-  const { sid, status, error_code } = carrierMessageSchema.parse(await response.json());
+  const { sid, status, error_code } = carrierMessageSchema.parse(
+    parseJson(await response.text(), 'The send response'),
+  );
   return { kind: 'answered', result: parseCarrierStatus(status, error_code), sid };
 }
 
