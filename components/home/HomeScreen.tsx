@@ -14,6 +14,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useNow } from '@/components/session/useNow';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { homeSummaryQuery } from '@/services/home/home.queries';
 import { HomeHeader } from './HomeHeader';
 import { HomeSkeleton } from './HomeSkeleton';
@@ -44,6 +45,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
       <>
         <NextVisitCard />
         <CallReadinessBanner />
+        <SetupChecklist />
         <HomeTiles summary={summary} />
         <MissedCallsSection />
         <RowGroup>

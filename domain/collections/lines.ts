@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { allowNull, idSchema } from '@/domain/fields';
+import { allowNull, idSchema, instantSchema } from '@/domain/fields';
 import { defineCollection } from './defineCollection';
 
 /** `weekday` is 0 for Sunday; minutes count from 00:00 in the organisation's timezone. */
@@ -9,12 +9,16 @@ export const openingPeriodSchema = z.object({
   close_minute: z.int().min(1).max(1440),
 });
 
+export type OpeningPeriod = z.output<typeof openingPeriodSchema>;
+
 export const phoneLines = defineCollection({
   scope: 'organisation',
   fields: z.object({
     number: z.string(),
     label: z.string(),
     ai_enabled: z.boolean().default(false),
+    /** The admin who last permitted sending customers' texts to the assistant's endpoint. */
+    ai_consent: allowNull(z.object({ user_id: idSchema, at: instantSchema })),
     business_description: z.string().default(''),
     /** Null means always open. */
     business_hours: allowNull(z.array(openingPeriodSchema)),

@@ -17,6 +17,8 @@ export const organisations = defineCollection({
       .default([]),
     reminder_texts_enabled: z.boolean().default(false),
     review_requests_enabled: z.boolean().default(true),
+    /** True while admins see the set-up checklist on Home. */
+    is_setup_pending: z.boolean().default(false),
   }),
 });
 
@@ -32,6 +34,8 @@ export const users = defineCollection({
     /** Sign-ins from before this instant are revoked. */
     sessions_valid_after: instantSchema.default(0),
     push_token: allowNull(z.string()),
+    /** The document outlives the account, without name or e-mail, as records refer to its id. */
+    is_account_deleted: z.boolean().default(false),
   }),
 });
 

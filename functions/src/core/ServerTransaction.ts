@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { DocumentTransaction, type DocumentReader } from '@/domain/DocumentTransaction';
+import {
+  DocumentTransaction,
+  type DocumentReader,
+  type EqualityFilters,
+} from '@/domain/DocumentTransaction';
 import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { getDocumentPath, type User } from '@/domain/documents';
+import { getDocumentPath, type CollectionName, type FieldsOf, type User } from '@/domain/documents';
 import { EFFECTS_COLLECTION, type Effect, type EffectRecord } from './effects';
 import type { Server } from './server';
 
@@ -23,6 +27,15 @@ export class ServerTransaction extends DocumentTransaction {
     private readonly actor: User | null,
   ) {
     super(createFirestoreReader(server.firestore, transaction, orgId), orgId, server.getNowMs());
+  }
+
+  /** For values that are unique across organisations. A concurrent matching write conflicts with it. */
+  async existsInAnyOrganisation<Name extends CollectionName>(
+    collection: Name,
+    filters: Partial<FieldsOf<Name>>,
+  ): Promise<boolean> {
+    const query = buildQuery(this.server.firestore, collection, filters);
+    return !(await this.transaction.get(query.limit(1))).empty;
   }
 
   async getPrivate<Data extends object>(collection: string, id: string): Promise<Data | null> {
@@ -83,6 +96,16 @@ export class ServerTransaction extends DocumentTransaction {
   }
 }
 
+function buildQuery(
+  firestore: Firestore,
+  collection: CollectionName,
+  filters: EqualityFilters,
+): Query {
+  let query: Query = firestore.collection(collection);
+  for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
+  return query;
+}
+
 function createFirestoreReader(
   firestore: Firestore,
   transaction: Transaction,
@@ -94,8 +117,7 @@ function createFirestoreReader(
       return (snapshot.data() ?? null) as StoredDocument | null;
     },
     async readMatching(collection, filters) {
-      let query: Query = firestore.collection(collection).where('org_id', '==', orgId);
-      for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
+      const query = buildQuery(firestore, collection, filters).where('org_id', '==', orgId);
       const { docs } = await transaction.get(query);
       return docs.map((snapshot) => snapshot.data() as StoredDocument);
     },

@@ -1,0 +1,110 @@
+import { addCustomer } from '@/dev/seed/company';
+import { addConversation } from '@/dev/seed/conversations';
+import { ASSISTANT_FEATURE } from '@/domain/assistant/assistantPolicy';
+import { getDocument } from '@/functions/src/core/documentReads';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { expect, test } from './support/fixtures';
+import { getSwitch, openAdminSettings, tapRow } from './support/settings';
+import { chooseOption } from './support/visits';
+
+const CUSTOMER_TEXT = 'The gate code is 4417';
+
+/** Opens Luis's Inbox with one conversation, and his page in Maya's Admin settings. */
+async function openMemberAndAdminPhones(company, openPhone) {
+  const customer = addCustomer(company.seed, { name: 'Dana Whitfield', phone: '+13035550142' });
+  addConversation(company.seed, {
+    line: company.lines.service,
+    customer,
+    texts: [{ body: CUSTOMER_TEXT }],
+  });
+  const member = await openPhone(company.users.luis);
+  await member.openTab('Inbox');
+  await member.getText(CUSTOMER_TEXT).waitFor();
+  const admin = await openPhone(company.users.maya);
+  await openAdminSettings(admin);
+  await tapRow(admin, 'Luis Ortega');
+  return { member, admin };
+}
+
+/** Searches the bytes of the preview's files, among which is its SQLite database. */
+function hasStoredText(phone, text: string) {
+  return phone.page.evaluate(async (searchText) => {
+    const handles = [await navigator.storage.getDirectory()];
+    for (const handle of handles) {
+      if (handle.kind === 'directory')
+        for await (const child of handle.values()) handles.push(child);
+      else if ((await (await handle.getFile()).text()).includes(searchText)) return true;
+    }
+    return false;
+  }, text);
+}
+
+test('removing a line purges it from that member’s phone', async ({ company, openPhone }) => {
+  const { member, admin } = await openMemberAndAdminPhones(company, openPhone);
+
+  await getSwitch(admin, 'Service').click();
+
+  await expect(member.getText(CUSTOMER_TEXT)).toBeHidden();
+  await expect(async () => expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(false)).toPass({
+    timeout: 20_000,
+  });
+});
+
+test('"Sign out everywhere" erases a phone’s data on its next contact', async ({
+  company,
+  openPhone,
+}) => {
+  const { member, admin } = await openMemberAndAdminPhones(company, openPhone);
+  await member.setOffline(true);
+  await tapRow(admin, 'Sign out everywhere');
+  await admin.tap('Sign out and erase');
+  await admin.getText('Luis is signed out everywhere').waitFor();
+  expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(true);
+
+  await member.setOffline(false);
+
+  await expect(member.getText('your company’s data was removed from this phone')).toBeVisible();
+  await expect(async () => expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(false)).toPass({
+    timeout: 20_000,
+  });
+});
+
+test('deleting a stage that holds cards requires a destination', async ({ company, openPhone }) => {
+  seedCard(company);
+  const phone = await openPhone(company.users.maya);
+  await openAdminSettings(phone);
+  await tapRow(phone, 'Sales');
+  await tapRow(phone, 'New lead');
+  await phone.tap('Delete stage');
+  await expect(phone.getButton('Move 1 card and delete')).toBeDisabled();
+
+  await chooseOption(phone, 'Quote sent');
+  await phone.tap('Move 1 card and delete');
+
+  await expect(phone.page.getByTestId('stage')).toHaveText([
+    /Visit booked/,
+    /Quote sent1 card/,
+    /Won/,
+    /Lost/,
+  ]);
+});
+
+test('the assistant is turned on only after the admin permits sharing texts', async ({
+  company,
+  openPhone,
+  server,
+}) => {
+  company.organisation.paid_features = [ASSISTANT_FEATURE];
+  const getLine = () => getDocument(server, 'phone_lines', company.lines.main.id);
+  const phone = await openPhone(company.users.maya);
+  await openAdminSettings(phone);
+  await tapRow(phone, 'Main');
+  await getSwitch(phone, 'AI assistant').click();
+  await phone.tap('Not now');
+  await expect(getSwitch(phone, 'AI assistant')).not.toBeChecked();
+
+  await getSwitch(phone, 'AI assistant').click();
+  await phone.tap('Allow and turn on');
+
+  await expect.poll(getLine).toMatchObject({ ai_enabled: true });
+});
