@@ -150,6 +150,7 @@ test.describe.serial('organisation provisioning', () => {
     await getStops(member).click();
     await member.tap('Record outcome');
     await chooseOption(member, 'Won');
+    await member.getText('Move card to Won').waitFor();
     await member.tap('Save outcome');
 
     await expect(member.getButton('Change outcome')).toBeVisible();

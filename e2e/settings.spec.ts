@@ -39,15 +39,20 @@ function hasStoredText(phone, text: string) {
   }, text);
 }
 
+/** Retries, also because reading a file fails while SQLite writes to it. */
+function expectTextStored(phone, isStored: boolean) {
+  return expect(async () => {
+    expect(await hasStoredText(phone, CUSTOMER_TEXT)).toBe(isStored);
+  }).toPass({ timeout: 30_000 });
+}
+
 test('removing a line purges it from that member’s phone', async ({ company, openPhone }) => {
   const { member, admin } = await openMemberAndAdminPhones(company, openPhone);
 
   await getSwitch(admin, 'Service').click();
 
   await expect(member.getText(CUSTOMER_TEXT)).toBeHidden();
-  await expect(async () => expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(false)).toPass({
-    timeout: 20_000,
-  });
+  await expectTextStored(member, false);
 });
 
 test('"Sign out everywhere" erases a phone’s data on its next contact', async ({
@@ -59,14 +64,12 @@ test('"Sign out everywhere" erases a phone’s data on its next contact', async 
   await tapRow(admin, 'Sign out everywhere');
   await admin.tap('Sign out and erase');
   await admin.getText('Luis is signed out everywhere').waitFor();
-  expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(true);
+  await expectTextStored(member, true);
 
   await member.setOffline(false);
 
   await expect(member.getText('your company’s data was removed from this phone')).toBeVisible();
-  await expect(async () => expect(await hasStoredText(member, CUSTOMER_TEXT)).toBe(false)).toPass({
-    timeout: 20_000,
-  });
+  await expectTextStored(member, false);
 });
 
 test('deleting a stage that holds cards requires a destination', async ({ company, openPhone }) => {
@@ -107,4 +110,42 @@ test('the assistant is turned on only after the admin permits sharing texts', as
   await phone.tap('Allow and turn on');
 
   await expect.poll(getLine).toMatchObject({ ai_enabled: true });
+});
+
+test('a demoted admin is refused with the ID token that they already hold', async ({
+  company,
+  openPhone,
+  request,
+}) => {
+  company.users.grace.role = 'admin';
+  const phone = await openPhone(company.users.grace);
+  await openAdminSettings(phone);
+  await tapRow(phone, 'Grace Kim');
+  await chooseOption(phone, 'Admin');
+  const [demotion] = await Promise.all([
+    phone.page.waitForRequest((sent) => sent.postData()?.includes('changeRole') ?? false),
+    phone.tap('Change role'),
+  ]);
+  await phone.getText('This is for admins').waitFor();
+
+  const response = await request.post(demotion.url(), {
+    headers: { authorization: demotion.headers().authorization },
+    data: demotion.postDataJSON(),
+  });
+
+  expect(await response.json()).toMatchObject({ error: { details: { code: 'not_admin' } } });
+});
+
+test('a member who deletes their account is signed out and cannot sign in', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone(company.users.luis);
+  await phone.tap('Profile and settings');
+
+  await phone.tap('Delete my account');
+  await phone.tap('Delete account');
+  await phone.requestCode(company.users.luis.email);
+
+  await expect(phone.getText('Unknown organisation')).toBeVisible();
 });

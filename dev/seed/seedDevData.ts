@@ -29,6 +29,7 @@ export async function seedDevData(server: Server): Promise<void> {
     timezone,
     country: 'US',
     currency: 'USD',
+    is_setup_pending: true,
   });
   const admin = seed.add('users', { name: 'Sam Alder', email: 'sam@alder.example', role: 'admin' });
   addLine(seed, { label: 'Main', number: '+13035550100' }, [admin]);

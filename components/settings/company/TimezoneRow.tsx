@@ -51,6 +51,7 @@ export function TimezoneRow(): ReactElement {
     .filter(({ value, label, subtitle }) =>
       normalizeSearchText(`${label} ${subtitle} ${value}`).includes(query),
     )
+    .sort((first, second) => Number(second.value === timezone) - Number(first.value === timezone))
     .slice(0, MAX_OPTION_COUNT);
 
   return (

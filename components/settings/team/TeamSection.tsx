@@ -19,7 +19,10 @@ export function TeamSection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
   const members = useWorkspace().users.filter((user) => !user.is_account_deleted);
-  const shownMembers = members.filter(({ is_active }) => is_active).slice(0, PREVIEW_COUNT);
+  const shownMembers = members
+    .filter(({ is_active }) => is_active)
+    .sort((first, second) => Number(second.role === 'admin') - Number(first.role === 'admin'))
+    .slice(0, PREVIEW_COUNT);
   return (
     <>
       <SectionHeader
