@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
-import { joinDetails } from '@/components/schedule/visitText';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { BoardRow } from '@/services/board/boardRows';
 import { BOARD_APPEARANCES } from './stageAppearance';
 

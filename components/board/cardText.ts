@@ -1,7 +1,7 @@
-import { joinDetails } from '@/components/schedule/visitText';
 import { leadSourceSchema } from '@/domain/board/cardInput';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CardRow } from '@/services/board/cardRows';
 
 /** "Dana Whitfield · $2,850" */

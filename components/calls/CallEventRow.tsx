@@ -10,6 +10,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { isMissedCall, isUnreturnedCall } from '@/domain/calls/missedCalls';
 import type { Call } from '@/domain/documents';
+import { joinDetails } from '@/i18n/joinDetails';
 import { describeCallKind, describeCallMember, describeCallResult } from './callText';
 import { CallAttachments } from './history/CallAttachments';
 import { useStartCall } from './useStartCall';
@@ -21,10 +22,10 @@ export const CallEventRow = memo(function CallEventRow({ call }: { call: Call })
   const { formatTime } = useFormatters();
   const startCall = useStartCall();
   const { number } = call;
-  const details = [
+  const details = joinDetails(
     describeCallMember(call, workspace),
     call.status === 'answered' && describeCallResult(call),
-  ].filter(Boolean);
+  );
 
   return (
     <SurfaceCard className={`my-1 gap-1 px-3.5 ${call.voicemail || call.note ? 'pb-3' : ''}`}>
@@ -37,9 +38,9 @@ export const CallEventRow = memo(function CallEventRow({ call }: { call: Call })
             </TextSpan>
             {` · ${formatTime(call.started_at)}`}
           </AppText>
-          {details.length > 0 && (
+          {!!details && (
             <AppText variant="caption" color="textSecondary">
-              {details.join(' · ')}
+              {details}
             </AppText>
           )}
         </View>

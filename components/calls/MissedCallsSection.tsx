@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TextSpan } from '@/components/common/TextSpan';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
-import { TextSpan } from '@/components/common/TextSpan';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getCallerName } from '@/domain/calls/callerId';
+import { joinDetails } from '@/i18n/joinDetails';
 import {
   unreturnedCallCountQuery,
   unreturnedCallsQuery,
@@ -76,10 +77,10 @@ function MissedCallRow({
   const { lines, organisation } = useWorkspace();
   const { formatListTime } = useFormatters();
   const name = getCallerName(call.number, customer, organisation.country);
-  const details = [
+  const details = joinDetails(
     lines.find(({ id }) => id === call.line_id)?.label,
     call.voicemail && t('kind.voicemail'),
-  ];
+  );
   return (
     <ListRow
       title={name}
@@ -89,7 +90,7 @@ function MissedCallRow({
           <TextSpan color="danger" weight="semibold">
             {formatListTime(call.started_at)}
           </TextSpan>
-          {` · ${details.filter(Boolean).join(' · ')}`}
+          {` · ${details}`}
         </>
       }
       leading={<CallerAvatar name={name} isWithheld={!call.number} />}

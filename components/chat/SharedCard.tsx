@@ -6,6 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useFormatters } from '@/components/session/useFormatters';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CardSummary } from '@/services/chat/cardSummary.queries';
 
 interface SharedCardProps {
@@ -32,9 +33,7 @@ export function SharedCard({ card, onLongPress }: SharedCardProps): ReactElement
             {card.title}
           </AppText>
           <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
-            {[card.stageName, card.valueCents !== null && formatMoney(card.valueCents)]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinDetails(card.stageName, card.valueCents !== null && formatMoney(card.valueCents))}
           </AppText>
         </View>
       ) : (

@@ -1,10 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { Avatar } from '@/components/common/Avatar';
 import { ListRow } from '@/components/common/lists/ListRow';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Customer } from '@/domain/documents';
 import { splitAddress } from '@/domain/visits/locations';
+import { joinDetails } from '@/i18n/joinDetails';
 
 interface CustomerRowProps {
   customer: Customer;

@@ -42,7 +42,7 @@ export function ImportFooter({
   if (run.status === 'importing') {
     return (
       <ScreenFooter>
-        <Button label={t('pause')} icon="pause" variant="outlined" onPress={run.pause} />
+        <Button label={t('pause')} icon="pause" variant="outlined" onPress={run.pauseImport} />
       </ScreenFooter>
     );
   }
@@ -52,7 +52,7 @@ export function ImportFooter({
       <Button
         label={run.status === 'paused' ? t('resume') : t('start', { count: customerCount })}
         isDisabled={!isOnline}
-        onPress={run.start}
+        onPress={run.startImport}
       />
     </ScreenFooter>
   );

@@ -5,9 +5,9 @@ import { Avatar } from '@/components/common/Avatar';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { ParsedCustomerCsv } from '@/domain/customerCsv';
+import { joinDetails } from '@/i18n/joinDetails';
 
 const PREVIEW_ROW_COUNT = 3;
 

@@ -17,9 +17,9 @@ export interface ImportRun {
   /** Why the import paused by itself, in the user's words. */
   errorText: string | null;
   /** Starts the import, or continues it after the last batch that was answered. */
-  start(): Promise<void>;
+  startImport(): Promise<void>;
   /** Takes effect after the current batch. */
-  pause(): void;
+  pauseImport(): void;
 }
 
 /** Sends `file` in batches, and asks before the screen closes on an import that is running. */
@@ -33,11 +33,11 @@ export function useImportRun(file: ParsedCustomerCsv): ImportRun {
   const [errorText, setErrorText] = useState<string | null>(null);
   const isPausedRef = useRef(false);
 
-  function pause(): void {
+  function pauseImport(): void {
     isPausedRef.current = true;
   }
 
-  useEffect(() => pause, []);
+  useEffect(() => pauseImport, []);
 
   usePreventRemove(status === 'importing', async ({ data }) => {
     const isConfirmed = await confirm({
@@ -48,7 +48,7 @@ export function useImportRun(file: ParsedCustomerCsv): ImportRun {
     if (isConfirmed) navigation.dispatch(data.action);
   });
 
-  async function start(): Promise<void> {
+  async function startImport(): Promise<void> {
     isPausedRef.current = false;
     setErrorText(null);
     setStatus('importing');
@@ -64,5 +64,5 @@ export function useImportRun(file: ParsedCustomerCsv): ImportRun {
     setStatus(current.sentCount < file.customers.length ? 'paused' : 'done');
   }
 
-  return { status, progress, errorText, start, pause };
+  return { status, progress, errorText, startImport, pauseImport };
 }

@@ -37,10 +37,7 @@ export function formatDrive(durationMin: number | null | undefined): string {
     : t('route.driveUnknown');
 }
 
-/** Joins the parts that have text with a middle dot. */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { joinDetails } from '@/i18n/joinDetails';
 
 /** Returns the outcome, "Cancelled" or "Needs outcome"; null for a visit that is still ahead. */
 export function getStatusLabel(visit: Visit, nowMs: number): StatusLabel | null {

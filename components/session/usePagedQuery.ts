@@ -45,7 +45,9 @@ export function usePagedQuery<Argument, Result extends Page | null>(
     if (olderRowsStatus !== 'loading') return;
     sync.loadOlderPage({ collection, scopeId, filters }).then(
       // A page can consist of deleted rows, which leaves `needsFetch` true.
-      (hasMore) => hasMore && setFetchedPageCount(fetchedPageCount + 1),
+      (hasMore) => {
+        if (hasMore) setFetchedPageCount(fetchedPageCount + 1);
+      },
       () => setHasFetchFailed(true),
     );
   }, [collection, fetchedPageCount, filters, olderRowsStatus, scopeId, sync]);

@@ -3,8 +3,8 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/lists/ListRow';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 import { TaskSubtitle } from './TaskSubtitle';
 

@@ -26,6 +26,7 @@ export function groupByDueDate<Item extends DatedItem>(
 }
 
 function compareDueDates(left: DatedItem, right: DatedItem): number {
-  if (left.due === null || right.due === null) return Number(!left.due) - Number(!right.due);
+  if (left.due === null) return right.due === null ? 0 : 1;
+  if (right.due === null) return -1;
   return Date.parse(left.due) - Date.parse(right.due);
 }

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { addSampleData } from '@/dev/seed/addSampleData';
 import { chooseCsvFile } from '@/e2e/support/chooseCsvFile';
-import { test } from '@/e2e/support/fixtures';
+import { expect, test } from '@/e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const CSV_TEXT = [
@@ -25,15 +25,15 @@ test('import', async ({ company, openPhone }) => {
   await captureScreen(phone, 'import-offline');
   await phone.setOffline(false);
 
-  const lastBatchRoute = new Promise((resolve) => {
-    phone.page.route('**/api', (route) =>
-      route.request().postData()?.includes('Customer 159') ? resolve(route) : route.continue(),
-    );
+  const pendingRoutes = [];
+  await phone.page.route('**/api', async (route) => {
+    if (route.request().postData()?.includes('Customer 159')) pendingRoutes.push(route);
+    else await route.continue();
   });
   await phone.tap(/^Import \d+ customers/);
-  const route = await lastBatchRoute;
+  await expect.poll(() => pendingRoutes.length).toBe(1);
   await captureScreen(phone, 'import-progress');
-  await route.abort();
+  await pendingRoutes[0].abort();
   await phone.page.unrouteAll();
   await captureScreen(phone, 'import-paused');
   await phone.tap('Continue import');

@@ -126,7 +126,7 @@ test('loading the incomplete lists adds texts from before the sync window', asyn
   addText(company.lines.service, 'Last year', Date.now() - 365 * DAY_MS);
   phone.backend.commit(company.seed.takeDocuments());
   const runQuery = () => phone.runQuery(timelineQuery, { customerId: 'dana', limit: 20 });
-  phone.sync.start();
+  await phone.sync.start();
   await waitUntil(() => phone.sync.status.get().lastSyncedAtMs);
 
   for (const list of (await runQuery()).incompleteLists) await phone.sync.loadOlderPage(list);

@@ -5,11 +5,11 @@ import {
   type Appearance,
 } from '@/components/board/stageAppearance';
 import { describeVisitEvent } from '@/components/schedule/describeVisitEvent';
-import { joinDetails } from '@/components/schedule/visitText';
 import { EDITABLE_CARD_FIELDS } from '@/domain/commands/board/updateCard';
 import type { HistoryEvent } from '@/domain/documents';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 const t = i18n.getFixedT(null, 'board');
 

@@ -9,7 +9,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { PressableScale } from '@/components/common/PressableScale';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
-import { joinDetails } from '@/components/schedule/visitText';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CardRow } from '@/services/board/cardRows';
 
 interface LeadCardProps {

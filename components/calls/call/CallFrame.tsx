@@ -10,6 +10,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { useHeaderTopPadding } from '@/components/common/layout/useHeaderTopPadding';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { useFormatters } from '@/components/session/useFormatters';
+import { joinDetails } from '@/i18n/joinDetails';
 import { isCallInProgress, type PhoneCall } from '@/services/calls/callState';
 
 interface CallFrameProps {
@@ -28,9 +29,7 @@ export function CallFrame({ call, controls, children }: CallFrameProps): ReactEl
   const paddingTop = useHeaderTopPadding();
   const paddingBottom = useSafeAreaInsets().bottom + (isShort ? 12 : 24);
   const canMinimize = isCallInProgress(call);
-  const line = [call.line.label, !isNarrow && formatPhone(call.line.number)]
-    .filter(Boolean)
-    .join(' · ');
+  const line = joinDetails(call.line.label, !isNarrow && formatPhone(call.line.number));
 
   return (
     <View className="flex-1" style={{ paddingTop, paddingBottom }}>

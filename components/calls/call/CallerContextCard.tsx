@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { joinDetails } from '@/i18n/joinDetails';
 import { openCardsQuery } from '@/services/board/board.queries';
 import { lastCustomerTextQuery } from '@/services/calls/callScreen.queries';
 
@@ -37,13 +38,11 @@ export function CallerContextCard({ customerId }: { customerId: string }): React
         <ListRow
           icon="board"
           tone="info"
-          overline={[
+          overline={joinDetails(
             t('context.openCard'),
             card.stage.name,
-            card.value_cents && formatMoney(card.value_cents),
-          ]
-            .filter(Boolean)
-            .join(' · ')}
+            !!card.value_cents && formatMoney(card.value_cents),
+          )}
           title={card.title}
           titleLineCount={1}
         />

@@ -12,6 +12,7 @@ import { useServices } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { formatTimer } from '@/i18n/formatTimer';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CallEndReason, EndedCall } from '@/services/calls/callState';
 import { CallFrame } from './CallFrame';
 import { CallerIdentity } from './CallerIdentity';
@@ -93,13 +94,11 @@ export function EndedCallView({ call }: { call: EndedCall }): ReactElement {
         onClose={discardAndClose}
         onDismissed={handleDismissed}
         title={getEndTitle(call)}
-        subtitle={[
+        subtitle={joinDetails(
           displayName,
           call.line.label,
           wasConnected && formatCallDuration(call.durationSeconds),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+        )}
         leading={
           <IconTile
             icon={failureText ? 'alert-circle' : 'call'}

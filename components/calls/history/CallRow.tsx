@@ -5,6 +5,7 @@ import { describeCallMember, describeCallResult } from '@/components/calls/callT
 import { AppText } from '@/components/common/AppText';
 import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import {
   ROW_CONTENT_CLASS_NAME,
@@ -12,11 +13,11 @@ import {
   getTitleInset,
 } from '@/components/common/lists/RowContent';
 import { RowFrame } from '@/components/common/lists/RowFrame';
-import { PressableScale } from '@/components/common/PressableScale';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { getCallerName } from '@/domain/calls/callerId';
 import { isMissedCall, isUnreturnedCall } from '@/domain/calls/missedCalls';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CallEntry } from '@/services/calls/calls.queries';
 import { CallBackButton } from './CallBackButton';
 import { CallDetails } from './CallDetails';
@@ -41,13 +42,17 @@ export const CallRow = memo(function CallRow({
   const isNarrow = useIsNarrowWindow();
   const name = getCallerName(call.number, customer, workspace.organisation.country);
   const line = workspace.lines.find(({ id }) => id === call.line_id);
-  const summary = [describeCallResult(call), !isNarrow && line?.label, formatTime(call.started_at)];
-  const remarks = [
+  const summary = joinDetails(
+    describeCallResult(call),
+    !isNarrow && line?.label,
+    formatTime(call.started_at),
+  );
+  const details = joinDetails(
     isNarrow && line?.label,
     !isExpanded && call.voicemail && t('kind.voicemail'),
     describeCallMember(call, workspace),
     !isExpanded && call.note && t('controls.note'),
-  ].filter(Boolean);
+  );
 
   return (
     <RowFrame dividerInset={isExpanded ? 0 : getTitleInset(true)} testID="call">
@@ -77,12 +82,12 @@ export const CallRow = memo(function CallRow({
                 />
               </View>
               <AppText variant="footnote" color="textSecondary" className="flex-1">
-                {summary.filter(Boolean).join(' · ')}
+                {summary}
               </AppText>
             </View>
-            {remarks.length > 0 && (
+            {!!details && (
               <AppText variant="caption" color="textSecondary">
-                {remarks.join(' · ')}
+                {details}
               </AppText>
             )}
           </RowContent>

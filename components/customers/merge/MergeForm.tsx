@@ -10,12 +10,12 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useRequest } from '@/components/session/useRequest';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import type { Customer } from '@/domain/documents';
 import { mergeCustomers } from '@/domain/requests/customers';
+import { joinDetails } from '@/i18n/joinDetails';
 import { MergePreview } from './MergePreview';
 
 export function MergeForm({ customers }: { customers: [Customer, Customer] }): ReactElement {

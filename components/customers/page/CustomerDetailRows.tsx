@@ -6,10 +6,10 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { LinkedText } from '@/components/common/messaging/LinkedText';
 import type { CustomerContact } from '@/components/customers/useCustomerContact';
 import { openNavigation } from '@/components/schedule/openNavigation';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Site } from '@/domain/collections/customers';
 import { getCustomerDetails } from '@/domain/customers/customerDetails';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { CustomerActionsProps } from './CustomerActions';
 
 /** What the header has no room for. A single number or address is not repeated. */

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { useNow } from '@/components/session/useNow';
+import { joinDetails } from '@/i18n/joinDetails';
 import { openCardsQuery } from '@/services/board/board.queries';
 import { nextCustomerVisitQuery } from '@/services/schedule/visits.queries';
 

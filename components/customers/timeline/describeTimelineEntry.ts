@@ -5,13 +5,13 @@ import {
 } from '@/components/calls/callText';
 import type { IconName } from '@/components/common/Icon';
 import { OUTCOME_APPEARANCES } from '@/components/schedule/outcome/outcomeAppearances';
-import { joinDetails } from '@/components/schedule/visitText';
 import type { Tone } from '@/constants/tones';
 import { isMissedCall } from '@/domain/calls/missedCalls';
 import type { Call, Message, Visit } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { Workspace } from '@/services/auth/workspace.queries';
 import type { TimelineEntry } from '@/services/customers/timelineEntries';
 

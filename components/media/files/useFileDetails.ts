@@ -1,6 +1,7 @@
 import { formatFileSize } from '@/components/media/mediaText';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useMemberNames } from '@/components/session/useMemberNames';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { FileItem } from '@/services/files/files.queries';
 
 /** "240 KB · Grace · Mon" */
@@ -9,7 +10,9 @@ export function useFileDetails(file: FileItem | null): string {
   const { getShortName } = useMemberNames();
   if (!file) return '';
   const ownerName = getShortName(file.ownerId);
-  return [formatFileSize(file.media.size_bytes), ownerName, formatListTime(file.createdAtMs)]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(
+    formatFileSize(file.media.size_bytes),
+    ownerName,
+    formatListTime(file.createdAtMs),
+  );
 }

@@ -9,9 +9,9 @@ import { VisitLoader, type VisitProps } from '@/components/schedule/VisitLoader'
 import { useCustomerText } from '@/components/schedule/customerText/useCustomerText';
 import { useMoveVisit } from '@/components/schedule/move/useMoveVisit';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
 import { getCoordinates } from '@/domain/visits/locations';
 import { isSameTime } from '@/domain/visits/visitTime';
+import { joinDetails } from '@/i18n/joinDetails';
 import { SlotFields } from './SlotFields';
 import { SlotSaveButtons } from './SlotSaveButtons';
 import { useVisitSlot } from './useVisitSlot';

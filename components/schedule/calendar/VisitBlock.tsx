@@ -8,12 +8,13 @@ import { Badge } from '@/components/common/Badge';
 import { Gradient } from '@/components/common/Gradient';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { getStatusLabel, joinDetails, type StatusLabel } from '@/components/schedule/visitText';
+import { getStatusLabel, type StatusLabel } from '@/components/schedule/visitText';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { useNow } from '@/components/session/useNow';
 import type { CalendarBlock } from '@/domain/visits/calendarLayout';
 import { splitAddress } from '@/domain/visits/locations';
 import { isUpcoming } from '@/domain/visits/visitTime';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 import { useCalendarScale } from './useCalendarScale';
 

@@ -6,9 +6,9 @@ import { CheckRow } from '@/components/common/lists/CheckRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { getFirstName } from '@/domain/names';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 import type { VisitMove } from './useSaveMoves';
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { formatDrive, formatDuration, joinDetails } from '@/components/schedule/visitText';
+import { formatDrive, formatDuration } from '@/components/schedule/visitText';
 import type { Approach } from '@/domain/visits/route';
+import { joinDetails } from '@/i18n/joinDetails';
 
 /** The drive between two stops, as a warning when the gap between them is too short for it. */
 export function ApproachRow({

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 
 /** Lists the cancelled ones among `visits`, so that a stop never vanishes without a reason. */

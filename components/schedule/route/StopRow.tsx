@@ -6,11 +6,12 @@ import { AppText } from '@/components/common/AppText';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { getStatusLabel, joinDetails, type StatusLabel } from '@/components/schedule/visitText';
+import { getStatusLabel, type StatusLabel } from '@/components/schedule/visitText';
 import { useNow } from '@/components/session/useNow';
 import { TONES } from '@/constants/tones';
 import { splitAddress } from '@/domain/visits/locations';
 import type { RouteStop } from '@/domain/visits/route';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 import { StopMarker } from './StopMarker';
 

@@ -1,6 +1,7 @@
-import { formatDrive, formatDuration, joinDetails } from '@/components/schedule/visitText';
+import { formatDrive, formatDuration } from '@/components/schedule/visitText';
 import { getDriveTotal, type RouteStop } from '@/domain/visits/route';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 
 /** "4 stops · 39 min driving". A total that lacks a drive ends in a plus sign. */
 export function formatRouteSummary(stops: RouteStop[]): string {

@@ -10,10 +10,10 @@ import { showToast } from '@/components/common/overlays/toast';
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { useCustomerText } from '@/components/schedule/customerText/useCustomerText';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useCommand } from '@/components/session/useCommand';
 import { cancelVisit } from '@/domain/commands/visits/cancelVisit';
 import { cancelFormSchema } from '@/domain/visits/visitForms';
+import { joinDetails } from '@/i18n/joinDetails';
 import { translateErrorCode } from '@/i18n/lookups';
 
 const PRESET_KEYS = ['customer', 'weather', 'mistake'] as const;

@@ -5,11 +5,11 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { describeVisitEvent } from '@/components/schedule/describeVisitEvent';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { joinDetails } from '@/i18n/joinDetails';
 import { logError } from '@/services/common/logError';
 import { visitHistoryQuery } from '@/services/schedule/visits.queries';
 

@@ -9,9 +9,9 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import type { CustomerContact } from '@/components/customers/useCustomerContact';
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useDocument } from '@/components/session/useLocalQuery';
 import type { Card } from '@/domain/documents';
+import { joinDetails } from '@/i18n/joinDetails';
 import { AssigneeRow } from './AssigneeRow';
 
 /** The customer, the linked card and the assignee. */

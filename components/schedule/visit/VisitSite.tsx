@@ -7,12 +7,13 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { openNavigation } from '@/components/schedule/openNavigation';
 import { OUTCOME_APPEARANCES } from '@/components/schedule/outcome/outcomeAppearances';
-import { formatDrive, joinDetails } from '@/components/schedule/visitText';
+import { formatDrive } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { findSite, listCustomerSites } from '@/domain/customers/customerDetails';
 import { splitAddress } from '@/domain/visits/locations';
 import type { Approach } from '@/domain/visits/route';
+import { joinDetails } from '@/i18n/joinDetails';
 import { previousCustomerVisitQuery } from '@/services/schedule/visits.queries';
 
 /** What to know before arriving, and how to get there. */

@@ -6,13 +6,13 @@ import { ChipGroup } from '@/components/common/controls/ChipGroup';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useServices } from '@/components/session/contexts';
 import { useRequest } from '@/components/session/useRequest';
 import { TextSettingSheet } from '@/components/settings/rows/TextSettingSheet';
 import { labelField } from '@/domain/admin/settingFields';
 import type { Board } from '@/domain/documents';
 import { createBoard } from '@/domain/requests/admin';
+import { joinDetails } from '@/i18n/joinDetails';
 import { countCards, type AdminSettings } from '@/services/admin/admin.queries';
 
 export function BoardsSection({ boards }: Pick<AdminSettings, 'boards'>): ReactElement {

@@ -7,8 +7,8 @@ import { CheckRow } from '@/components/common/lists/CheckRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { showToast } from '@/components/common/overlays/toast';
-import { joinDetails } from '@/components/schedule/visitText';
 import type { Stage } from '@/domain/documents';
+import { joinDetails } from '@/i18n/joinDetails';
 
 interface DeletionSheetProps {
   isVisible: boolean;

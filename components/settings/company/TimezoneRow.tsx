@@ -5,13 +5,13 @@ import { SearchField } from '@/components/common/forms/SearchField';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useNow } from '@/components/session/useNow';
 import { useRequest } from '@/components/session/useRequest';
 import { listTimezones, updateCompany, type TimezoneOption } from '@/domain/requests/admin';
 import { normalizeSearchText } from '@/domain/search';
 import { formatInstant } from '@/domain/time';
+import { joinDetails } from '@/i18n/joinDetails';
 
 const MAX_OPTION_COUNT = 12;
 

@@ -6,13 +6,13 @@ import { SelectField } from '@/components/common/forms/SelectField';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
-import { joinDetails } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useRequest } from '@/components/session/useRequest';
 import type { User } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import { deactivateMember } from '@/domain/requests/admin';
+import { joinDetails } from '@/i18n/joinDetails';
 import { openWorkCountsQuery } from '@/services/admin/admin.queries';
 
 interface DeactivateSheetProps {
