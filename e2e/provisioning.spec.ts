@@ -2,13 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { createRandomNumber } from '@/dev/seed/company';
 import { CustomerPhone } from './support/CustomerPhone';
 import { Phone } from './support/Phone';
+import { chooseOption } from './support/actions';
 import { chooseCsvFile } from './support/chooseCsvFile';
 import { expect, test } from './support/fixtures';
 import { openCustomerBrowser } from './support/publicPages';
 import { runOperatorScript } from './support/runOperatorScript';
 import { saveSheet, tapRow } from './support/settings';
 import { sendText } from './support/texting';
-import { chooseOption, getStops } from './support/visits';
+import { getStops } from './support/visits';
 
 test.describe.serial('organisation provisioning', () => {
   const mailDomain = `${randomUUID()}.example`;

@@ -3,9 +3,9 @@ import { addConversation } from '@/dev/seed/conversations';
 import { ASSISTANT_FEATURE } from '@/domain/assistant/assistantPolicy';
 import { getDocument } from '@/functions/src/core/documentReads';
 import { seedCard } from '@/tests/support/boardFixtures';
+import { chooseOption } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getSwitch, openAdminSettings, tapRow } from './support/settings';
-import { chooseOption } from './support/visits';
 
 const CUSTOMER_TEXT = 'The gate code is 4417';
 

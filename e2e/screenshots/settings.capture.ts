@@ -1,8 +1,8 @@
 import { addSampleData } from '@/dev/seed/addSampleData';
 import { addLine, createRandomNumber } from '@/dev/seed/company';
+import { chooseOption } from '@/e2e/support/actions';
 import { test } from '@/e2e/support/fixtures';
 import { getSwitch, openAdminSettings, saveSheet, tapRow } from '@/e2e/support/settings';
-import { chooseOption } from '@/e2e/support/visits';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 test('profile, overview and company', async ({ company, openPhone, server }) => {

@@ -11,7 +11,7 @@ const QUEUE_TIMEOUT_S = 10;
 const VOICEMAIL_MAX_LENGTH_S = 180;
 const SEGMENTS_PER_RINGBACK_CYCLE = 3;
 
-export const HANGUP_XML = '<Hangup/>';
+const HANGUP_XML = '<Hangup/>';
 export const LEAVE_XML = '<Leave/>';
 export const REJECT_XML = '<Reject/>';
 

@@ -13,7 +13,7 @@ import type {
   SignallingTarget,
 } from '@/services/calls/signalling/signallingClient';
 
-export class FakeCallUi implements NativeCallUi {
+class FakeCallUi implements NativeCallUi {
   /** The calls on the native screen. */
   readonly callIds = new Set<string>();
   emit: (event: NativeCallEvent) => void = () => {};
@@ -37,7 +37,7 @@ export class FakeCallUi implements NativeCallUi {
   enableBackgroundAudio = jest.fn();
 }
 
-export class FakeMicrophone implements Microphone {
+class FakeMicrophone implements Microphone {
   permission: MicrophonePermission = 'granted';
   openCount = 0;
 
@@ -50,7 +50,7 @@ export class FakeMicrophone implements Microphone {
   }
 }
 
-export class FakeSignallingSession implements SignallingSession {
+class FakeSignallingSession implements SignallingSession {
   readonly inviteTokens: string[] = [];
   isMuted = false;
   isHeld = false;
@@ -87,7 +87,7 @@ export class FakeSignallingSession implements SignallingSession {
   }
 }
 
-export class FakeSignallingClient implements SignallingClient {
+class FakeSignallingClient implements SignallingClient {
   readonly sessions: FakeSignallingSession[] = [];
   isReachable = true;
 
