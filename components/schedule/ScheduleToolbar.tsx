@@ -9,12 +9,12 @@ import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
 import { useMemberNames } from '@/components/session/useMemberNames';
+import { useMemberOptions } from '@/components/session/useMemberOptions';
 import { useToday } from '@/components/session/useNow';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
 import { getInstant } from '@/domain/time';
 import type { ScheduleSelectionProps } from './ScheduleHeader';
-import { useTeammateOptions } from './useTeammateOptions';
 import { useVisitFormatters } from './useVisitFormatters';
 
 const NOON_MINUTE = 12 * 60;
@@ -31,7 +31,7 @@ export function ScheduleToolbar({
   const { isStale } = useSyncStatus();
   const { formatTimezoneLabel } = useVisitFormatters();
   const { getFullName } = useMemberNames();
-  const teammateOptions = useTeammateOptions();
+  const memberOptions = useMemberOptions();
   const [isPickingScope, setIsPickingScope] = useState(false);
   const timezoneLabel = formatTimezoneLabel(getInstant(day, NOON_MINUTE, organisation.timezone));
 
@@ -83,7 +83,7 @@ export function ScheduleToolbar({
       <OptionSheet<string | null>
         isVisible={isPickingScope}
         title={t('scope.title')}
-        options={[{ value: null, label: t('scope.team'), icon: 'people' }, ...teammateOptions]}
+        options={[{ value: null, label: t('scope.team'), icon: 'people' }, ...memberOptions]}
         value={assigneeId}
         onChange={(value) => onChange({ assigneeId: value })}
         onClose={() => setIsPickingScope(false)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
-import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
+import { useMemberOptions } from '@/components/session/useMemberOptions';
 
 interface TodoAssigneeSheetProps {
   isVisible: boolean;
@@ -12,6 +12,6 @@ interface TodoAssigneeSheetProps {
 
 export function TodoAssigneeSheet(props: TodoAssigneeSheetProps): ReactElement {
   const { t } = useTranslation('tasks');
-  const options = useTeammateOptions();
+  const options = useMemberOptions();
   return <OptionSheet {...props} title={t('form.assigneeTitle')} options={options} />;
 }

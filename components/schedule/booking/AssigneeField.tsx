@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import { SelectField } from '@/components/common/forms/SelectField';
 import { OptionSheet, type SheetOption } from '@/components/common/overlays/OptionSheet';
-import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
 import { useMemberNames } from '@/components/session/useMemberNames';
+import { useMemberOptions } from '@/components/session/useMemberOptions';
 
 interface AssigneeFieldProps {
   label: string;
@@ -23,10 +23,10 @@ export function AssigneeField({
   const { t } = useTranslation('schedule');
   const { getFullName } = useMemberNames();
   const [isPicking, setIsPicking] = useState(false);
-  const teammateOptions = useTeammateOptions();
+  const memberOptions = useMemberOptions();
   const options: SheetOption<string | null>[] = nullLabel
-    ? [{ value: null, label: nullLabel, icon: 'person-outline' }, ...teammateOptions]
-    : teammateOptions;
+    ? [{ value: null, label: nullLabel, icon: 'person-outline' }, ...memberOptions]
+    : memberOptions;
   return (
     <>
       <SelectField

@@ -8,11 +8,11 @@ import { useConfirm } from '@/components/common/overlays/useConfirm';
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { useDescribeOverlaps } from '@/components/schedule/booking/useDescribeOverlaps';
 import { useMoveVisit } from '@/components/schedule/move/useMoveVisit';
-import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useMemberNames } from '@/components/session/useMemberNames';
+import { useMemberOptions } from '@/components/session/useMemberOptions';
 import { findOverlappingVisits, getVisitEndMs } from '@/domain/visits/visitTime';
 import { visitsInRangeQuery, type VisitWithCustomer } from '@/services/schedule/visits.queries';
 
@@ -22,7 +22,7 @@ export function AssigneeRow({ visit }: VisitProps): ReactElement {
   const { user } = useWorkspace();
   const { formatVisitTime } = useVisitFormatters();
   const { getFullName } = useMemberNames();
-  const teammateOptions = useTeammateOptions();
+  const memberOptions = useMemberOptions();
   const describeOverlaps = useDescribeOverlaps();
   const confirm = useConfirm();
   const moveVisit = useMoveVisit();
@@ -81,7 +81,7 @@ export function AssigneeRow({ visit }: VisitProps): ReactElement {
       <OptionSheet
         isVisible={isPicking}
         title={t('booking.assigneeTitle')}
-        options={teammateOptions.map((option) => ({
+        options={memberOptions.map((option) => ({
           ...option,
           subtitle: describeAvailability(option.value),
         }))}

@@ -5,9 +5,9 @@ import { Button } from '@/components/common/Button';
 import { SelectField } from '@/components/common/forms/SelectField';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
-import { useTeammateOptions } from '@/components/schedule/useTeammateOptions';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useMemberOptions } from '@/components/session/useMemberOptions';
 import { useRequest } from '@/components/session/useRequest';
 import type { User } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
@@ -24,7 +24,7 @@ interface DeactivateSheetProps {
 export function DeactivateSheet({ member, ...sheetProps }: DeactivateSheetProps): ReactElement {
   const { t } = useTranslation('settings');
   const { user } = useWorkspace();
-  const options = useTeammateOptions().filter(({ value }) => value !== member.id);
+  const options = useMemberOptions().filter(({ value }) => value !== member.id);
   const { data: counts } = useLocalQuery(openWorkCountsQuery, member.id);
   const { send, isPending } = useRequest(deactivateMember);
   const [successorId, setSuccessorId] = useState(user.id);

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
 import type { SheetOption } from '@/components/common/overlays/OptionSheet';
-import { useWorkspace } from '@/components/session/contexts';
-import { useTeammates } from '@/components/session/useTeammates';
+import { useWorkspace } from './contexts';
+import { useTeammates } from './useTeammates';
 
 /** Returns an OptionSheet option for each active member, with the user first. */
-export function useTeammateOptions(): SheetOption<string>[] {
+export function useMemberOptions(): SheetOption<string>[] {
   const { t } = useTranslation();
   const { user } = useWorkspace();
   const teammates = useTeammates();
