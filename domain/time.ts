@@ -1,5 +1,6 @@
-import { TZDate, tz } from '@date-fns/tz';
+import { TZDate, tz, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
@@ -19,12 +20,12 @@ export function formatInstant(instantMs: number, timezone: string, pattern: stri
 
 /** Formats a `YYYY-MM-DD` day with a date-fns `pattern`. */
 export function formatDay(day: string, pattern: string): string {
-  return formatInstant(Date.parse(day), 'UTC', pattern);
+  return format(parseISO(day), pattern);
 }
 
 /** Returns the `YYYY-MM-DD` day that contains `instantMs` in `timezone`. */
 export function getDay(instantMs: number, timezone: string): string {
-  return formatInstant(instantMs, timezone, 'yyyy-MM-dd');
+  return getWallClockDate(instantMs, timezone).toISOString().slice(0, 10);
 }
 
 export function addDays(day: string, dayCount: number): string {
@@ -50,10 +51,18 @@ export function getInstant(day: string, minuteOfDay: number, timezone: string): 
 
 /** Returns the wall-clock time of `instantMs` in `timezone`, in minutes from 00:00. */
 export function getMinuteOfDay(instantMs: number, timezone: string): number {
-  const date = new TZDate(instantMs, timezone);
-  return date.getHours() * 60 + date.getMinutes();
+  const date = getWallClockDate(instantMs, timezone);
+  return date.getUTCHours() * 60 + date.getUTCMinutes();
 }
 
 export function getDayRange(day: string, timezone: string): TimeRange {
   return { startMs: getInstant(day, 0, timezone), endMs: getInstant(addDays(day, 1), 0, timezone) };
+}
+
+/**
+ * Returns a date whose UTC fields are the wall-clock time in `timezone`. It calls `Intl` once, where
+ * a `TZDate` calls it several times, and list rows need it for every item.
+ */
+function getWallClockDate(instantMs: number, timezone: string): Date {
+  return new Date(instantMs + tzOffset(timezone, new Date(instantMs)) * MINUTE_MS);
 }
