@@ -10,6 +10,9 @@ import type { LocalQuery } from '@/services/store/defineQuery';
 import { SyncEngine } from '@/services/sync/SyncEngine';
 import type { Account } from './account';
 
+/** Finding unreferenced files scans every message, which must not delay the first screen. */
+const FILE_CLEANUP_DELAY_MS = 20_000;
+
 export interface SessionDependencies {
   backend: Backend;
   devices: Devices;
@@ -55,8 +58,13 @@ export async function openSession(
     void sync.reconnect();
   }
 
+  function deleteUnreferencedFiles(): void {
+    media.deleteUnreferencedFiles().catch(logError);
+  }
+
   await sync.start();
   void outbox.flush();
+  const fileCleanupTimer = setTimeout(deleteUnreferencedFiles, FILE_CLEANUP_DELAY_MS);
   const unsubscribes = [
     devices.networkType.subscribe((type) =>
       type ? resumeNetworking() : sync.status.markStale('unreachable'),
@@ -65,12 +73,13 @@ export async function openSession(
     devices.isForeground.subscribe((isForeground) =>
       isForeground ? resumeNetworking() : sync.status.markConnecting(),
     ),
-    sync.purges.subscribe(() => void media.deleteUnreferencedFiles().catch(logError)),
+    sync.purges.subscribe(deleteUnreferencedFiles),
     watchUnsentTexts(store, devices.isForeground, devices.localNotifier),
   ];
 
   async function close(): Promise<void> {
     for (const unsubscribe of unsubscribes) unsubscribe();
+    clearTimeout(fileCleanupTimer);
     outbox.stop();
     sync.stop();
     await store.close();

@@ -28,7 +28,7 @@ export class MediaService {
   private readonly loadsByKey = new Map<string, Promise<string>>();
   /** Keeps a cleanup from deleting an imported file before anything refers to it. */
   private readonly fileChanges = new SerialQueue();
-  /** Resolves once the files of earlier launches have been moved or deleted. */
+  /** Resolves once sent files have moved to the cache and temporary files are deleted. */
   readonly startupCleanup: Promise<void>;
 
   constructor(private readonly dependencies: MediaDependencies) {
@@ -92,7 +92,6 @@ export class MediaService {
 
   private async cleanUpAtStartup(): Promise<void> {
     const { store, devices } = this.dependencies;
-    await this.deleteUnreferencedFiles();
     await this.fileChanges.run(async () => {
       const unsentAttachments = await store.read(listUnsentAttachments);
       await this.files.moveSentFilesToCache(this.listOwnObjects(unsentAttachments));

@@ -55,3 +55,17 @@ test('a database from a later release is refused', async () => {
 
   await expect(LocalStore.open(database)).rejects.toThrow('format version is 999');
 });
+
+test('a read does not wait for queued background writes', async () => {
+  const store = await storeVersions();
+  const operations = [];
+  const writeInBackground = () => store.writeInBackground(async () => operations.push('write'));
+
+  await Promise.all([
+    writeInBackground(),
+    writeInBackground(),
+    store.read(async () => operations.push('read')),
+  ]);
+
+  expect(operations.at(-1)).toBe('write');
+});

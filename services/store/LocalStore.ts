@@ -10,6 +10,7 @@ export class LocalStore {
   /** Emits the tables that a committed transaction changed. */
   readonly changes = new Emitter<TableName[]>();
   private readonly queue = new SerialQueue();
+  private readonly backgroundQueue = new SerialQueue();
 
   private constructor(private readonly database: SqlDatabase) {}
 
@@ -39,6 +40,11 @@ export class LocalStore {
     );
     if (writer.changedTables.size > 0) this.changes.emit([...writer.changedTables]);
     return result;
+  }
+
+  /** Like `write`, but these enter the queue one at a time, so other work waits for at most one. */
+  writeInBackground<Result>(work: (writer: StoreWriter) => Promise<Result>): Promise<Result> {
+    return this.backgroundQueue.run(() => this.write(work));
   }
 
   close(): Promise<void> {

@@ -54,6 +54,7 @@ export class StoreReader implements DocumentReader {
     collection: Name,
     ids: (string | null)[],
   ): Promise<Map<string, DocumentOf<Name>>> {
+    if (ids.every((id) => id === null)) return new Map();
     const documents = await this.list(collection, 'WHERE id IN (SELECT value FROM json_each(?))', [
       JSON.stringify(ids),
     ]);

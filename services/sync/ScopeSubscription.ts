@@ -130,9 +130,12 @@ export class ScopeSubscription {
 
   /** Checks inside the transaction, so a queued write cannot restore the rows of a purged scope. */
   private writeWhileActive(work: (writer: StoreWriter) => Promise<void>): Promise<void> {
-    return this.options.store.write(async (writer) => {
+    const { store } = this.options;
+    const runIfActive = async (writer: StoreWriter): Promise<void> => {
       if (this.isActive()) await work(writer);
-    });
+    };
+    // Every scope connects at once, and screens must not wait behind all of their pages.
+    return this.state === 'live' ? store.write(runIfActive) : store.writeInBackground(runIfActive);
   }
 
   private fail(error: unknown): void {
