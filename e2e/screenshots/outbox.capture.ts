@@ -1,0 +1,80 @@
+import { addCustomer } from '@/dev/seed/company';
+import { addConversation } from '@/dev/seed/conversations';
+import { MINUTE_MS } from '@/domain/time';
+import { fetchSignInCode } from '@/e2e/support/Phone';
+import {
+  blockFirestore,
+  interceptCommands,
+  respondWithServerError,
+} from '@/e2e/support/backendFaults';
+import { test } from '@/e2e/support/fixtures';
+import { openConversation, sendText } from '@/e2e/support/texting';
+import { addTodayVisit, getMiddayTimezone } from '@/e2e/support/visits';
+import { captureQueryStates, captureScreen } from './captureScreen';
+
+const CUSTOMER_NAME = 'Alexandria Featherstonehaugh-Montgomery';
+
+test('Waiting to send', async ({ company, openPhone }) => {
+  company.organisation.timezone = getMiddayTimezone();
+  addTodayVisit(company, 'dana', 14);
+  const customer = addCustomer(company.seed, { name: CUSTOMER_NAME, phone: '+13035550187' });
+  addConversation(company.seed, {
+    line: company.lines.service,
+    customer,
+    texts: [{ body: 'Any news on the valve?' }],
+  });
+  const phone = await openPhone(company.users.luis);
+
+  await phone.setOffline(true);
+  const pill = phone.getText('Your work is saved on this phone');
+  await pill.waitFor();
+  await captureQueryStates(phone, 'outbox', () => pill.click());
+  await phone.tap('Try again');
+  await phone.getText('Everything is sent').waitFor();
+  await captureScreen(phone, 'outbox-empty');
+  await phone.tap('Back');
+  await phone.setOffline(false);
+
+  const restoreFunction = await interceptCommands(phone, respondWithServerError);
+  await openConversation(phone, CUSTOMER_NAME);
+  await sendText(
+    phone,
+    'The valve came in. I can fit it on Thursday morning, if that works for you.',
+  );
+  await phone.getText('Not sent').waitFor();
+  await restoreFunction();
+  await phone.setOffline(true);
+  await sendText(phone, 'Friday is open too.');
+  await phone.tap('Back');
+  await phone.openTab('Home');
+  await phone.tap('On my way');
+  await phone.tap('Send text');
+  await phone.getText('1 change wasn’t sent').click();
+  await captureScreen(phone, 'outbox-failed-and-pending');
+
+  await phone.page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
+  await phone.restart('/outbox');
+  await phone.getButton('Send anyway').waitFor();
+  await captureScreen(phone, 'outbox-needs-confirmation');
+});
+
+test('first sync', async ({ company, openPhone }) => {
+  const { email } = company.users.luis;
+  const phone = await openPhone(null);
+  const restoreFirestore = await blockFirestore(phone);
+  await phone.requestCode(email);
+  await phone.page.getByLabel('Six-digit code').waitFor();
+  await phone.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
+  await phone.getText('Loading your company').waitFor();
+  await captureScreen(phone, 'first-sync-loading');
+
+  await phone.setOffline(true);
+  await phone.getText('You’re offline').waitFor();
+  await captureScreen(phone, 'first-sync-offline');
+
+  await phone.setDatabaseFault('disk_full');
+  await restoreFirestore();
+  await phone.setOffline(false);
+  await phone.getText('out of storage').waitFor();
+  await captureScreen(phone, 'first-sync-storage-full');
+});
