@@ -3,7 +3,7 @@ import { addConversation } from '@/dev/seed/conversations';
 import { MINUTE_MS } from '@/domain/time';
 import { fetchSignInCode } from '@/e2e/support/Phone';
 import {
-  blockFirestore,
+  stallFirestore,
   interceptCommands,
   respondWithServerError,
 } from '@/e2e/support/backendFaults';
@@ -49,7 +49,10 @@ test('Waiting to send', async ({ company, openPhone }) => {
   await phone.openTab('Home');
   await phone.tap('On my way');
   await phone.tap('Send text');
-  await phone.getText('1 change wasn’t sent').click();
+  await phone.getText('Text saved').waitFor();
+  await phone.restart('/outbox');
+  await phone.getButton('Retry').waitFor();
+
   await captureScreen(phone, 'outbox-failed-and-pending');
 
   await phone.page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
@@ -61,7 +64,7 @@ test('Waiting to send', async ({ company, openPhone }) => {
 test('first sync', async ({ company, openPhone }) => {
   const { email } = company.users.luis;
   const phone = await openPhone(null);
-  const restoreFirestore = await blockFirestore(phone);
+  const restoreFirestore = await stallFirestore(phone);
   await phone.requestCode(email);
   await phone.page.getByLabel('Six-digit code').waitFor();
   await phone.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
@@ -73,7 +76,7 @@ test('first sync', async ({ company, openPhone }) => {
   await captureScreen(phone, 'first-sync-offline');
 
   await phone.setDatabaseFault('disk_full');
-  await restoreFirestore();
+  restoreFirestore();
   await phone.setOffline(false);
   await phone.getText('out of storage').waitFor();
   await captureScreen(phone, 'first-sync-storage-full');

@@ -1,5 +1,7 @@
 import type { Route } from '@playwright/test';
 import { readDevAddresses } from '@/dev/addresses';
+import { ObservableValue } from '@/services/common/ObservableValue';
+import { waitForValue } from '@/services/common/waitForValue';
 import type { Phone } from './Phone';
 
 const { ports } = readDevAddresses();
@@ -28,11 +30,15 @@ export function respondWithServerError(route: Route) {
   });
 }
 
-/** Fails the phone's Firestore requests, until the returned function is called. */
-export async function blockFirestore({ page }: Phone) {
+/** Delays the phone's Firestore requests until the returned function is called. */
+export async function stallFirestore({ page }: Phone) {
+  const isStalled = new ObservableValue(true);
   await page.route(
     (url) => url.port === String(ports.firestore),
-    (route) => route.abort(),
+    async (route) => {
+      await waitForValue(isStalled, (value) => !value);
+      await route.fallback();
+    },
   );
-  return () => page.unrouteAll({ behavior: 'wait' });
+  return () => isStalled.set(false);
 }

@@ -199,6 +199,19 @@ test('a time-sensitive text queued for over 15 minutes waits for confirmation', 
   expect(await phone.listOutboxEntries()).toMatchObject([{ status: 'needs_confirmation' }]);
 });
 
+test('a time-sensitive text behind another entry asks for confirmation while offline', async () => {
+  await enqueueText('Hello');
+  await enqueueText('On my way', { is_time_sensitive: true });
+  advanceClock(16 * MINUTE_MS);
+
+  await phone.outbox.flush();
+
+  expect(await phone.listOutboxEntries()).toMatchObject([
+    { status: 'pending' },
+    { status: 'needs_confirmation' },
+  ]);
+});
+
 test('a pending change stays visible over newer server data for other fields', async () => {
   const { id } = phone.company.users.maya;
   await phone.outbox.enqueue(updatePreferences, { appearance: 'dark' });

@@ -81,8 +81,14 @@ export class OutboxSender {
     }
   }
 
+  /** An entry that is due for confirmation comes first, so that the user is asked even while offline. */
   private async findNextEntry(): Promise<OutboxEntry | undefined> {
-    const entries = await this.dependencies.store.read(listEntries);
+    const { store, clock } = this.dependencies;
+    const entries = await store.read(listEntries);
+    const overdueEntry = entries.find(
+      (entry) => entry.status === 'pending' && isConfirmationDue(entry, clock.getNowMs()),
+    );
+    if (overdueEntry) return overdueEntry;
     return entries.find(
       (entry, index) =>
         entry.status === 'pending' &&
