@@ -25,15 +25,21 @@ jest.mock('@/native/calls/voipPush', () => ({
 
 beforeEach(() => jest.clearAllMocks());
 
-test("Android's task is defined synchronously, and hands over the FCM message's data", async () => {
+test("Android's task is defined and registered synchronously", () => {
+  androidPushGateway.onReceive(jest.fn());
+
+  const [taskName] = jest.mocked(defineTask).mock.lastCall;
+  expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
+});
+
+test("Android's task passes the FCM message's data to the handler", async () => {
   const handler = jest.fn();
   const ring = buildRingPush();
   androidPushGateway.onReceive(handler);
-  const [taskName, runTask] = jest.mocked(defineTask).mock.calls[0];
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall;
 
   await runTask({ data: { notification: null, data: ring } });
 
-  expect(Notifications.registerTaskAsync).toHaveBeenCalledWith(taskName);
   expect(handler).toHaveBeenCalledWith(ring);
 });
 
@@ -43,7 +49,7 @@ test("Android's task settles only after its handler", async () => {
     await new Promise((resolve) => setImmediate(resolve));
     events.push('handler settled');
   });
-  const [, runTask] = jest.mocked(defineTask).mock.calls[0];
+  const [, runTask] = jest.mocked(defineTask).mock.lastCall;
 
   await runTask({ data: { notification: null, data: {} } });
   events.push('task settled');

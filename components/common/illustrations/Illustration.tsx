@@ -10,7 +10,6 @@ import { ErrorArtwork } from './ErrorArtwork';
 import { FilesArtwork } from './FilesArtwork';
 import { InboxArtwork } from './InboxArtwork';
 import { LockedArtwork } from './LockedArtwork';
-import { MicrophoneArtwork } from './MicrophoneArtwork';
 import { NotificationsArtwork } from './NotificationsArtwork';
 import { OfflineArtwork } from './OfflineArtwork';
 import { ReviewsArtwork } from './ReviewsArtwork';
@@ -29,7 +28,6 @@ const ARTWORKS = {
   files: FilesArtwork,
   inbox: InboxArtwork,
   locked: LockedArtwork,
-  microphone: MicrophoneArtwork,
   notifications: NotificationsArtwork,
   offline: OfflineArtwork,
   reviews: ReviewsArtwork,
