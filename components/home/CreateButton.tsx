@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
+import { use, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingActionButton } from '@/components/common/layout/FloatingActionButton';
 import { ActionSheet } from '@/components/common/overlays/ActionSheet';
+import type { ScheduleTabParams } from '@/components/schedule/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 
@@ -19,6 +20,7 @@ const ACTIONS = [
 export function CreateButton(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
+  const container = use(NavigationContainerRefContext);
   const { myLines } = useWorkspace();
   const { isOnline } = useSyncStatus();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -31,6 +33,14 @@ export function CreateButton(): ReactElement {
     if (route === 'NewText' && myLines.length === 2)
       return t('create.fromTwoLines', { firstLine, secondLine });
     return t(`create.actions.${route}.subtitle`);
+  }
+
+  /** On Schedule, a new visit starts with the day and the teammate that are shown. */
+  function openForm({ route }: (typeof ACTIONS)[number]): void {
+    const tab = container?.getCurrentRoute();
+    if (route !== 'NewVisit' || tab?.name !== 'Schedule') return navigation.navigate(route);
+    const { day, assigneeId } = (tab.params as ScheduleTabParams) ?? {};
+    navigation.navigate(route, { day, assigneeId: assigneeId ?? undefined });
   }
 
   return (
@@ -47,7 +57,7 @@ export function CreateButton(): ReactElement {
           label: t(`create.actions.${action.route}.label`),
           subtitle: getSubtitle(action),
           isDisabled: action.needsLine && myLines.length === 0,
-          onPress: () => navigation.navigate(action.route),
+          onPress: () => openForm(action),
         }))}
       />
     </>

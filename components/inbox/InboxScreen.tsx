@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CallList } from '@/components/calls/CallList';
@@ -19,8 +19,7 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const { t } = useTranslation(['inbox', 'common']);
   const { myLines } = useWorkspace();
   const { isStale } = useSyncStatus();
-  const { segment = 'texts', callFilter } = route.params ?? {};
-  const [selectedLineId, setSelectedLineId] = useState<string | null>(null);
+  const { segment = 'texts', callFilter, lineId: selectedLineId } = route.params ?? {};
   const lineId = myLines.find(({ id }) => id === selectedLineId)?.id ?? null;
   const counts = useSegmentCounts(lineId);
 
@@ -32,7 +31,10 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
         actions={
           <>
             {myLines.length > 1 && segment !== 'chats' && (
-              <LineFilter lineId={lineId} onChange={setSelectedLineId} />
+              <LineFilter
+                lineId={lineId}
+                onChange={(id) => navigation.setParams({ lineId: id ?? undefined })}
+              />
             )}
             <IconButton
               icon="search"

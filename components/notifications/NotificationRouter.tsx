@@ -5,7 +5,7 @@ import { parseAlertData } from '@/domain/push/alertPush';
 import { observeValue } from '@/services/common/ObservableValue';
 import { UNSENT_TEXT_NOTIFICATION_ID } from '@/services/outbox/unsentTextReminder';
 import { useOpenNotification } from './useOpenNotification';
-import { useVisibleThreadNotifications } from './useVisibleThreadNotifications';
+import { useVisibleTargetNotifications } from './useVisibleTargetNotifications';
 
 /** Opens tapped notifications. It mounts once the navigator is ready, and renders nothing. */
 export function NotificationRouter(): null {
@@ -13,7 +13,7 @@ export function NotificationRouter(): null {
   const { push } = useServices();
   const { userId } = useSession();
   const openNotification = useOpenNotification();
-  useVisibleThreadNotifications();
+  useVisibleTargetNotifications();
 
   useEffect(
     () =>

@@ -20,6 +20,7 @@ test.each([
   ['lost', 'New lead', 'Lost'],
   ['follow_up', 'Visit booked', 'Quote sent'],
   ['follow_up', 'Quote sent', undefined],
+  ['follow_up', 'Won', 'Quote sent'],
   ['no_show', 'Visit booked', undefined],
 ])('getOutcomeStage matches outcome %s in %s to %s', (outcome, stageName, expectedStageName) => {
   const currentStage = stages.find(({ name }) => name === stageName);

@@ -45,6 +45,14 @@ export function getOutcomeStage(
   outcome: Visit['outcome'],
 ): Stage | null {
   if (outcome === currentStage.kind) return null;
+  if (outcome === 'follow_up' && currentStage.kind !== 'open') {
+    // The customer is still deciding, so a closed card can return to the last open stage.
+    return (
+      sortByPosition(stages)
+        .filter((stage) => stage.kind === 'open')
+        .at(-1) ?? null
+    );
+  }
   const isMatch = (stage: Stage): boolean =>
     outcome === 'follow_up'
       ? stage.kind === 'open' && stage.position > currentStage.position

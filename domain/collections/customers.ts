@@ -55,6 +55,7 @@ export const phoneContacts = defineCollection({
     blocked: z.boolean().default(false),
     missed_call_text_at: allowNull(instantSchema),
   }),
+  indexes: [['blocked']],
 });
 
 /** Encodes a number, short code or alphanumeric sender for use inside a document id. */

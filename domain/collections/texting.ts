@@ -42,6 +42,7 @@ export const conversations = defineCollection({
     ['needs_reply', 'last_message_at'],
     ['unread_count'],
     ['customer_id'],
+    ['number'],
   ],
 });
 
@@ -60,6 +61,8 @@ export const messages = defineCollection({
     status: z.enum(['queued', 'sending', 'sent', 'delivered', 'failed']),
     /** The cause of status `failed`. */
     error_code: allowNull(z.string()),
+    /** A member has decided not to send the failed text again. */
+    is_dismissed: z.boolean().default(false),
     /** How many times the server has posted the text to the carrier. */
     attempt_count: z.int().default(0),
   }),

@@ -2,12 +2,12 @@ import type { Conversation, Message } from '@/domain/documents';
 import { defineQuery } from '@/services/store/defineQuery';
 import { listOutboxTexts } from './outboxTexts';
 
-export type ConversationFilter = 'all' | 'unread' | 'needsReply';
+export type ConversationFilter = 'all' | 'unread' | 'needsReply' | 'blocked';
 
 export interface ConversationListItem extends Conversation {
   /** Empty for an unnamed customer. */
   customerName: string;
-  /** `failed` while a text needs the user's decision; null if the last message is not stored. */
+  /** `failed` while a text needs the user's decision; null if the last message is dismissed or not stored. */
   lastStatus: Message['status'] | null;
 }
 
@@ -18,11 +18,15 @@ interface ConversationListArgument {
   limit: number;
 }
 
+const BLOCKED_NUMBERS = `(SELECT data ->> 'number' FROM phone_contacts WHERE data ->> 'blocked' = 1)`;
+
+/** Blocking clears `unread_count` and `needs_reply`, so those two filters need no check for it. */
 const FILTER_CLAUSES: Record<ConversationFilter, string> = {
-  all: 'WHERE true',
+  all: `WHERE data ->> 'number' NOT IN ${BLOCKED_NUMBERS}`,
   // Few conversations are unread, so sorting them is cheaper than scanning the date index.
   unread: `INDEXED BY conversations_by_unread_count WHERE data ->> 'unread_count' > 0`,
   needsReply: `INDEXED BY conversations_by_needs_reply_last_message_at WHERE data ->> 'needs_reply' = 1`,
+  blocked: `INDEXED BY conversations_by_number WHERE data ->> 'number' IN ${BLOCKED_NUMBERS}`,
 };
 
 function buildFilter(filter: ConversationFilter, lineId: string | null): [string, string[]] {
@@ -34,7 +38,7 @@ function buildFilter(filter: ConversationFilter, lineId: string | null): [string
 /** Newest first. The store holds only the conversations of the user's own lines. */
 export const conversationListQuery = defineQuery({
   name: 'conversationList',
-  tables: ['conversations', 'customers', 'messages', 'outbox'],
+  tables: ['conversations', 'customers', 'messages', 'outbox', 'phone_contacts'],
   async run(
     { store },
     { lineId, filter, limit }: ConversationListArgument,
@@ -47,7 +51,8 @@ export const conversationListQuery = defineQuery({
     }>(
       `SELECT data,
          (SELECT data ->> 'name' FROM customers WHERE id = conversations.data ->> 'customer_id') AS name,
-         (SELECT data ->> 'status' FROM messages WHERE id = conversations.data ->> '$.last_message.id') AS status
+         (SELECT data ->> 'status' FROM messages WHERE id = conversations.data ->> '$.last_message.id'
+            AND data ->> 'is_dismissed' IS NOT 1) AS status
        FROM conversations ${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT ?`,
       [...parameters, limit],
     );
@@ -66,7 +71,7 @@ export const conversationListQuery = defineQuery({
 
 export const conversationCountQuery = defineQuery({
   name: 'conversationCount',
-  tables: ['conversations'],
+  tables: ['conversations', 'phone_contacts'],
   run: ({ store }, { filter, lineId }: Omit<ConversationListArgument, 'limit'>) =>
     store.count('conversations', ...buildFilter(filter, lineId)),
 });

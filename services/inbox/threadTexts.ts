@@ -5,7 +5,15 @@ import type { OutboxText } from './outboxTexts';
 
 export interface ThreadText extends Pick<
   Message,
-  'id' | 'created_at' | 'author' | 'user_id' | 'body' | 'media' | 'status' | 'error_code'
+  | 'id'
+  | 'created_at'
+  | 'author'
+  | 'user_id'
+  | 'body'
+  | 'media'
+  | 'status'
+  | 'error_code'
+  | 'is_dismissed'
 > {
   kind: 'text';
   /** Null once the server has the text. */
@@ -42,6 +50,7 @@ function createFailedText(entry: OutboxText, { userId, orgId }: Account): Thread
     media: entry.input.attachments.map((attachment) => createMedia(attachment, sender)),
     status: 'failed',
     error_code: entry.error_code,
+    is_dismissed: false,
     outboxStatus: 'failed',
   };
 }

@@ -53,6 +53,12 @@ export function CallActionSheet({ call, name, ...sheetProps }: CallActionSheetPr
     });
   }
   actions.push({
+    label: t('actions.bookVisit'),
+    icon: 'calendar',
+    tone: 'info',
+    onPress: () => navigation.navigate('NewVisit', { customerId }),
+  });
+  actions.push({
     label: t('actions.newLead'),
     icon: 'person-add',
     onPress: () =>

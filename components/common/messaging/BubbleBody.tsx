@@ -12,6 +12,7 @@ const VARIANT_CLASS_NAMES = {
   assistant: 'rounded-br-md border-assistant-subtle bg-assistant-subtle',
   queued: 'rounded-br-md border-dashed border-accent bg-accent-subtle',
   failed: 'rounded-br-md border-danger-subtle bg-danger-subtle',
+  dismissed: 'rounded-br-md border-border bg-surface-muted',
 };
 
 export type BubbleVariant = keyof typeof VARIANT_CLASS_NAMES;
@@ -48,6 +49,7 @@ export function BubbleBody({
   return (
     <Pressable
       {...longPressProps}
+      accessibilityRole="text"
       onPress={onPress}
       delayLongPress={DURATIONS_MS.longPress}
       className={`max-w-[292px] shrink gap-1.5 rounded-bubble border px-[13px] py-2 active:opacity-80 ${VARIANT_CLASS_NAMES[variant]}`}

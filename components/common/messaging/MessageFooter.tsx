@@ -11,6 +11,7 @@ const STATUS_ICONS = {
   sent: { name: 'checkmark', color: 'textSecondary' },
   delivered: { name: 'checkmark-done', color: 'success' },
   failed: { name: 'alert-circle', color: 'danger' },
+  dismissed: { name: 'close-circle-outline', color: 'textSecondary' },
 } as const;
 
 export interface MessageFooterProps {

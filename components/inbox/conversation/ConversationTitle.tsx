@@ -7,8 +7,8 @@ import { Avatar } from '@/components/common/Avatar';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { NameCustomerSheet } from '@/components/customers/NameCustomerSheet';
 import type { Customer } from '@/domain/documents';
-import { NameCustomerSheet } from './NameCustomerSheet';
 
 const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 

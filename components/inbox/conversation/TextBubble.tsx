@@ -33,7 +33,10 @@ export const TextBubble = memo(function TextBubble({
   const { formatTime } = useFormatters();
   const { isOnline } = useSyncStatus();
   const retryText = useRetryText();
-  const isFailed = text.status === 'failed';
+  const variant = getVariant(text);
+  const status = variant === 'dismissed' ? variant : text.status;
+  const isFailed = status === 'failed';
+  const isWaitingForSignal = text.outboxStatus !== null && !isOnline;
   const needsConfirmation = text.outboxStatus === 'needs_confirmation';
   const openMenu = (): void => onOpenMenu(text.id);
 
@@ -41,29 +44,29 @@ export const TextBubble = memo(function TextBubble({
     if (needsConfirmation) return t('conversation.needsConfirmation');
     if (text.error_code === 'text_unconfirmed') return t('conversation.unconfirmed');
     if (isFailed) return t('conversation.failed');
-    return text.outboxStatus && !isOnline ? t('conversation.waitingForSignal') : undefined;
+    return isWaitingForSignal ? t('conversation.waitingForSignal') : undefined;
   }
 
   return (
     <>
       <MessageBubble
-        variant={getVariant(text)}
+        variant={variant}
         text={text.body || (text.media.length === 0 ? t('preview.empty') : '')}
         author={describeSender(text, workspace) ?? customerFirstName}
         time={formatTime(text.created_at)}
-        status={text.author === 'customer' ? undefined : text.status}
+        status={text.author === 'customer' ? undefined : status}
         statusLabel={getStatusLabel()}
         errorMessage={isFailed ? translateErrorCode(text.error_code ?? 'unknown') : undefined}
         attachments={
           <MediaGrid
             media={text.media}
             parent={{ collection: 'messages', id: text.id }}
-            onLongPress={text.body || isFailed ? openMenu : undefined}
+            onLongPress={text.body || isFailed || isWaitingForSignal ? openMenu : undefined}
           />
         }
         isHighlighted={isHighlighted}
         onRetry={isFailed && canSend ? () => retryText(text) : undefined}
-        onPress={isFailed ? openMenu : undefined}
+        onPress={text.status === 'failed' || isWaitingForSignal ? openMenu : undefined}
         onLongPress={openMenu}
       />
       {needsConfirmation && <ConfirmTextPrompt text={text} />}
@@ -71,9 +74,9 @@ export const TextBubble = memo(function TextBubble({
   );
 });
 
-function getVariant({ author, status, outboxStatus }: ThreadText): BubbleVariant {
+function getVariant({ author, status, is_dismissed, outboxStatus }: ThreadText): BubbleVariant {
   if (author === 'customer') return 'incoming';
-  if (status === 'failed') return 'failed';
+  if (status === 'failed') return is_dismissed ? 'dismissed' : 'failed';
   if (author === 'ai') return 'assistant';
   return outboxStatus ? 'queued' : 'outgoing';
 }

@@ -4,8 +4,11 @@ import { ActionSheet, type SheetAction } from '@/components/common/overlays/Acti
 import { useSession } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
+import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useSyncStatus } from '@/components/session/useSyncStatus';
 import type { Attachment } from '@/domain/collections/media';
+import { dismissFailedMessage } from '@/domain/commands/texting/dismissFailedMessage';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadText } from '@/services/inbox/threadTexts';
 import { useDiscardText } from './useDiscardText';
@@ -24,21 +27,32 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
   const { t } = useTranslation(['inbox', 'common']);
   const { outbox } = useSession();
   const { formatDayAndTime } = useFormatters();
+  const { isOnline } = useSyncStatus();
   const retryText = useRetryText();
   const discardText = useDiscardText();
+  const dismissText = useCommand(dismissFailedMessage);
+  const isFailed = text?.status === 'failed';
+  // With a connection, a pending text may already be on its way to the server.
+  const canDiscard = !!text?.outboxStatus && (isFailed || !isOnline);
 
   /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
   async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
     await onEdit(body, outboxStatus ? media : []);
     if (outboxStatus) await outbox.discard(id).catch(showErrorToast);
+    else await dismissText({ message_id: id });
   }
 
   const actions: SheetAction[] = [];
-  if (text?.status === 'failed' && canSend) {
-    actions.push(
-      { label: t('common:actions.tryAgain'), icon: 'refresh', onPress: () => retryText(text) },
-      { label: t('actions.editText'), icon: 'create', onPress: () => editText(text) },
-    );
+  if (isFailed && canSend) {
+    actions.push({
+      label: t('common:actions.tryAgain'),
+      icon: 'refresh',
+      onPress: () => retryText(text),
+    });
+  }
+  if ((isFailed || canDiscard) && canSend) {
+    const label = isFailed ? t('actions.editText') : t('common:actions.edit');
+    actions.push({ label, icon: 'create', onPress: () => editText(text) });
   }
   if (text?.body) {
     actions.push({
@@ -47,12 +61,20 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
       onPress: () => copyText(text.body),
     });
   }
-  if (text?.outboxStatus === 'failed') {
+  if (canDiscard) {
     actions.push({
       label: t('common:actions.discard'),
       icon: 'trash',
       isDestructive: true,
       onPress: () => discardText(text.id),
+    });
+  } else if (isFailed && !text.is_dismissed) {
+    actions.push({
+      label: t('actions.dismissText'),
+      subtitle: t('actions.dismissTextHint'),
+      icon: 'close-circle',
+      tone: 'neutral',
+      onPress: () => dismissText({ message_id: text.id }),
     });
   }
 

@@ -33,6 +33,7 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
   });
   const unread = useLocalQuery(conversationCountQuery, { filter: 'unread', lineId });
   const needsReply = useLocalQuery(conversationCountQuery, { filter: 'needsReply', lineId });
+  const blocked = useLocalQuery(conversationCountQuery, { filter: 'blocked', lineId });
   const sections = useMemo(() => [{ key: 'conversations', items: data ?? [] }], [data]);
   const renderItem = useCallback(
     (item: ConversationListItem) => <ConversationRow item={item} onLongPress={setMenuItem} />,
@@ -51,9 +52,10 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
     return <EmptyConversationList filter={filter} lineId={lineId} />;
   }
 
-  const isInboxEmpty = filter === 'all' && data?.length === 0 && isLoaded;
+  const hasBlockedFilter = filter === 'blocked' || !!blocked.data;
+  const isInboxEmpty = filter === 'all' && data?.length === 0 && isLoaded && !hasBlockedFilter;
   const filterChips = (
-    <ChipGroup
+    <ChipGroup<ConversationFilter>
       variant="outlined"
       options={[
         { value: 'all', label: t('filters.all') },
@@ -63,6 +65,7 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
           label: t('filters.needsReply'),
           count: needsReply.data || undefined,
         },
+        ...(hasBlockedFilter ? [{ value: 'blocked', label: t('filters.blocked') } as const] : []),
       ]}
       value={filter}
       onChange={setFilter}

@@ -1,8 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/common/Avatar';
+import { Banner } from '@/components/common/Banner';
 import { SelectField } from '@/components/common/forms/SelectField';
 import { CustomerPickerSheet } from '@/components/customers/CustomerPickerSheet';
+import { NameCustomerSheet } from '@/components/customers/NameCustomerSheet';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Customer } from '@/domain/documents';
 
@@ -13,9 +15,10 @@ interface CustomerFieldProps {
 }
 
 export function CustomerField({ customer, error, onChange }: CustomerFieldProps): ReactElement {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'customers']);
   const { formatCustomerName, formatPhone } = useFormatters();
   const [isPicking, setIsPicking] = useState(false);
+  const [isNaming, setIsNaming] = useState(false);
   return (
     <>
       <SelectField
@@ -28,6 +31,21 @@ export function CustomerField({ customer, error, onChange }: CustomerFieldProps)
         error={error}
         onPress={() => setIsPicking(true)}
       />
+      {customer?.name === '' && (
+        <Banner
+          tone="accent"
+          icon="person-add"
+          title={t('customers:page.unnamedTitle')}
+          action={{ label: t('customers:page.addName'), onPress: () => setIsNaming(true) }}
+        />
+      )}
+      {customer && (
+        <NameCustomerSheet
+          customer={customer}
+          isVisible={isNaming}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
       <CustomerPickerSheet
         isVisible={isPicking}
         onSelect={onChange}

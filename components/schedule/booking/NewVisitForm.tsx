@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '@/components/common/forms/useDiscardConfirmation';
 import { FormScreen } from '@/components/common/layout/FormScreen';
 import { showToast } from '@/components/common/overlays/toast';
+import { useCustomer } from '@/components/customers/useCustomer';
 import { useCustomerText } from '@/components/schedule/customerText/useCustomerText';
 import type { NewVisitParams } from '@/components/schedule/routes';
 import { useServices, useWorkspace } from '@/components/session/contexts';
@@ -38,7 +39,9 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   const { formatDayAndTime } = useFormatters();
   const book = useCommand(bookVisit);
   const [visitId] = useState(() => devices.createId());
-  const [customer, setCustomer] = useState(initialCustomer);
+  const [chosenCustomer, setChosenCustomer] = useState(initialCustomer);
+  // The stored row has a name that was added in this form.
+  const customer = useCustomer(chosenCustomer?.id ?? null) ?? chosenCustomer;
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: zodResolver(visitFormSchema),
     defaultValues: {
@@ -61,7 +64,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
       setValue('location', getCustomerLocation(selectedCustomer), options);
     }
     setValue('customerId', selectedCustomer.id, options);
-    setCustomer(selectedCustomer);
+    setChosenCustomer(selectedCustomer);
   }
 
   async function saveVisit({ customerId, ...values }: VisitFormValues): Promise<void> {

@@ -5,10 +5,8 @@ import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { createDocumentQuery } from '@/services/store/store.queries';
+import { customerQuery } from '@/services/customers/customers.queries';
 import { NewVisitForm } from './NewVisitForm';
-
-const customerQuery = createDocumentQuery('customers');
 
 export function NewVisitScreen({ route: { params = {} } }: ScreenProps<'NewVisit'>): ReactElement {
   const { t } = useTranslation('schedule');

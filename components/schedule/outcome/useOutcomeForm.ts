@@ -65,21 +65,12 @@ export function useOutcomeForm(
     setIsSubmitted(true);
     const { outcome, shouldRebook } = values;
     if (!visit || !outcome) return;
-    await queueOutcome(
-      visit,
-      { ...values, outcome },
-      {
-        savedFollowUpDay,
-        moveCard: cardMove.apply,
-        onQueued() {
-          closeForm();
-          setDraftNote('');
-          if (outcome === 'no_show' && shouldRebook) {
-            navigation.navigate('NewVisit', getRebookParams(visit));
-          }
-        },
-      },
-    );
+    const entry = { ...values, outcome, cardMove: cardMove.move };
+    if (!(await queueOutcome(visit, entry, savedFollowUpDay))) return;
+    closeForm();
+    setDraftNote('');
+    if (outcome === 'no_show' && shouldRebook)
+      navigation.navigate('NewVisit', getRebookParams(visit));
   });
 
   return {

@@ -2,69 +2,85 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/common/overlays/toast';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useCommand } from '@/components/session/useCommand';
+import { getOnboardingCardId } from '@/domain/board/onboarding';
 import type { Outcome } from '@/domain/collections/visits';
+import { deleteCard } from '@/domain/commands/board/deleteCard';
+import { undoCardMove } from '@/domain/commands/board/undoCardMove';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { removeOutcome } from '@/domain/commands/visits/removeOutcome';
+import { getOutcomeMoveId, type OutcomeCardMove } from '@/domain/visits/outcomeCardMove';
 import type { VisitWithCustomer } from '@/services/schedule/visits.queries';
 
 interface OutcomeEntry {
   outcome: Outcome;
   note: string;
   followUpDay: string;
+  cardMove: OutcomeCardMove | null;
 }
 
-interface SaveOptions {
-  /** The follow-up day that Undo restores. */
-  savedFollowUpDay: string;
-  /** Called as soon as the outcome is on disk, before the card moves. */
-  onQueued(): void;
-  /** Queues the card's move, and resolves with a function that undoes it. */
-  moveCard(): Promise<(() => Promise<void>) | null>;
-}
-
+/** `savedFollowUpDay` is the day that Undo restores. Resolves with whether the outcome was queued. */
 type SaveOutcome = (
   visit: VisitWithCustomer,
   entry: OutcomeEntry,
-  options: SaveOptions,
-) => Promise<void>;
+  savedFollowUpDay: string,
+) => Promise<boolean>;
 
-/** Returns a function that queues an outcome and its card move, and offers to undo both. */
+/** Returns a function that queues an outcome with its card move, and offers to undo both. */
 export function useSaveOutcome(): SaveOutcome {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatVisitCustomer } = useVisitFormatters();
-  const record = useCommand(recordOutcome);
-  const remove = useCommand(removeOutcome);
+  const queueOutcome = useCommand(recordOutcome);
+  const queueOutcomeRemoval = useCommand(removeOutcome);
+  const queueMoveUndo = useCommand(undoCardMove);
+  const queueCardDeletion = useCommand(deleteCard);
 
   function queueEntry(
     visit: VisitWithCustomer,
-    { outcome, note, followUpDay }: OutcomeEntry,
+    { outcome, note, followUpDay, cardMove }: OutcomeEntry,
   ): Promise<string | null> {
     const text = t('outcome.followUpTodo', { name: formatVisitCustomer(visit) });
-    const followUp = outcome === 'follow_up' ? { text, due: followUpDay } : null;
-    return record({ visit_id: visit.id, expected: visit, outcome, note, follow_up: followUp });
+    return queueOutcome({
+      visit_id: visit.id,
+      expected: visit,
+      outcome,
+      note,
+      follow_up: outcome === 'follow_up' ? { text, due: followUpDay } : null,
+      card_move: cardMove,
+    });
   }
 
-  return async (visit, entry, { savedFollowUpDay, onQueued, moveCard }) => {
-    if (!(await queueEntry(visit, entry))) return;
-    onQueued();
-    const undoCardMove = await moveCard();
+  async function undoMove(move: OutcomeCardMove, outcomeClientId: string): Promise<void> {
+    if (move.starts_onboarding) {
+      await queueCardDeletion({ card_id: getOnboardingCardId(move.card_id) });
+    }
+    await queueMoveUndo({ move_id: getOutcomeMoveId(outcomeClientId) });
+  }
 
-    async function undoOutcome(): Promise<void> {
-      await undoCardMove?.();
+  return async (visit, entry, savedFollowUpDay) => {
+    const clientId = await queueEntry(visit, entry);
+    if (!clientId) return false;
+
+    const undoOutcome = async (): Promise<void> => {
+      if (entry.cardMove) await undoMove(entry.cardMove, clientId);
       if (visit.outcome) {
         await queueEntry(
           { ...visit, outcome: entry.outcome },
-          { outcome: visit.outcome, note: visit.outcome_note ?? '', followUpDay: savedFollowUpDay },
+          {
+            outcome: visit.outcome,
+            note: visit.outcome_note ?? '',
+            followUpDay: savedFollowUpDay,
+            cardMove: null,
+          },
         );
       } else {
-        await remove({ visit_id: visit.id, expected_outcome: entry.outcome });
+        await queueOutcomeRemoval({ visit_id: visit.id, expected_outcome: entry.outcome });
       }
-    }
-
+    };
     showToast({
       tone: 'success',
       message: t('outcome.saved', { outcome: t(`outcomes.${entry.outcome}.label`) }),
       action: { label: t('common:actions.undo'), onPress: undoOutcome },
     });
+    return true;
   };
 }

@@ -6,12 +6,14 @@ import {
   markNoReplyNeeded,
   takeOverConversation,
 } from './conversationCommands';
+import { dismissFailedMessage } from './dismissFailedMessage';
 import { retryMessage } from './retryMessage';
 import { deleteReply, saveReply } from './savedReplies';
 import { sendMessage } from './sendMessage';
 
 export const textingCommands: Command[] = [
   deleteReply,
+  dismissFailedMessage,
   handBackConversation,
   markConversationRead,
   markConversationUnread,

@@ -16,7 +16,11 @@ export const retryMessage = defineCommand({
     // A teammate's retry or a late delivery receipt may have come first.
     if (message.status !== 'failed') return;
     await assertCanText(transaction, conversation.number);
-    await transaction.update('messages', message.id, { status: 'queued', error_code: null });
+    await transaction.update('messages', message.id, {
+      status: 'queued',
+      error_code: null,
+      is_dismissed: false,
+    });
     if (message.author === 'user') {
       const changes = getTakeOverChanges(transaction.nowMs);
       await transaction.update('conversations', conversation.id, changes);

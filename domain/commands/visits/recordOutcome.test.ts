@@ -1,4 +1,5 @@
 import { outboxQuery } from '@/services/outbox/outbox.queries';
+import { getSalesStageId, seedCard } from '@/tests/support/boardFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 import { recordOutcome } from './recordOutcome';
 import { removeOutcome } from './removeOutcome';
@@ -104,3 +105,44 @@ test.each([
     ]);
   },
 );
+
+describe('a won outcome with a card move', () => {
+  let card;
+  beforeEach(async () => {
+    card = seedCard(company);
+    await phone.storeSeed();
+    await enqueueOutcome({
+      outcome: 'won',
+      card_move: {
+        card_id: card.id,
+        stage_id: getSalesStageId(company, 'Won'),
+        starts_onboarding: true,
+      },
+    });
+  });
+
+  test('moves the card and starts onboarding', async () => {
+    await reconnect();
+
+    expect(phone.backend.list('cards')).toMatchObject([
+      { stage_id: getSalesStageId(company, 'Won') },
+      { board_id: company.onboarding.board.id },
+    ]);
+  });
+
+  test('changes no card when the outcome is refused', async () => {
+    await updateOnServer({ status: 'cancelled' });
+
+    await reconnect();
+
+    expect(phone.backend.list('cards')).toMatchObject([{ stage_id: card.stage_id }]);
+  });
+
+  test('is recorded although the card has been deleted', async () => {
+    await phone.backend.runTransaction((transaction) => transaction.delete('cards', card.id));
+
+    await reconnect();
+
+    expect(phone.backend.list('visits')).toMatchObject([{ outcome: 'won' }]);
+  });
+});

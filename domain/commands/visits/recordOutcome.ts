@@ -3,6 +3,7 @@ import { outcomeSchema } from '@/domain/collections/visits';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { LONG_TEXT_MAX_LENGTH, allowNull, idSchema } from '@/domain/fields';
 import { followUpSchema, saveFollowUpTodo } from '@/domain/visits/followUpTodo';
+import { applyOutcomeCardMove, outcomeCardMoveSchema } from '@/domain/visits/outcomeCardMove';
 import { recordVisitEvent } from '@/domain/visits/visitHistory';
 import { requireVisitInState, visitStateSchema } from '@/domain/visits/visitState';
 
@@ -16,6 +17,7 @@ export const recordOutcome = defineCommand({
       outcome: outcomeSchema,
       note: z.string().trim().max(LONG_TEXT_MAX_LENGTH).default(''),
       follow_up: allowNull(followUpSchema),
+      card_move: allowNull(outcomeCardMoveSchema),
     })
     .refine(
       (input) => (input.outcome === 'follow_up') === (input.follow_up !== null),
@@ -24,7 +26,7 @@ export const recordOutcome = defineCommand({
   // A later outcome for the visit replaces a refused one, so it must not wait for that one's to-do.
   isSkippedOnFailure: true,
   getUserText: (input) => input.note,
-  async run(context, { visit_id, expected, outcome, note, follow_up }) {
+  async run(context, { visit_id, expected, outcome, note, follow_up, card_move }) {
     const { transaction } = context;
     const visit = await requireVisitInState(transaction, visit_id, expected);
     await transaction.update('visits', visit_id, {
@@ -36,5 +38,6 @@ export const recordOutcome = defineCommand({
     await saveFollowUpTodo(context, visit, follow_up);
     const kind = visit.outcome ? 'visit_outcome_corrected' : 'visit_outcome_recorded';
     await recordVisitEvent(context, visit, kind, { outcome, note });
+    if (card_move) await applyOutcomeCardMove(context, card_move);
   },
 });

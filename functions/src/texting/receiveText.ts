@@ -1,7 +1,7 @@
 import { encodeNumberForId } from '@/domain/collections/customers';
 import { getConversationId } from '@/domain/collections/texting';
 import { parseConsentKeyword, type ConsentKeyword } from '@/domain/consent';
-import { findPhoneContact, savePhoneContact } from '@/domain/customers/phoneContacts';
+import { findPhoneContact } from '@/domain/customers/phoneContacts';
 import type { PhoneContact, PhoneLine } from '@/domain/documents';
 import { normalizePhoneNumber } from '@/domain/phone';
 import { saveConversation, summarizeMessage } from '@/domain/texting/saveConversation';
@@ -19,7 +19,7 @@ export interface InboundText {
   media: { url: string; contentType: string }[];
 }
 
-/** Stores a customer's text once per `sid`. A text from a blocked number is dropped. */
+/** Stores a customer's text once per `sid`. One from a blocked number alerts nobody. */
 export async function receiveText(
   transaction: ServerTransaction,
   line: PhoneLine,
@@ -36,10 +36,6 @@ export async function receiveText(
     transaction.get('conversations', conversationId),
   ]);
   const keyword = getEffectiveKeyword(body, contact);
-  if (contact?.blocked) {
-    if (keyword === 'opt_out') await savePhoneContact(transaction, number, { opted_out: true });
-    return;
-  }
 
   const message = await transaction.create('messages', id, {
     conversation_id: conversationId,
@@ -51,14 +47,15 @@ export async function receiveText(
     media: recordInboundMedia(transaction, id, media),
     status: 'delivered',
   });
+  const isBlocked = contact?.blocked ?? false;
   const isConsentChange = keyword === 'opt_out' || keyword === 'opt_in';
   const conversation = await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
     last_inbound_message_id: id,
-    unread_count: (previous?.unread_count ?? 0) + 1,
-    needs_reply: isTextableNumber(number) && !isConsentChange,
+    unread_count: isBlocked ? 0 : (previous?.unread_count ?? 0) + 1,
+    needs_reply: isTextableNumber(number) && !isConsentChange && !isBlocked,
   });
-  await notifyInboundText(transaction, conversation);
+  if (!isBlocked) await notifyInboundText(transaction, conversation);
   if (keyword) await applyConsentKeyword(transaction, conversation, keyword);
 }
 

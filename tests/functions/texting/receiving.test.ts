@@ -59,14 +59,21 @@ test.each(['72345', 'Acme/Bank Ltd'])(
   },
 );
 
-test('a text from a blocked number is acknowledged and dropped', async () => {
-  const input = { numbers: [CUSTOMER_NUMBER], is_blocked: true };
-  await backend.execute(backend.company.users.maya, setNumbersBlocked, input);
+describe('a text from a blocked number', () => {
+  beforeEach(async () => {
+    const input = { numbers: [CUSTOMER_NUMBER], is_blocked: true };
+    await backend.execute(backend.company.users.maya, setNumbersBlocked, input);
+    await sendCustomerText('Cheap loans');
+  });
 
-  const response = await sendCustomerText('Cheap loans');
+  test('is stored', async () => {
+    expect(await backend.list('messages')).toMatchObject([{ body: 'Cheap loans' }]);
+  });
 
-  expect(response.status).toBe(200);
-  expect(await backend.list('messages')).toEqual([]);
+  test('alerts nobody', async () => {
+    expect(await texting.getConversation()).toMatchObject({ unread_count: 0, needs_reply: false });
+    expect(await backend.list('notifications')).toEqual([]);
+  });
 });
 
 test('"Stop" opts out, and stays visible and unread', async () => {

@@ -10,13 +10,14 @@ import { getConversationId } from '@/domain/collections/texting';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
 import { latestUnreadAtQuery } from '@/services/notifications/notifications.queries';
 
-/** While a conversation or chat is on screen, silences its alerts and marks its notifications read. */
-export function useVisibleThreadNotifications(): void {
+/** Marks the notifications about what is on screen as read, and silences a visible thread's alerts. */
+export function useVisibleTargetNotifications(): void {
   const { push } = useServices();
   const markRead = useCommand(markNotificationsRead);
-  const threadId = useVisibleThreadId();
+  const threadId = useCurrentRouteId(getThreadId);
+  const targetId = useCurrentRouteId(getTargetId);
   const isForeground = useIsForeground();
-  const { currentData: unreadAtMs } = useLocalQuery(latestUnreadAtQuery, threadId ?? skipToken);
+  const { currentData: unreadAtMs } = useLocalQuery(latestUnreadAtQuery, targetId ?? skipToken);
 
   useEffect(() => {
     push.visibleThreadId.set(threadId);
@@ -24,20 +25,30 @@ export function useVisibleThreadNotifications(): void {
   }, [push, threadId]);
 
   useEffect(() => {
-    if (isForeground && threadId && unreadAtMs) {
-      void markRead({ target_id: threadId, seen_at: unreadAtMs });
+    if (isForeground && targetId && unreadAtMs) {
+      void markRead({ target_id: targetId, seen_at: unreadAtMs });
     }
-  }, [isForeground, markRead, threadId, unreadAtMs]);
+  }, [isForeground, markRead, targetId, unreadAtMs]);
 }
 
-function useVisibleThreadId(): string | null {
+function useCurrentRouteId(
+  getId: (route: Route<string> | undefined) => string | null,
+): string | null {
   const container = use(NavigationContainerRefContext);
-  if (!container) throw new Error('useVisibleThreadId needs a NavigationContainer above it');
+  if (!container) throw new Error('useCurrentRouteId needs a NavigationContainer above it');
   const subscribe = useCallback(
     (listener: () => void) => container.addListener('state', listener),
     [container],
   );
-  return useSyncExternalStore(subscribe, () => getThreadId(container.getCurrentRoute()));
+  return useSyncExternalStore(subscribe, () => getId(container.getCurrentRoute()));
+}
+
+function getTargetId(route: Route<string> | undefined): string | null {
+  if (route?.name === 'Visit') return (route.params as RootRoutes['Visit']).visitId;
+  if (route?.name === 'Todo') return (route.params as RootRoutes['Todo']).todoId;
+  if (route?.name !== 'Card') return getThreadId(route);
+  const { cardId, tab = 'notes' } = route.params as RootRoutes['Card'];
+  return tab === 'notes' ? cardId : null;
 }
 
 function getThreadId(route: Route<string> | undefined): string | null {
