@@ -11,6 +11,7 @@ import {
   openBoardCard,
   startCardDrag,
 } from './support/board';
+import { listDocuments } from './support/documents';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 9: a new lead starts in the first stage, and a long-press drag is logged', async ({
@@ -160,7 +161,7 @@ test('winning a card offers onboarding, which adds one card to the Onboarding bo
   await expect(getColumnCards(phone, 'Welcome')).toHaveText([/Water heater/]);
 });
 
-test('a won visit moves its card to Won and starts onboarding', async ({ company, openPhone }) => {
+async function recordWonVisit(company, openPhone) {
   const customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
   const card = seedCard(company, { customer_id: customer.id });
   addVisit(company.seed, customer, company.users.maya, {
@@ -172,8 +173,12 @@ test('a won visit moves its card to Won and starts onboarding', async ({ company
   await phone.tap('Record outcome: Visit with Dana Whitfield');
   await phone.page.getByRole('radio', { name: /^Won/ }).click();
   await expect(phone.getText('Move card to Won')).toBeVisible();
-
   await phone.tap('Save outcome');
+  return { phone, card };
+}
+
+test('a won visit moves its card to Won and starts onboarding', async ({ company, openPhone }) => {
+  const { phone, card } = await recordWonVisit(company, openPhone);
 
   await phone.openTab('Board');
   await phone.openTab('Won');
@@ -181,4 +186,21 @@ test('a won visit moves its card to Won and starts onboarding', async ({ company
   await openBoardCard(phone, card.title);
   await phone.openTab('History');
   await expect(phone.getText('You started onboarding')).toBeVisible();
+});
+
+test('Undo after a won visit restores its card and removes the onboarding card', async ({
+  company,
+  openPhone,
+  server,
+}) => {
+  const { phone, card } = await recordWonVisit(company, openPhone);
+
+  await phone.tap('Undo');
+
+  await expect
+    .poll(() => listDocuments(server, company, 'history_events'))
+    .toContainEqual(expect.objectContaining({ kind: 'visit_outcome_removed' }));
+  expect(await listDocuments(server, company, 'cards')).toMatchObject([
+    { stage_id: card.stage_id, stage_entered_at: card.stage_entered_at },
+  ]);
 });

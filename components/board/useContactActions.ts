@@ -34,7 +34,8 @@ export function useContactActions(card: CardRow): ContactAction[] {
       navigation.navigate('NewVisit', {
         customerId: card.customer?.id,
         cardId: card.id,
-        title: card.title,
+        // A lead without a description has its customer's name as its title, which is not a job.
+        title: card.title === card.customer?.name ? undefined : card.title,
       }),
   };
   if (!card.customer) return [bookVisit];

@@ -12,6 +12,7 @@ import { BOARD_APPEARANCES } from './stageAppearance';
 interface CardMoveOffer {
   /** The switches. Null if the outcome has no matching move. */
   rows: ReactElement | null;
+  isLoading: boolean;
   /** For the command's `card_move`; null unless the move is switched on. */
   move: OutcomeCardMove | null;
 }
@@ -26,7 +27,7 @@ export function useOutcomeCardMove(
   const [switchValues, setSwitchValues] = useState<Record<string, boolean>>({});
 
   const stage = card && getOutcomeStage(card.board.stages, card.stage, outcome);
-  if (!card || !stage) return { rows: null, move: null };
+  if (!card || !stage) return { rows: null, isLoading: card === undefined, move: null };
 
   const moveKey = `${card.id}:${outcome}`;
   const onboardingKey = `${card.id}:onboarding`;
@@ -61,5 +62,5 @@ export function useOutcomeCardMove(
       )}
     </RowGroup>
   );
-  return { rows, move: shouldMove ? move : null };
+  return { rows, isLoading: false, move: shouldMove ? move : null };
 }

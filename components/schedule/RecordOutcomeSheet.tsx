@@ -41,7 +41,9 @@ export function RecordOutcomeSheet({ visitId, onClose }: RecordOutcomeSheetProps
         visit ? joinDetails(formatVisitCustomer(visit), formatVisitDayAndTime(visit)) : undefined
       }
       onClose={form.closeForm}
-      footer={<Button label={t('outcome.save')} isDisabled={!visit} onPress={form.saveOutcome} />}
+      footer={
+        <Button label={t('outcome.save')} isDisabled={!form.canSave} onPress={form.saveOutcome} />
+      }
     >
       {isError && <ErrorState isCompact onRetry={refetch} />}
       <OutcomeTiles
@@ -75,6 +77,7 @@ export function RecordOutcomeSheet({ visitId, onClose }: RecordOutcomeSheetProps
         />
       )}
       {form.cardMoveRows}
+      {form.reviewRequestRow}
     </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useOutcomeCardMove } from '@/components/board/useOutcomeCardMove';
 import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
+import { useReviewRequestOffer } from '@/components/reviews/useReviewRequestOffer';
 import { getRebookParams } from '@/components/schedule/getRebookParams';
 import { useDraft } from '@/components/session/useDraft';
 import { useDocument } from '@/components/session/useLocalQuery';
@@ -22,8 +23,11 @@ interface OutcomeValues {
 }
 
 interface OutcomeForm extends OutcomeValues {
+  /** False until the visit and its card are loaded, so that a quick save cannot skip the move. */
+  canSave: boolean;
   isOutcomeMissing: boolean;
   cardMoveRows: ReactElement | null;
+  reviewRequestRow: ReactElement | undefined;
   editForm(changes: Partial<OutcomeValues>): void;
   setNote(note: string): void;
   saveOutcome(): Promise<void>;
@@ -53,6 +57,7 @@ export function useOutcomeForm(
     ...edits,
   };
   const cardMove = useOutcomeCardMove(visit?.card_id ?? null, values.outcome);
+  const reviewOffer = useReviewRequestOffer(visit, values.outcome);
   const editForm = (changes: Partial<OutcomeValues>): void => setEdits({ ...edits, ...changes });
 
   function closeForm(): void {
@@ -69,14 +74,17 @@ export function useOutcomeForm(
     if (!(await queueOutcome(visit, entry, savedFollowUpDay))) return;
     closeForm();
     setDraftNote('');
+    await reviewOffer?.queueRequest();
     if (outcome === 'no_show' && shouldRebook)
       navigation.navigate('NewVisit', getRebookParams(visit));
   });
 
   return {
     ...values,
+    canSave: visit !== null && !cardMove.isLoading,
     isOutcomeMissing: isSubmitted && values.outcome === null,
     cardMoveRows: cardMove.rows,
+    reviewRequestRow: reviewOffer?.row,
     editForm,
     saveOutcome,
     closeForm,
