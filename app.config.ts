@@ -102,7 +102,6 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-image',
     ['expo-image-picker', { cameraPermission, microphonePermission, photosPermission }],
-    'expo-localization',
     [
       'expo-notifications',
       { icon: './assets/images/notification-icon.png', color: LIGHT_COLORS.primary },
