@@ -121,7 +121,7 @@ test('a demoted admin is refused with the ID token that they already hold', asyn
   const phone = await openPhone(company.users.grace);
   await openAdminSettings(phone);
   await tapRow(phone, 'Grace Kim');
-  await chooseOption(phone, 'Admin');
+  await chooseOption(phone, 'Member');
   const [demotion] = await Promise.all([
     phone.page.waitForRequest((sent) => sent.postData()?.includes('changeRole') ?? false),
     phone.tap('Change role'),
