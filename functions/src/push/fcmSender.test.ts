@@ -1,9 +1,13 @@
 import { createServer } from 'node:http';
 import { Agent } from 'node:https';
+import { format } from 'node:util';
 import { deleteApp, initializeApp, type App } from 'firebase-admin/app';
 import { buildAddressedPush } from '@/tests/support/push/pushFixtures';
 import { startPushServer, type PushServer } from '@/tests/support/push/startPushServer';
 import { createFcmSender } from './fcmSender';
+
+/** The SDK retries a reset connection with backoff before it rejects. */
+const SDK_RETRY_TIMEOUT_MS = 60_000;
 
 const ring = buildAddressedPush('ring', { platform: 'android' });
 
@@ -65,3 +69,18 @@ test('fault: a quota error from FCM rejects instead of reporting the token', asy
 
   await expect(createFcmSender(app).send(ring)).rejects.toThrow('QUOTA_EXCEEDED');
 });
+
+test(
+  'fault: the error for a broken connection can be logged without the access token',
+  async () => {
+    fcm.reply = 'disconnect';
+
+    const error = await createFcmSender(app)
+      .send(ring)
+      .catch((reason) => reason);
+
+    expect(format(error)).toContain('Error while making request');
+    expect(format(error)).not.toContain('Bearer');
+  },
+  SDK_RETRY_TIMEOUT_MS,
+);

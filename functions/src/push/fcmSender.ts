@@ -11,7 +11,8 @@ export function createFcmSender(app: App): PushSender {
         return { status: 'sent' };
       } catch (error) {
         if (isUnregisteredError(error)) return { status: 'unregistered', sinceMs: null };
-        throw error;
+        // Callers log the error, and the SDK's `cause` holds the request with its access token.
+        throw new Error(`The FCM request failed: ${error}`);
       }
     },
   };
