@@ -25,10 +25,6 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   const confirm = useConfirm();
   const status = getDisplayStatus(item, isOnline);
   const { icon, tone } = STATUS_APPEARANCES[status];
-  const details = [
-    item.customer && formatCustomerName(item.customer),
-    formatListTime(item.created_at),
-  ];
 
   async function discardItem(): Promise<void> {
     const isConfirmed = await confirm({
@@ -45,10 +41,17 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
-          <AppText variant="headline">{translateCommandName(item.name)}</AppText>
-          <AppText variant="footnote" color="textSecondary">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          <View className="flex-row flex-wrap items-baseline gap-x-2">
+            <AppText variant="headline">{translateCommandName(item.name)}</AppText>
+            <AppText variant="footnote" color="textSecondary">
+              {formatListTime(item.created_at)}
+            </AppText>
+          </View>
+          {item.customer && (
+            <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+              {formatCustomerName(item.customer)}
+            </AppText>
+          )}
         </View>
         {item.userText !== '' && (
           <IconButton

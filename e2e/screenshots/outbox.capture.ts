@@ -57,7 +57,7 @@ test('Waiting to send', async ({ company, openPhone }) => {
 
   await phone.page.clock.setSystemTime(Date.now() + 20 * MINUTE_MS);
   await phone.restart('/outbox');
-  await phone.getButton('Send anyway').waitFor();
+  await phone.getButton('Send anyway').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'outbox-needs-confirmation');
 });
 
