@@ -22,6 +22,8 @@ export interface Command<Input extends z.ZodType = z.ZodType> {
   run(context: CommandContext, input: z.output<Input>): Promise<void>;
   /** Returns what the user typed, which "Waiting to send" shows so that a refusal loses nothing. */
   getUserText?(input: z.output<Input>): string;
+  /** Entries of this command with the same key are sent in order, even if they share no document. */
+  getOrderingKey?(input: z.output<Input>): string;
   /** Returns the files that the outbox uploads before it sends the command. */
   getAttachments?(input: z.output<Input>): Attachment[];
   /** Returns how long the command may stay queued before the user must confirm it; null for no limit. */

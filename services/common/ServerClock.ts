@@ -17,7 +17,15 @@ export class ServerClock implements Clock {
   calibrate(serverTimeMs: number, requestedAtMs: number): void {
     const receivedAtMs = Date.now();
     const isPhoneClockCorrect = serverTimeMs >= requestedAtMs && serverTimeMs <= receivedAtMs;
-    this.offsetMs = isPhoneClockCorrect ? 0 : serverTimeMs - receivedAtMs;
+    this.setOffsetMs(isPhoneClockCorrect ? 0 : serverTimeMs - receivedAtMs);
+  }
+
+  getOffsetMs(): number {
+    return this.offsetMs;
+  }
+
+  setOffsetMs(offsetMs: number): void {
+    this.offsetMs = offsetMs;
     this.calibrations.emit();
   }
 }

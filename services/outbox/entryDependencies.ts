@@ -8,13 +8,24 @@ export function isEntryBlocked(entry: OutboxEntry, index: number, entries: Outbo
 
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
   if (earlierEntry.status !== 'failed') {
-    return hasCommonPath(entry.accessed_paths, earlierEntry.written_paths);
+    return (
+      hasCommonPath(entry.accessed_paths, earlierEntry.written_paths) ||
+      hasSameOrderingKey(entry, earlierEntry)
+    );
   }
   // An entry that creates the document itself does not need the failed one.
   const requiredPaths = entry.accessed_paths.filter((path) => !entry.created_paths.includes(path));
   return (
     !getCommand(earlierEntry.name).isSkippedOnFailure &&
     hasCommonPath(requiredPaths, earlierEntry.created_paths)
+  );
+}
+
+function hasSameOrderingKey(entry: OutboxEntry, otherEntry: OutboxEntry): boolean {
+  if (entry.name !== otherEntry.name) return false;
+  const { getOrderingKey } = getCommand(entry.name);
+  return (
+    getOrderingKey !== undefined && getOrderingKey(entry.input) === getOrderingKey(otherEntry.input)
   );
 }
 

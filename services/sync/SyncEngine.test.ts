@@ -183,6 +183,18 @@ test("fault: a phone clock that is a day behind is corrected by the server's", a
   expect(Math.round((phone.clock.getNowMs() - Date.now()) / DAY_MS)).toBe(1);
 });
 
+test('fault: the correction of a wrong phone clock survives a restart while offline', async () => {
+  phone.backend.interceptRequest = async () => Date.now() + DAY_MS;
+  await startSync();
+  phone.backend.isReachable = false;
+  await phone.restart();
+  phone.clock.setOffsetMs(0);
+
+  await startSync('stale');
+
+  expect(Math.round((phone.clock.getNowMs() - Date.now()) / DAY_MS)).toBe(1);
+});
+
 test('fault: a document with unknown fields syncs whole', async () => {
   addMessage('Hello').field_of_a_later_release = 7;
 

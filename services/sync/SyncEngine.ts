@@ -7,6 +7,7 @@ import type { ServerClock } from '@/services/common/ServerClock';
 import type { LocalStore } from '@/services/store/LocalStore';
 import { ScopeSubscription } from './ScopeSubscription';
 import { SyncStatusTracker } from './SyncStatusTracker';
+import { restoreClockOffset, saveClockOffset } from './clockOffset';
 import { loadOlderPage, type PagedList } from './olderPages';
 import type { RemoteSource, SyncScope } from './remoteSource';
 import { listStoredScopes, purgeScope } from './syncCursors';
@@ -46,8 +47,10 @@ export class SyncEngine {
 
   /** Resolves once the stored status is restored, without waiting for the network. */
   async start(): Promise<void> {
+    const { store, clock } = this.dependencies;
+    await restoreClockOffset(store, clock);
     await this.status.restore();
-    this.unsubscribeFromStore = this.dependencies.store.changes.subscribe((tables) => {
+    this.unsubscribeFromStore = store.changes.subscribe((tables) => {
       if (!tables.includes('line_assignments') && !tables.includes('team_chats')) return;
       this.reconcileScopes().catch((error) => this.handleFailure(error));
     });
@@ -56,7 +59,7 @@ export class SyncEngine {
 
   /** Replaces the connection and every subscription. Never rejects; failures show in `status`. */
   async reconnect(): Promise<void> {
-    const { api, remote, clock } = this.dependencies;
+    const { api, remote, store, clock } = this.dependencies;
     if (this.isStopped) return;
     this.disconnect();
     this.status.markConnecting();
@@ -66,6 +69,7 @@ export class SyncEngine {
       const serverTimeMs = await api.send(getServerTime, null);
       if (generation !== this.generation) return;
       clock.calibrate(serverTimeMs, requestedAtMs);
+      saveClockOffset(store, clock);
       await remote.resetConnection();
       if (generation !== this.generation) return;
       this.connectedAtMs = serverTimeMs;

@@ -1,7 +1,9 @@
 import { buildTestCompany } from '@/dev/seed/company';
+import { UnreachableError } from '@/services/api/apiClient';
 import { failedNoteCountQuery } from '@/services/board/card.queries';
 import { seedCard, seedNote } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
+import { PDF_BYTES, buildAttachment } from '@/tests/support/media/mediaFixtures';
 import { addNote } from './addNote';
 import { deleteNote } from './deleteNote';
 
@@ -56,4 +58,18 @@ test('a note that the server refuses counts as failed on its card', async () => 
   await phone.outbox.flush();
 
   expect(await phone.runQuery(failedNoteCountQuery, card.id)).toBe(1);
+});
+
+test('a note does not overtake an earlier note on its card that is still uploading', async () => {
+  const phone = await createTestPhone(company);
+  phone.uploadAttachments = () => Promise.reject(new UnreachableError('storage'));
+  const attachments = [buildAttachment(PDF_BYTES, 'application/pdf')];
+  await phone.outbox.enqueue(addNote, { card_id: card.id, body: 'First', attachments });
+  await phone.outbox.enqueue(addNote, { card_id: card.id, body: 'Second' });
+  await phone.outbox.flush();
+
+  phone.uploadAttachments = async () => {};
+  await phone.outbox.flush();
+
+  expect(phone.backend.list('notes').map(({ body }) => body)).toEqual(['First', 'Second']);
 });

@@ -20,6 +20,7 @@ export const addNote = defineCommand({
       'body and attachments are both empty',
     ),
   getUserText: (input) => input.body,
+  getOrderingKey: (input) => input.card_id,
   getAttachments: (input) => input.attachments,
   async run({ transaction, actor, clientId }, { card_id, body, parent_id, attachments }) {
     await transaction.require('cards', card_id);
