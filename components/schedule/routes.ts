@@ -16,6 +16,8 @@ export type ScheduleTabParams = Partial<ScheduleSelection> | undefined;
 
 export type NewVisitParams = {
   customerId?: string;
+  /** Finds the customer when there is no `customerId`, as after a call to a new number. */
+  number?: string;
   cardId?: string;
   title?: string;
   /** Selects one of the customer's addresses. */

@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,10 +6,8 @@ import { Field } from '@/components/common/forms/Field';
 import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { TintedCard } from '@/components/common/TintedCard';
-import { useLocalQuery } from '@/components/session/useLocalQuery';
 import type { Tone } from '@/constants/tones';
 import type { EndedCall } from '@/services/calls/callState';
-import { customerByNumberQuery } from '@/services/customers/customers.queries';
 import { useLeaveCallScreen } from './useLeaveCallScreen';
 
 interface NextStepsProps {
@@ -23,10 +20,8 @@ interface NextStepsProps {
 export function NextSteps({ call, noteText, onSelect }: NextStepsProps): ReactElement {
   const { t } = useTranslation('calls');
   const leaveCallScreen = useLeaveCallScreen();
+  const customerId = call.party.customerId ?? undefined;
   const number = call.party.number ?? undefined;
-  // A call to a new number starts without a customer; the server adds one as it dials.
-  const { currentData: customer } = useLocalQuery(customerByNumberQuery, number ?? skipToken);
-  const customerId = call.party.customerId ?? customer?.id;
 
   return (
     <Field label={t('ended.next')}>
@@ -35,7 +30,7 @@ export function NextSteps({ call, noteText, onSelect }: NextStepsProps): ReactEl
           label={t('actions.bookVisit')}
           icon="calendar"
           tone="info"
-          onPress={() => onSelect(() => leaveCallScreen('NewVisit', { customerId }))}
+          onPress={() => onSelect(() => leaveCallScreen('NewVisit', { customerId, number }))}
         />
         <StepTile
           label={t('actions.newLead')}
