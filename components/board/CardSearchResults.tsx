@@ -6,6 +6,7 @@ import { RowGroup } from '@/components/common/lists/RowGroup';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { MoreResultsNote } from '@/components/search/MoreResultsNote';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
@@ -51,19 +52,22 @@ export function CardSearchResults({
     );
   }
   return (
-    <RowGroup variant="plain" className="-mt-2">
-      {cards.map((card) => (
-        <ListRow
-          key={card.id}
-          {...getStageAppearance(card.stage)}
-          title={card.title}
-          subtitle={joinDetails(
-            card.customer && formatCustomerName(card.customer),
-            card.stage.name,
-          )}
-          onPress={() => onSelect(card)}
-        />
-      ))}
-    </RowGroup>
+    <>
+      <RowGroup variant="plain" className="-mt-2">
+        {cards.map((card) => (
+          <ListRow
+            key={card.id}
+            {...getStageAppearance(card.stage)}
+            title={card.title}
+            subtitle={joinDetails(
+              card.customer && formatCustomerName(card.customer),
+              card.stage.name,
+            )}
+            onPress={() => onSelect(card)}
+          />
+        ))}
+      </RowGroup>
+      {cards.length === CARD_PAGE_SIZE && <MoreResultsNote shownCount={cards.length} />}
+    </>
   );
 }

@@ -8,6 +8,7 @@ import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
+import { MoreResultsNote } from '@/components/search/MoreResultsNote';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import type { Customer } from '@/domain/documents';
 import { customerSearchQuery } from '@/services/customers/customers.queries';
@@ -73,6 +74,9 @@ export function CustomerPickerSheet({
             <CustomerRow key={customer.id} customer={customer} onPress={selectCustomer} />
           ))}
         </RowGroup>
+        {customers && data?.length === RESULT_LIMIT && (
+          <MoreResultsNote shownCount={customers.length} />
+        )}
         {isError && <ErrorState isCompact onRetry={refetch} />}
         {!isError && !customers && <ListSkeleton rowCount={4} hasMargin={false} />}
         {customers?.length === 0 && (

@@ -38,7 +38,7 @@ export function useReviewList(segment: ReviewSegment, selectedId: string | null)
   const selected = queries.selected.currentData;
 
   const sections = useMemo(() => {
-    if (!reviews) return undefined;
+    if (!reviews || selected === undefined) return undefined;
     const section = {
       key: segment,
       title: t(`sections.${segment}.title`),

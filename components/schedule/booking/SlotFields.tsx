@@ -23,7 +23,8 @@ export function SlotFields({ state }: { state: VisitSlotState }): ReactElement {
   const [isPickingTime, setIsPickingTime] = useState(false);
   const { slot, overlaps } = state;
   const day = getDay(slot.start, timezone);
-  const isInPast = getVisitEndMs(slot) < useNow();
+  // Until the free times are loaded, `slot` holds a fallback time that may have passed.
+  const isInPast = getVisitEndMs(slot) < useNow() && state.canSave;
 
   return (
     <>
