@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ProgressBar } from '@/components/common/ProgressBar';
+import { ProgressBar } from '@/components/common/indicators/ProgressBar';
 import type { Media } from '@/domain/collections/media';
 import { useTransferProgress } from './useTransferProgress';
 

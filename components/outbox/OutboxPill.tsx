@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OfflinePill } from '@/components/common/OfflinePill';
+import { OfflinePill } from '@/components/common/indicators/OfflinePill';
 import { useAppSelector } from '@/components/session/state/reduxStore';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useSyncStatus } from '@/components/session/useSyncStatus';

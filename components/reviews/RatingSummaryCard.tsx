@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
+import { ProgressBar } from '@/components/common/indicators/ProgressBar';
 import type { ReviewSummary } from '@/services/reviews/reviews.queries';
 import { StarRating } from './StarRating';
 

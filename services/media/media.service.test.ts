@@ -11,12 +11,12 @@ import { getErrorCode } from '@/services/api/apiClient';
 import { waitForValue } from '@/services/common/waitForValue';
 import { discardUnsentFile } from '@/services/files/discardUnsentFile';
 import { filesQuery } from '@/services/files/files.queries';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { InMemoryMediaDevices } from '@/tests/support/media/InMemoryMediaDevices';
 import {
   PDF_BYTES,
   addMainLineMessage,
-  addTestCard,
   buildAttachment,
 } from '@/tests/support/media/mediaFixtures';
 import { waitUntil } from '@/tests/support/waitUntil';
@@ -28,7 +28,7 @@ let phone, card, devices, service;
 
 beforeEach(async () => {
   const company = buildTestCompany();
-  card = addTestCard(company);
+  card = seedCard(company);
   phone = await createTestPhone(company);
   phone.backend.interceptRequest = async (name, input, handle) => {
     if (name === 'startUpload') return { upload_url: input.id };

@@ -37,7 +37,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   const { organisation, user } = useWorkspace();
   const { devices } = useServices();
   const { formatDayAndTime } = useFormatters();
-  const book = useCommand(bookVisit);
+  const queueBooking = useCommand(bookVisit);
   const [visitId] = useState(() => devices.createId());
   const [chosenCustomer, setChosenCustomer] = useState(initialCustomer);
   // The stored row has a name that was added in this form.
@@ -68,7 +68,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   }
 
   async function saveVisit({ customerId, ...values }: VisitFormValues): Promise<void> {
-    const clientId = await book({
+    const clientId = await queueBooking({
       ...values,
       ...slot,
       visit_id: visitId,

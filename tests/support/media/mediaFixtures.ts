@@ -8,16 +8,6 @@ import { getMediaType } from '@/domain/media/mediaTypes';
 
 export const PDF_BYTES = Buffer.from('%PDF-1.4 quote');
 
-export function addTestCard({ seed, users, sales }: Company) {
-  return seed.add('cards', {
-    owner_id: users.maya.id,
-    board_id: sales.board.id,
-    stage_id: sales.stages[0].id,
-    title: 'Water heater replacement',
-    stage_entered_at: Date.now(),
-  });
-}
-
 export function buildAttachment(
   content: Uint8Array,
   mime: string,

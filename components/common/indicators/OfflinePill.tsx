@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { PressableScale } from '@/components/common/PressableScale';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
 
 const PILL_CLASS_NAME =
   'min-h-14 flex-1 flex-row items-center gap-2.5 rounded-bubble bg-surface-inverse px-3.5 py-2';

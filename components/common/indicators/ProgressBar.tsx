@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useColors } from '@/components/common/theme/useColors';
 import type { ColorName } from '@/constants/colors';
-import { useColors } from './theme/useColors';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
