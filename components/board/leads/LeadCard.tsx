@@ -20,7 +20,10 @@ interface LeadCardProps {
 export const LeadCard = memo(function LeadCard({ card, onMovePress }: LeadCardProps): ReactElement {
   const navigation = useNavigation();
   const actions = useContactActions(card);
-  const details = joinDetails(card.source && formatLeadSource(card.source), card.description);
+  const details = joinDetails(
+    card.source && formatLeadSource(card.source),
+    card.description !== card.title && card.description,
+  );
   return (
     <SurfaceCard testID="lead-card" className="mb-2.5">
       <PressableScale onPress={() => navigation.navigate('Card', { cardId: card.id })}>

@@ -3,12 +3,10 @@ import type { Call } from '@/domain/documents';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { defineWriteHook } from '@/functions/src/core/writeHooks';
 
-/** Calling back counts once the customer's phone has rung, whether or not they picked up. */
 export const returnCallsByCall = defineWriteHook(
   'calls',
   async ({ transaction }, { before, after: call }) => {
-    if (!call?.number || call.direction !== 'out' || before?.status === call.status) return;
-    if (call.status !== 'answered' && call.status !== 'unanswered') return;
+    if (!call?.number || !isReturningCall(call) || (before && isReturningCall(before))) return;
     await markCallsReturned(
       transaction,
       { line_id: call.line_id, number: call.number },
@@ -45,6 +43,12 @@ export const returnCallsByText = defineWriteHook(
     }
   },
 );
+
+/** A call back counts even if the customer does not pick up. Their own call counts once it was answered. */
+function isReturningCall({ direction, status, phase }: Call): boolean {
+  if (direction === 'in') return status === 'answered' && phase === 'ended';
+  return status === 'answered' || status === 'unanswered';
+}
 
 async function markCallsReturned(
   transaction: ServerTransaction,

@@ -184,4 +184,14 @@ describe('returning a missed call', () => {
       { status: 'unanswered' },
     ]);
   });
+
+  test('answering the customer’s next call returns it', async () => {
+    await carrier.addDevices(luis);
+    await carrier.startCall({ CallSid: 'CA2' });
+    await carrier.answerAs(luis);
+
+    await carrier.hangUp({ CallSid: 'CA2' });
+
+    expect((await carrier.getCall()).returned_by).toBe(luis.id);
+  });
 });
