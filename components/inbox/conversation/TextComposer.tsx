@@ -1,6 +1,7 @@
-import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
 import { Composer } from '@/components/common/messaging/Composer';
 import { showToast } from '@/components/common/overlays/toast';
 import { playHaptic } from '@/components/common/theme/haptics';
@@ -51,7 +52,6 @@ export function TextComposer({
   const [draft, setDraft] = useDraft(draftKey);
   const media = useAttachments(draftKey);
   const [usedSuggestion, setUsedSuggestion] = useState<string>();
-  const isSendingRef = useRef(false);
   const body = joinLines(draft, suggestedText === usedSuggestion ? '' : suggestedText);
   const customerName = customer?.name ?? '';
 
@@ -67,13 +67,10 @@ export function TextComposer({
   }
   useImperativeHandle(ref, () => ({ addToDraft }));
 
-  async function sendText(): Promise<void> {
-    // A double tap can arrive before the next render.
-    if (isSendingRef.current) return;
+  const sendText = useExclusiveAction(async () => {
     if (media.attachments.length > MAX_ATTACHMENT_COUNT) {
       return showToast({ tone: 'danger', message: translateErrorCode('too_many_attachments') });
     }
-    isSendingRef.current = true;
     const input = { line_id: line.id, number, body, attachments: media.attachments };
     const queueing = queueMessage(input);
     // Cleared at once, so that the user can keep typing. SQLite stores the text before the empty draft.
@@ -85,8 +82,7 @@ export function TextComposer({
     } else {
       setBody(body);
     }
-    isSendingRef.current = false;
-  }
+  });
 
   return (
     <Composer
