@@ -5,7 +5,7 @@ import { LocalStore } from '@/services/store/LocalStore';
 import { MIGRATIONS, migrateDatabase } from '@/services/store/migrations';
 import { openDatabaseFixture } from '@/tests/support/storedData/formatFixtures';
 
-const ENTRY_COUNT = 51;
+const ENTRY_COUNT = 52;
 
 let database, store;
 beforeEach(async () => {

@@ -34,6 +34,7 @@ async function enqueueTextingCommands(enqueueCommand, { lines }) {
   await enqueueCommand('markNoReplyNeeded', readInput);
   await enqueueCommand('handBackConversation', { conversation_id });
   await enqueueCommand('takeOverConversation', { conversation_id });
+  await enqueueCommand('dismissFailedMessage', { message_id: 'failed-text' });
   await enqueueCommand('retryMessage', { message_id: 'failed-text' });
   await enqueueCommand('sendMessage', {
     line_id: lines.main.id,
