@@ -1,4 +1,6 @@
+import { readDevAddresses } from '@/dev/addresses';
 import { test } from '@/e2e/support/fixtures';
+import { fetchSignInCode } from '@/e2e/support/Phone';
 import { captureScreen } from './captureScreen';
 
 test('sign-in screens', async ({ company, openPhone }) => {
@@ -18,4 +20,24 @@ test('sign-in screens', async ({ company, openPhone }) => {
   await phone.page.getByLabel('Six-digit code').fill('482913');
   await phone.getButton('Retry').waitFor();
   await captureScreen(phone, 'auth-code-offline');
+});
+
+test('the first sync', async ({ company, openPhone }) => {
+  const { email } = company.users.maya;
+  const firestorePort = String(readDevAddresses().ports.firestore);
+  const phone = await openPhone(null);
+  // A route handler that never responds keeps the first sync pending.
+  await phone.page.route(
+    (url) => url.port === firestorePort,
+    () => {},
+  );
+  await phone.requestCode(email);
+  await phone.page.getByLabel('Six-digit code').waitFor();
+  await phone.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
+  await phone.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
+  await captureScreen(phone, 'auth-first-sync');
+
+  await phone.setOffline(true);
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'auth-first-sync-offline');
 });

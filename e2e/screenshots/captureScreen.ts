@@ -2,15 +2,27 @@ import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
 import type { Phone } from '@/e2e/support/Phone';
 
-const OUTPUT_DIRECTORY = 'screenshots';
+export const OUTPUT_DIRECTORY = 'screenshots';
+export const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { width: 320, height: 640, insets: { top: 20, bottom: 0 } };
 const GAP = 16;
 const LAYOUT_DELAY_MS = 350;
-const VARIANTS = [
-  { colorScheme: 'light', width: 390, height: 844 },
-  { colorScheme: 'dark', width: 390, height: 844 },
-  { colorScheme: 'dark', width: 320, height: 640 },
-  { colorScheme: 'light', width: 320, height: 640 },
-] as const;
+const HIDE_FAST_REFRESH_ICON = '.__expo_fast_refresh { display: none !important; }';
+
+interface Variant {
+  colorScheme: 'light' | 'dark';
+  width: number;
+  height: number;
+  /** The safe area insets. */
+  insets: { top: number; bottom: number };
+}
+
+const VARIANTS: Variant[] = [
+  { colorScheme: 'light', ...REGULAR_PHONE },
+  { colorScheme: 'dark', ...REGULAR_PHONE },
+  { colorScheme: 'dark', ...SMALL_PHONE },
+  { colorScheme: 'light', ...SMALL_PHONE },
+];
 
 /** Writes `screenshots/<name>.png`: the current screen in light and dark, at 390 and 320 points. */
 export async function captureScreen(phone: Phone, name: string) {
@@ -18,7 +30,7 @@ export async function captureScreen(phone: Phone, name: string) {
   let left = 0;
   for (const variant of VARIANTS) {
     await applyVariant(phone, variant);
-    layers.push({ input: await phone.page.screenshot(), left, top: 0 });
+    layers.push({ input: await takeScreenshot(phone), left, top: 0 });
     left += variant.width + GAP;
   }
   await applyVariant(phone, VARIANTS[0]);
@@ -44,10 +56,16 @@ export async function captureQueryStates(
   await phone.setDatabaseFault(null);
 }
 
-async function applyVariant(
+export function takeScreenshot({ page }: Phone) {
+  return page.screenshot({ style: HIDE_FAST_REFRESH_ICON });
+}
+
+export async function applyVariant(
   { page }: Phone,
-  { colorScheme, width, height }: (typeof VARIANTS)[number],
+  { colorScheme, width, height, insets }: Variant,
 ) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);

@@ -5,11 +5,16 @@ import { formatDay, getDay, getInstant } from '@/domain/time';
 import type { Phone } from './Phone';
 import { chooseOption } from './actions';
 
+/** Returns a timezone in which the current hour of the day is `hour`. */
+export function getTimezoneAtHour(hour: number) {
+  // The sign of an Etc/GMT zone is the opposite of its UTC offset. The result is from -12 to 11.
+  const hoursBehindUtc = ((new Date().getUTCHours() - hour + 36) % 24) - 12;
+  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+}
+
 /** Returns a timezone in which it is now between 12:00 and 13:00, so today has a past and a future. */
 export function getMiddayTimezone() {
-  // The sign of an Etc/GMT zone is the opposite of its UTC offset.
-  const hoursBehindUtc = new Date().getUTCHours() - 12;
-  return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
+  return getTimezoneAtHour(12);
 }
 
 export function getTodayInstant({ organisation: { timezone } }: Company, hour: number) {
