@@ -11,6 +11,7 @@ import { TextField } from '@/components/common/forms/TextField';
 import { Logo } from '@/components/common/illustrations/Logo';
 import { StreetIllustration } from '@/components/common/illustrations/StreetIllustration';
 import { FocusedStatusBar } from '@/components/common/layout/FocusedStatusBar';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { useServices } from '@/components/session/contexts';
 import { useAppSelector } from '@/components/session/state/reduxStore';
 import { emailSchema } from '@/domain/fields';
@@ -24,6 +25,7 @@ const KEYBOARD_CLEARANCE = 130;
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   const { auth } = useServices();
   const signOutCause = useAppSelector((state) => state.auth.errorCode);
   const [typedEmail, setTypedEmail] = useState('');
@@ -45,9 +47,9 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingTop: insets.top }}
       >
-        <View className="grow items-center justify-center px-6 py-10">
-          <Logo size={88} isInverted />
-          <AppText variant="display" color="onPrimary" className="mt-5">
+        <View className="grow items-center justify-center px-6 py-4">
+          <Logo size={isShort ? 56 : 88} isInverted />
+          <AppText variant="display" color="onPrimary" className={isShort ? 'mt-2' : 'mt-5'}>
             {t('common:appName')}
           </AppText>
           <AppText

@@ -17,7 +17,7 @@ import { ChatUnavailable } from './ChatUnavailable';
 import { GroupActions } from './GroupActions';
 import { getChatTitle } from './chatText';
 
-const ACTIONS_OVERLAP = 52;
+const ACTIONS_OVERLAP = 40;
 const chatQuery = createDocumentQuery('team_chats');
 
 export function ChatDetailsScreen({ route }: ScreenProps<'ChatDetails'>): ReactElement {
@@ -49,7 +49,7 @@ export function ChatDetailsScreen({ route }: ScreenProps<'ChatDetails'>): ReactE
           </View>
         </View>
       </GradientHeader>
-      <ScreenScrollView>
+      <ScreenScrollView headerOverlap={ACTIONS_OVERLAP}>
         <GroupActions chat={chat} />
         <ChatMembers chat={chat} />
       </ScreenScrollView>

@@ -42,13 +42,13 @@ export function TeamMessageActions({
   function listActions(selectedMessage: ThreadMessage): SheetAction[] {
     const copyAction: SheetAction = {
       label: t('message.copy'),
-      icon: 'copy-outline',
+      icon: 'copy',
       isDisabled: selectedMessage.body === '',
       onPress: () => copyText(selectedMessage.body),
     };
     const deleteAction: SheetAction = {
       label: t('message.delete'),
-      icon: 'trash-outline',
+      icon: 'trash',
       isDestructive: true,
       onPress: () => deleteMessage(selectedMessage),
     };

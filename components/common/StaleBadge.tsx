@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
+import { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
 interface StaleBadgeProps {
   /** Formatted time of the last synchronization, such as "9:32 AM". */
@@ -12,6 +13,7 @@ interface StaleBadgeProps {
 
 export function StaleBadge({ time, isOnHeader = false }: StaleBadgeProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View role="status" className="flex-row items-center gap-1.5">
       <Badge label={t('stale.label')} tone="warning" icon="cloud-offline" />
@@ -23,7 +25,7 @@ export function StaleBadge({ time, isOnHeader = false }: StaleBadgeProps): React
           numberOfLines={1}
           className="shrink"
         >
-          {t('stale.asOf', { time })}
+          {isNarrow ? time : t('stale.asOf', { time })}
         </AppText>
       )}
     </View>

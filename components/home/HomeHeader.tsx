@@ -16,7 +16,7 @@ import { getFirstName } from '@/domain/names';
 import { formatInstant, getMinuteOfDay } from '@/domain/time';
 import { HeaderActions } from './HeaderActions';
 
-const NEXT_VISIT_OVERLAP = 84;
+export const NEXT_VISIT_OVERLAP = 70;
 const TEXT_PROPS = {
   color: 'onPrimary',
   numberOfLines: 1,

@@ -16,7 +16,7 @@ import { useNow } from '@/components/session/useNow';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { homeSummaryQuery } from '@/services/home/home.queries';
-import { HomeHeader } from './HomeHeader';
+import { HomeHeader, NEXT_VISIT_OVERLAP } from './HomeHeader';
 import { HomeSkeleton } from './HomeSkeleton';
 import { HomeTiles } from './HomeTiles';
 
@@ -64,7 +64,9 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   return (
     <Screen>
       <HomeHeader />
-      <ScreenScrollView onRefresh={refresh}>{renderContent()}</ScreenScrollView>
+      <ScreenScrollView headerOverlap={NEXT_VISIT_OVERLAP} onRefresh={refresh}>
+        {renderContent()}
+      </ScreenScrollView>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import { EXPORT_QUERIES, type ExportKind } from '@/services/imports/export.queri
 const APPEARANCES = {
   customers: { icon: 'people', tone: 'accent' },
   cards: { icon: 'board', tone: 'info' },
-  visits: { icon: 'calendar', tone: 'success' },
+  visits: { icon: 'calendar', tone: 'info' },
 } as const;
 
 export function ExportRow({ kind, count }: { kind: ExportKind; count: number }): ReactElement {

@@ -73,7 +73,7 @@ export function ReviewsScreen({ navigation, route }: ScreenProps<'Reviews'>): Re
         />
       </GradientHeader>
       {renderContent()}
-      <FloatingBar>
+      <FloatingBar isAboveTabBar={false}>
         <OutboxPill />
       </FloatingBar>
     </Screen>

@@ -9,6 +9,7 @@ import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { TextSpan } from '@/components/common/TextSpan';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
 import { useWorkspace } from '@/components/session/contexts';
 import { useNow, useToday } from '@/components/session/useNow';
@@ -31,29 +32,33 @@ export function UpcomingVisitCard({ visit }: VisitProps): ReactElement {
   const approach = position.stop?.approach;
   const driveMin = approach?.drive?.duration_min ?? null;
   const name = formatVisitCustomer(visit);
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <SurfaceCard isRaised className="gap-3 p-4">
       <PressableScale
         aria-label={t('next.label', { name, time: formatDayAndTime(visit.start) })}
         onPress={() => navigation.navigate('Visit', { visitId: visit.id })}
-        className="flex-row items-start gap-2.5"
+        className="gap-1"
       >
-        <View className="flex-1 gap-0.5">
-          <VisitTiming visit={visit} />
-          <AppText variant="title" numberOfLines={2}>
-            {name}
-          </AppText>
-          {!!visit.title && (
-            <AppText variant="subhead" numberOfLines={1}>
-              {visit.title}
+        {isNarrow && <VisitTiming visit={visit} />}
+        <View className="flex-row items-start gap-2.5">
+          <View className="flex-1 gap-0.5">
+            {!isNarrow && <VisitTiming visit={visit} />}
+            <AppText variant="title" numberOfLines={2}>
+              {name}
             </AppText>
-          )}
-          <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
-            {joinDetails(splitAddress(visit.address).street, approach && formatDrive(driveMin))}
-          </AppText>
+            {!!visit.title && (
+              <AppText variant="subhead" numberOfLines={2}>
+                {visit.title}
+              </AppText>
+            )}
+            <AppText variant="footnote" color="textSecondary" numberOfLines={2}>
+              {joinDetails(splitAddress(visit.address).street, approach && formatDrive(driveMin))}
+            </AppText>
+          </View>
+          <DepartureTile {...position} />
         </View>
-        <DepartureTile {...position} />
       </PressableScale>
       <View className="flex-row gap-2">
         <OnMyWayButton

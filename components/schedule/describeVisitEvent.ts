@@ -29,7 +29,7 @@ export function describeVisitEvent(
     case 'visit_booked':
       return {
         icon: 'calendar',
-        tone: 'accent',
+        tone: 'info',
         title: t('history.booked'),
         detail: getTime('start'),
       };

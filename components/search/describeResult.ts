@@ -88,7 +88,7 @@ export function describeResult(
         context: joinDetails(visit.title && customerName, formatDayAndTime(visit.start)),
         body: joinMatches(visit.outcome_note, visit.cancel_reason, visit.address),
         icon: 'calendar',
-        tone: 'success',
+        tone: 'info',
         openAction: createOpenAction('Visit', { visitId: visit.id }),
       };
     }

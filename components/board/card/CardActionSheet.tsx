@@ -44,7 +44,6 @@ export function CardActionSheet({ card, ...sheetProps }: CardActionSheetProps): 
     actions.push({
       label: t('card.openCustomer'),
       icon: 'person',
-      tone: 'info',
       onPress: () => navigation.navigate('Customer', { customerId: customer.id }),
     });
   }

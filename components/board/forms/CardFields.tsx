@@ -26,6 +26,7 @@ export function CardFields(): ReactElement {
   return (
     <>
       <ChipGroup<LeadSource | null>
+        isStretched
         label={t('form.source')}
         options={sources.map((value) => ({ value, label: formatLeadSource(value) }))}
         value={source}

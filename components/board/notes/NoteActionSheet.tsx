@@ -39,7 +39,6 @@ export function NoteActionSheet({ note, onReply, onClose }: NoteActionSheetProps
     actions.push({
       label: t('notes.copy'),
       icon: 'copy',
-      tone: 'info',
       onPress: () => void copyText(note.body),
     });
   }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';

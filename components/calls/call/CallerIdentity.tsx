@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { CallerAvatar } from '@/components/calls/history/CallerAvatar';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { AppText } from '@/components/common/AppText';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { PhoneCall } from '@/services/calls/callState';

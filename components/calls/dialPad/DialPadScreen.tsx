@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCallState } from '@/components/calls/useCallState';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { useStartCall } from '@/components/calls/useStartCall';
 import { IconButton } from '@/components/common/IconButton';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
@@ -60,7 +60,7 @@ export function DialPadScreen({ navigation, route }: ScreenProps<'DialPad'>): Re
       <DialPadNotice />
       <ScrollView
         className="flex-1"
-        contentContainerClassName="grow gap-1 px-4 pt-3"
+        contentContainerClassName={`grow px-4 pb-2 ${isShort ? 'pt-1' : 'gap-1 pt-3'}`}
         alwaysBounceVertical={false}
       >
         {line && <CallerIdPicker line={line} onChange={(id) => void saveLineId(id)} />}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { AppText } from '@/components/common/AppText';
 import { PressableScale } from '@/components/common/PressableScale';
 import { playHaptic } from '@/components/common/theme/haptics';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsShortWindow } from '@/components/calls/useIsShortWindow';
+import { useIsShortWindow } from '@/components/common/layout/useIsShortWindow';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Illustration } from '@/components/common/illustrations/Illustration';

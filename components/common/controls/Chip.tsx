@@ -3,6 +3,7 @@ import { formatLabelWithCount } from '@/components/common/accessibleLabels';
 import { AppText } from '@/components/common/AppText';
 import { getButtonColors, type ButtonColors } from '@/components/common/buttonColors';
 import { Icon, type IconName } from '@/components/common/Icon';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { PillBackground } from '@/components/common/PillBackground';
 import type { ColorName } from '@/constants/colors';
 import { TONES } from '@/constants/tones';
@@ -24,7 +25,8 @@ export interface ChipProps {
   /** 'filled' suits a surface, and 'outlined' the screen background. */
   variant?: keyof typeof UNSELECTED_COLORS;
   role?: 'radio' | 'checkbox';
-  className?: string;
+  /** Shares the free width of its line, and so needs less padding of its own. */
+  isStretched?: boolean;
 }
 
 export function Chip({
@@ -36,22 +38,23 @@ export function Chip({
   countColor = 'accent',
   variant = 'filled',
   role = 'checkbox',
-  className = '',
+  isStretched = false,
 }: ChipProps): ReactElement {
   const buttonColors = isSelected ? SELECTED_COLORS : UNSELECTED_COLORS[variant];
   const { foreground } = buttonColors;
+  const textVariant = useIsNarrowWindow() ? 'footnote' : 'subhead';
   return (
     <SelectionPressable
       role={role}
       aria-label={formatLabelWithCount(label, count)}
       isSelected={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-14 max-w-full flex-row items-center justify-center gap-1.5 px-3 py-2 ${className}`}
+      className={`min-h-11 max-w-full flex-row items-center justify-center gap-1.5 py-2 ${isStretched ? 'min-w-11 grow px-1.5' : 'min-w-14 px-3'}`}
     >
       <PillBackground buttonColors={buttonColors} verticalInset={4} />
       {icon && <Icon name={icon} size={16} color={foreground} />}
       <AppText
-        variant="subhead"
+        variant={textVariant}
         weight="semibold"
         color={foreground}
         numberOfLines={1}
@@ -60,7 +63,11 @@ export function Chip({
         {label}
       </AppText>
       {count > 0 && (
-        <AppText variant="subhead" weight="semibold" color={isSelected ? foreground : countColor}>
+        <AppText
+          variant={textVariant}
+          weight="semibold"
+          color={isSelected ? foreground : countColor}
+        >
           {count}
         </AppText>
       )}

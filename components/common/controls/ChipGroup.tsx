@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field, type FieldProps } from '@/components/common/forms/Field';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { Chip, type ChipProps } from './Chip';
 import type { OptionValue, SelectionProps } from './selection';
 
@@ -19,12 +20,13 @@ export function ChipGroup<Value extends OptionValue>({
   isStretched = false,
   ...fieldProps
 }: ChipGroupProps<Value>): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <Field {...fieldProps}>
       <View
         role="radiogroup"
         aria-label={fieldProps.label}
-        className="-my-1 flex-row flex-wrap gap-x-1.5"
+        className={`-my-1 flex-row flex-wrap ${isNarrow ? 'gap-x-1' : 'gap-x-1.5'}`}
       >
         {options.map(({ value: optionValue, ...option }) => (
           <Chip
@@ -35,7 +37,7 @@ export function ChipGroup<Value extends OptionValue>({
             countColor={countColor}
             isSelected={optionValue === value}
             onPress={() => onChange(optionValue)}
-            className={isStretched ? 'grow' : ''}
+            isStretched={isStretched}
           />
         ))}
       </View>

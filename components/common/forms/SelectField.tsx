@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { formatLabelWithValue } from '@/components/common/accessibleLabels';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { PressableScale } from '@/components/common/PressableScale';
 import { TextSpan } from '@/components/common/TextSpan';
 import { Field, type FieldProps } from './Field';
@@ -10,7 +12,7 @@ import { FieldBox, type FieldBoxProps } from './FieldBox';
 interface SelectFieldProps extends FieldProps, FieldBoxProps {
   label: string;
   value: string | null | undefined;
-  /** Secondary text after `value`. */
+  /** Secondary text after `value`. In a narrow window it goes below `value`. */
   detail?: string;
   placeholder?: string;
   onPress: () => void;
@@ -30,6 +32,7 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const { label, error, warning } = fieldProps;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Field {...fieldProps}>
       <PressableScale
@@ -46,15 +49,21 @@ export function SelectField({
           hasError={Boolean(error)}
           hasWarning={hasWarning || Boolean(warning)}
         >
-          <AppText
-            variant="input"
-            color={value ? 'textPrimary' : 'textSecondary'}
-            numberOfLines={2}
-            className="flex-1 py-0.5"
-          >
-            {value || placeholder}
-            {!!detail && <TextSpan color="textSecondary"> · {detail}</TextSpan>}
-          </AppText>
+          <View className="flex-1 py-0.5">
+            <AppText
+              variant="input"
+              color={value ? 'textPrimary' : 'textSecondary'}
+              numberOfLines={2}
+            >
+              {value || placeholder}
+              {!!detail && !isNarrow && <TextSpan color="textSecondary"> · {detail}</TextSpan>}
+            </AppText>
+            {!!detail && isNarrow && (
+              <AppText variant="footnote" color="textSecondary">
+                {detail}
+              </AppText>
+            )}
+          </View>
         </FieldBox>
       </PressableScale>
     </Field>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastClearance } from '@/components/common/overlays/useToastClearance';
 import { CARD_GAP, SCREEN_PADDING } from '@/constants/layout';
 import { useTabBarHeight } from './useTabBarHeight';
 
@@ -16,8 +17,10 @@ export function FloatingBar({ isAboveTabBar = true, children }: FloatingBarProps
   const insets = useSafeAreaInsets();
   const tabBarHeight = useTabBarHeight();
   const bottom = isAboveTabBar ? tabBarHeight + CARD_GAP : insets.bottom + SCREEN_PADDING;
+  const measureHeight = useToastClearance(bottom);
   return (
     <View
+      onLayout={measureHeight}
       className="absolute inset-x-4 flex-row items-end justify-end gap-2.5"
       style={[styles.bar, { bottom }]}
     >

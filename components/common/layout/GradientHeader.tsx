@@ -26,7 +26,7 @@ export function GradientHeader({
   ...barProps
 }: GradientHeaderProps): ReactElement {
   const paddingTop = useHeaderTopPadding();
-  const paddingBottom = overlap > 0 ? overlap : BOTTOM_PADDING;
+  const paddingBottom = BOTTOM_PADDING + overlap;
   return (
     <Gradient
       variant="header"

@@ -9,10 +9,11 @@ import {
 
 const CARD_PADDING = 14;
 
+// FlashList positions rows to within 1 pt, so each row extends 1 pt behind the next one.
 const CARD_CLASS_NAMES: Record<RowPosition, string> = {
   only: 'rounded-card border-y',
-  first: 'rounded-t-card border-t',
-  middle: '',
+  first: '-mb-px rounded-t-card border-t pb-px',
+  middle: '-mb-px pb-px',
   last: 'rounded-b-card border-b',
 };
 
@@ -45,7 +46,7 @@ export function RowFrame({
       {children}
       {hasDivider && hasNextRow && (
         <View
-          className="absolute bottom-0 right-0 h-px bg-border"
+          className={`absolute right-0 h-px bg-border ${isCard ? 'bottom-px' : 'bottom-0'}`}
           style={{ left: padding + dividerInset }}
         />
       )}

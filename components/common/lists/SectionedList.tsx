@@ -80,7 +80,7 @@ export function SectionedList<Item>({
       ListEmptyComponent={emptyState}
       ListFooterComponent={
         <View className="gap-2.5 pt-2.5">
-          {isLoadingMore && <Spinner />}
+          {isLoadingMore && entries.length > 0 && <Spinner />}
           {footer}
         </View>
       }

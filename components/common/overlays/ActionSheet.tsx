@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
@@ -7,7 +7,7 @@ import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 
 export interface SheetAction {
   label: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   icon: IconName;
   tone?: Tone;
   isDestructive?: boolean;

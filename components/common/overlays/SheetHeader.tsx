@@ -48,7 +48,7 @@ export function SheetHeader({
   });
   return (
     <GestureDetector gesture={dragGesture}>
-      <View collapsable={false} className="gap-3 px-5 pb-1 pt-2">
+      <View collapsable={false} className={`gap-3 px-5 pt-2 ${subtitle ? 'pb-2.5' : 'pb-1'}`}>
         <View className="h-[5px] w-10 self-center rounded-pill bg-border-strong opacity-40" />
         <View className="flex-row items-center gap-3">
           {leading}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -10,9 +10,10 @@ import { CARD_GAP } from '@/constants/layout';
 import { DURATIONS_MS } from '@/constants/motion';
 import { presentActiveToast, type ToastOptions } from './toast';
 import { ToastCard } from './ToastCard';
+import { toastClearance } from './useToastClearance';
 
-/** Clears the tab bar and "+" button, a composer, or a footer with two buttons. */
-const BOTTOM_OFFSET = 144;
+/** Clears a composer or the call controls. Taller content calls `useToastClearance`. */
+const MIN_BOTTOM_OFFSET = 144;
 
 const TOAST_CONFIG: ToastConfig = {
   card: ({ isVisible, props }: ToastConfigParams<ToastOptions>) =>
@@ -22,6 +23,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost({ position }: { position: ToastPosition }): ReactElement {
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const clearance = useSyncExternalStore(toastClearance.subscribe, toastClearance.get);
   useEffect(presentActiveToast, []);
   return (
     <Toast
@@ -29,7 +31,7 @@ export function ToastHost({ position }: { position: ToastPosition }): ReactEleme
       config={TOAST_CONFIG}
       position={position}
       topOffset={insets.top + CARD_GAP}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom + MIN_BOTTOM_OFFSET, clearance + CARD_GAP)}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : DURATIONS_MS.save }}
     />
   );

@@ -30,7 +30,7 @@ export function EmptyState({
   const { height, fontScale } = useWindowDimensions();
   const isFullSize = !isCompact && height / fontScale >= MIN_WINDOW_HEIGHT_FOR_FULL_SIZE;
   return (
-    <View className={`items-center gap-2 px-4 ${isFullSize ? 'pb-6 pt-16' : 'py-4'}`}>
+    <View className={`items-center gap-2 px-4 ${isFullSize ? 'pb-6 pt-16' : 'pb-4 pt-6'}`}>
       <Illustration
         name={illustration}
         width={isFullSize ? FULL_ILLUSTRATION_WIDTH : COMPACT_ILLUSTRATION_WIDTH}
@@ -55,7 +55,7 @@ export function EmptyState({
         <Button
           {...action}
           size={isFullSize ? 'large' : 'medium'}
-          className={isFullSize ? 'mt-4 min-w-[200px]' : 'mt-1 min-w-[180px]'}
+          className={isFullSize ? 'mt-4 min-w-[200px]' : 'mt-2 min-w-[180px]'}
         />
       )}
     </View>

@@ -12,7 +12,7 @@ import { useFormatters } from '@/components/session/useFormatters';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { CustomerMenu, type CustomerMenuProps } from './CustomerMenu';
 
-const ACTIONS_OVERLAP = 52;
+const ACTIONS_OVERLAP = 40;
 const LARGE_NAME_MAX_LENGTH = 28;
 
 /** The header does not scroll, so its text is capped to leave room for the page. */
@@ -31,7 +31,7 @@ export function CustomerHeader({ customer, blockedNumbers }: CustomerMenuProps):
   const nameVariant = isNarrow ? 'title' : 'titleLarge';
   return (
     <GradientHeader
-      overlap={ACTIONS_OVERLAP}
+      overlap={isNarrow ? 0 : ACTIONS_OVERLAP}
       titleContent={
         // The padding balances the second action, so that the title is centred.
         <AppText

@@ -27,8 +27,7 @@ export function CustomerMenu({ customer, blockedNumbers }: CustomerMenuProps): R
   const actions: SheetAction[] = [
     {
       label: t('page.newLead'),
-      icon: 'board',
-      tone: 'info',
+      icon: 'person-add',
       onPress: () => navigation.navigate('NewLead', { customerId }),
     },
     {

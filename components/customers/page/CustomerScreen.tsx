@@ -29,7 +29,7 @@ export function CustomerScreen({ route }: ScreenProps<'Customer'>): ReactElement
   return (
     <Screen>
       <CustomerHeader customer={customer} blockedNumbers={blockedNumbers} />
-      {!isNarrow && <View className="z-10 px-4 pt-3">{actions}</View>}
+      {!isNarrow && <View className="z-10 px-4">{actions}</View>}
       <CustomerTimeline customer={customer}>
         {isNarrow && actions}
         <CustomerNotices customer={customer} blockedNumbers={blockedNumbers} />

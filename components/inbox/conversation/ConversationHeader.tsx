@@ -31,7 +31,7 @@ export function ConversationHeader({ details, line }: ConversationHeaderProps): 
   const name = customer?.name || formattedNumber;
 
   const actions = (
-    <View className={`flex-row ${customer ? '-mr-3' : ''}`}>
+    <View className={`flex-row ${customer ? '-mr-2' : ''}`}>
       <View className="flex-row gap-2">
         {customer && !isNarrow && isTextableNumber(number) && (
           <IconButton
@@ -52,7 +52,7 @@ export function ConversationHeader({ details, line }: ConversationHeaderProps): 
       </View>
       {customer && (
         <IconButton
-          icon="ellipsis-vertical"
+          icon="ellipsis-horizontal"
           variant="text"
           label={t('common:actions.more')}
           onPress={() => setIsMenuVisible(true)}

@@ -43,7 +43,6 @@ export function useConversationActions(
     {
       label: t('actions.createLead'),
       icon: 'person-add',
-      tone: 'warning',
       onPress: () =>
         navigation.navigate('NewLead', { customerId, number, source: 'text', description }),
     },

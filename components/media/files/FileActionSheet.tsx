@@ -24,13 +24,13 @@ export function FileActionSheet({ file, onClose }: FileActionSheetProps): ReactE
   if (file)
     actions.push({
       label: t('files.share'),
-      icon: 'share-outline',
+      icon: 'share',
       onPress: () => shareFile(file),
     });
   if (file?.ownerId === userId) {
     actions.push({
       label: t('common:actions.delete'),
-      icon: 'trash-outline',
+      icon: 'trash',
       isDestructive: true,
       onPress: () => deleteFile(file.media),
     });

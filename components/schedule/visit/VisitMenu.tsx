@@ -50,25 +50,26 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
   };
   const actions: (SheetAction | null)[] = [
     {
-      icon: 'add-circle-outline',
+      icon: 'calendar',
+      tone: 'info',
       label: t('visit.bookAgain'),
       onPress: () => navigation.navigate('NewVisit', getRebookParams(visit)),
     },
     visit.outcome && {
-      icon: 'arrow-undo-outline',
+      icon: 'arrow-undo',
       label: t('outcome.remove'),
       subtitle: t('outcome.removeDetail'),
       onPress: reopenVisit,
     },
     {
       ...ownerOnlyProps,
-      icon: 'create-outline',
+      icon: 'create',
       label: t('edit.action'),
       onPress: () => navigation.navigate('EditVisit', { visitId: visit.id }),
     },
     {
       ...ownerOnlyProps,
-      icon: 'trash-outline',
+      icon: 'trash',
       label: t('delete.action'),
       isDestructive: true,
       onPress: deleteWithConfirmation,

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const SHORT_WINDOW_HEIGHT = 780;
 
-/** True on phones where the call screens need smaller keys in order to fit without scrolling. */
+/** Returns true on a phone on which a full-height layout needs smaller parts in order to fit. */
 export function useIsShortWindow(): boolean {
   return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
