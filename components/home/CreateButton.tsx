@@ -1,9 +1,10 @@
 import { NavigationContainerRefContext, useNavigation } from '@react-navigation/native';
-import { use, useState, type ReactElement } from 'react';
+import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FloatingActionButton } from '@/components/common/layout/FloatingActionButton';
 import { ActionSheet } from '@/components/common/overlays/ActionSheet';
 import type { ScheduleTabParams } from '@/components/schedule/routes';
+import { NextFreeTime } from '@/components/schedule/booking/NextFreeTime';
 import { useWorkspace } from '@/components/session/contexts';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 
@@ -26,13 +27,14 @@ export function CreateButton(): ReactElement {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [firstLine, secondLine] = myLines.map((line) => line.label);
 
-  function getSubtitle({ route, needsLine }: (typeof ACTIONS)[number]): string {
+  function getSubtitle({ route, needsLine }: (typeof ACTIONS)[number]): ReactNode {
     if (needsLine && myLines.length === 0) return t('create.noLine');
     if (route === 'DialPad' && !isOnline) return t('create.offline');
     if (route === 'NewText' && myLines.length === 1) return t('create.fromOneLine', { firstLine });
     if (route === 'NewText' && myLines.length === 2)
       return t('create.fromTwoLines', { firstLine, secondLine });
-    return t(`create.actions.${route}.subtitle`);
+    const subtitle = t(`create.actions.${route}.subtitle`);
+    return route === 'NewVisit' ? <NextFreeTime fallback={subtitle} /> : subtitle;
   }
 
   /** On Schedule, a new visit starts with the day and the teammate that are shown. */

@@ -1,4 +1,3 @@
-import { readDevAddresses } from '@/dev/addresses';
 import { test } from '@/e2e/support/fixtures';
 import { fetchSignInCode } from '@/e2e/support/Phone';
 import { captureScreen } from './captureScreen';
@@ -22,22 +21,13 @@ test('sign-in screens', async ({ company, openPhone }) => {
   await captureScreen(phone, 'auth-code-offline');
 });
 
-test('the first sync', async ({ company, openPhone }) => {
+test('an unreadable database', async ({ company, openPhone }) => {
   const { email } = company.users.maya;
-  const firestorePort = String(readDevAddresses().ports.firestore);
   const phone = await openPhone(null);
-  // A route handler that never responds keeps the first sync pending.
-  await phone.page.route(
-    (url) => url.port === firestorePort,
-    () => {},
-  );
   await phone.requestCode(email);
   await phone.page.getByLabel('Six-digit code').waitFor();
+  await phone.setDatabaseFault('unreadable');
   await phone.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
-  await phone.page.getByRole('progressbar', { name: 'Loading' }).waitFor();
-  await captureScreen(phone, 'auth-first-sync');
-
-  await phone.setOffline(true);
   await phone.getButton('Try again').waitFor();
-  await captureScreen(phone, 'auth-first-sync-offline');
+  await captureScreen(phone, 'auth-unavailable');
 });

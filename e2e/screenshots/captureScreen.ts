@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import type { Phone } from '@/e2e/support/Phone';
 
 export const OUTPUT_DIRECTORY = 'screenshots';
-export const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+export const LARGE_PHONE = { width: 430, height: 932, insets: { top: 54, bottom: 34 } };
+const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 640, insets: { top: 20, bottom: 0 } };
 const GAP = 16;
 const LAYOUT_DELAY_MS = 350;

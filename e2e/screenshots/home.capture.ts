@@ -9,11 +9,16 @@ test('Home with a working day', async ({ company, openPhone, server }) => {
   await captureScreen(phone, 'home');
 
   await phone.tap('Create');
+  await phone.getText(/^Next free time/).waitFor();
   await captureScreen(phone, 'home-create');
   await phone.getButton('Close').last().click();
 
   await phone.setOffline(true);
   await captureScreen(phone, 'home-offline');
+
+  await phone.getButton(/^New leads/).hover();
+  await phone.page.mouse.wheel(0, 400);
+  await captureScreen(phone, 'home-scrolled');
 });
 
 test('Home for a member with no line and no data', async ({ company, openPhone }) => {

@@ -2,7 +2,7 @@ import { addSampleData } from '@/dev/seed/addSampleData';
 import { pressButton, test } from '@/e2e/support/calls';
 import { getBubble, openConversation } from '@/e2e/support/texting';
 import { getTimezoneAtHour } from '@/e2e/support/visits';
-import { REGULAR_PHONE, applyVariant, takeScreenshot } from './captureScreen';
+import { LARGE_PHONE, applyVariant, takeScreenshot } from './captureScreen';
 import { PIXEL_RATIO, writePhoneLineup } from './writePhoneLineup';
 
 const MORNING_TIMEZONE = getTimezoneAtHour(10);
@@ -17,7 +17,7 @@ test('the README’s picture', async ({ company, server, openRingingPhone, openC
   for (const line of Object.values(company.lines)) line.number = `+1512555${line.number.slice(-4)}`;
   const { customers } = await addSampleData(company, server.settings);
   const phone = await openRingingPhone(company.users.maya);
-  await applyVariant(phone, { colorScheme: 'light', ...REGULAR_PHONE });
+  await applyVariant(phone, { colorScheme: 'light', ...LARGE_PHONE });
 
   async function takeSettledScreenshot() {
     await phone.page.waitForTimeout(TRANSITION_DELAY_MS);

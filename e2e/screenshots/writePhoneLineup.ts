@@ -1,13 +1,13 @@
 import { mkdir } from 'node:fs/promises';
 import sharp from 'sharp';
-import { OUTPUT_DIRECTORY, REGULAR_PHONE } from './captureScreen';
+import { OUTPUT_DIRECTORY, LARGE_PHONE } from './captureScreen';
 
 export const PIXEL_RATIO = 2;
 const BEZEL_WIDTH = 6;
 const BEZEL_COLOR = '#1b1530';
 const CORNER_RADIUS = 44;
 const GAP = 24;
-const { width, height } = REGULAR_PHONE;
+const { width, height } = LARGE_PHONE;
 const FRAME_WIDTH = width + 2 * BEZEL_WIDTH;
 const FRAME_HEIGHT = height + 2 * BEZEL_WIDTH;
 

@@ -48,7 +48,6 @@ export function CallActionSheet({ call, name, ...sheetProps }: CallActionSheetPr
     actions.push({
       label: t('actions.viewCustomer'),
       icon: 'person',
-      tone: 'info',
       onPress: () => navigation.navigate('Customer', { customerId }),
     });
   }
@@ -72,6 +71,7 @@ export function CallActionSheet({ call, name, ...sheetProps }: CallActionSheetPr
   actions.push({
     label: t('actions.addNote'),
     icon: 'document-text',
+    tone: 'warning',
     onPress: () => setIsWritingNote(true),
   });
   if (contact) {
