@@ -26,5 +26,8 @@ export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For controls that share a row, where a larger word would break, and for bars that do not scroll. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
+
 /** For text in a control of fixed size, such as a tab or a count badge. */
 export const MAX_COMPACT_FONT_SCALE = 1.2;

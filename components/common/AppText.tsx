@@ -27,10 +27,12 @@ export function AppText({
   const colors = useColors();
   const typography = TYPOGRAPHY[variant];
   const fontFamily = weight ? FONT_FAMILIES[weight] : typography.fontFamily;
+  // A fixed line height does not shrink, so text that is a fraction too tall would shrink to 4 pt.
+  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : typography.lineHeight;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ ...typography, fontFamily, color: colors[color] }, style]}
+      style={[{ ...typography, fontFamily, lineHeight, color: colors[color] }, style]}
       {...textProps}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONES } from '@/constants/tones';
+import { MAX_CONTROL_FONT_SCALE, MAX_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -39,6 +40,7 @@ export function Banner({
   const colors = useColors();
   const { foreground, background } = TONES[tone];
   const shapeClassName = isFullWidth ? '' : 'rounded-input';
+  const maxFontScale = isFullWidth ? MAX_CONTROL_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View
       role={tone === 'danger' || tone === 'warning' ? 'alert' : 'status'}
@@ -49,11 +51,16 @@ export function Banner({
       <View className="min-h-9 grow basis-40 flex-row items-center gap-2.5 py-1.5">
         <Icon name={icon} color={foreground} />
         <View className="flex-1">
-          <AppText variant="subhead" weight="semibold" color={foreground}>
+          <AppText
+            variant="subhead"
+            weight="semibold"
+            color={foreground}
+            maxFontSizeMultiplier={maxFontScale}
+          >
             {title}
           </AppText>
           {!!message && (
-            <AppText variant="caption" color={foreground}>
+            <AppText variant="caption" color={foreground} maxFontSizeMultiplier={maxFontScale}>
               {message}
             </AppText>
           )}

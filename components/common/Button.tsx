@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/tones';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
 import { Icon, type IconName } from './Icon';
@@ -76,6 +77,7 @@ export function Button({
       <AppText
         variant={textVariant}
         weight="semibold"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         color={foreground}
         className="shrink text-center"
       >

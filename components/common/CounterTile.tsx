@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '@/constants/tones';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { formatLabelWithValue } from './accessibleLabels';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -44,7 +45,12 @@ export function CounterTile({
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-1">
           <AppText variant="titleLarge">{count}</AppText>
           {!!detail && (
-            <AppText variant="caption" weight="semibold" color={TONES[tone].foreground}>
+            <AppText
+              variant="caption"
+              weight="semibold"
+              color={TONES[tone].foreground}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            >
               {detail}
             </AppText>
           )}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/tones';
+import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -32,6 +33,7 @@ export function QuickAction({
       <AppText
         variant="footnote"
         weight="semibold"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         color={isDisabled ? 'textSecondary' : 'textPrimary'}
         className="text-center"
       >

@@ -5,6 +5,7 @@ import { PillBackground } from '@/components/common/PillBackground';
 import { PressableScale } from '@/components/common/PressableScale';
 import { TextSpan } from '@/components/common/TextSpan';
 import { TONES, type Tone } from '@/constants/tones';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 interface DropdownPillProps {
   label: string;
@@ -42,6 +43,7 @@ export function DropdownPill({
         weight="semibold"
         color={foreground}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="shrink"
       >
         {!!prefix && <TextSpan weight="medium">{prefix} </TextSpan>}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { CountBadge } from '@/components/common/CountBadge';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { DURATIONS_MS } from '@/constants/motion';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { ScrollableTabList } from './ScrollableTabList';
 import type { OptionValue, SelectionOption, SelectionProps } from './selection';
 
@@ -42,7 +43,12 @@ function Segment({
       <Animated.View style={[INDICATOR_STYLE, { opacity: isSelected ? 1 : 0 }]}>
         <View className="flex-1 rounded-pill bg-selected" />
       </Animated.View>
-      <AppText variant="subhead" weight="semibold" color={isSelected ? 'onSelected' : 'onPrimary'}>
+      <AppText
+        variant="subhead"
+        weight="semibold"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        color={isSelected ? 'onSelected' : 'onPrimary'}
+      >
         {label}
       </AppText>
       <CountBadge count={count} background={isSelected ? 'gradientStart' : 'onPrimarySubtle'} />

@@ -6,7 +6,10 @@ import { SelectionPressable } from '@/components/common/controls/SelectionPressa
 import { Field } from '@/components/common/forms/Field';
 import { formatDrive } from '@/components/schedule/visitText';
 import { useFormatters } from '@/components/session/useFormatters';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import type { SuggestedTime } from '@/domain/visits/suggestedTimes';
+
+const TEXT_PROPS = { className: 'text-center', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE };
 
 interface SuggestedTimesProps {
   suggestions: SuggestedTime[];
@@ -34,13 +37,13 @@ export function SuggestedTimes({
             onPress={() => onSelect(start)}
             className={`flex-1 rounded-input border-2 bg-accent-subtle px-0.5 py-2.5 ${start === selectedStart ? 'border-primary' : 'border-accent-subtle'}`}
           >
-            <AppText variant="caption" color="textSecondary" className="text-center">
+            <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
               {formatDayLabel(start)}
             </AppText>
-            <AppText variant="headline" weight="bold" color="accent" className="text-center">
+            <AppText variant="headline" weight="bold" color="accent" {...TEXT_PROPS}>
               {formatTime(start)}
             </AppText>
-            <AppText variant="caption" color="textSecondary" className="text-center">
+            <AppText variant="caption" color="textSecondary" {...TEXT_PROPS}>
               {isFirstStop ? t('booking.firstStop') : formatDrive(driveMin)}
             </AppText>
           </SelectionPressable>
