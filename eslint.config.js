@@ -18,6 +18,21 @@ const LAYERS = [
   'bench',
 ];
 
+/** Chromium and Node have these, so no test would fail. */
+const APIS_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatToParts' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((api) => ({ ...api, message: 'Hermes lacks this API on at least one platform.' }));
+
 /** Limits a top-level directory to importing `domain/`, itself and `allowedLayers`. */
 function restrictImports(layer, allowedLayers, forbiddenPackages = []) {
   const forbiddenLayers = LAYERS.filter((name) => name !== layer && !allowedLayers.includes(name));
@@ -75,6 +90,11 @@ module.exports = defineConfig([
   },
   // Playwright requires a fixture to destructure its first parameter, even when it uses nothing.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
+  {
+    files: ['{app,components,domain,i18n,native,services}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...APIS_MISSING_FROM_HERMES] },
+  },
   restrictImports('app', ['components', 'services']),
   restrictImports('components', ['services'], DATA_PACKAGES),
   restrictImports('services', [], REACT_PACKAGES),
