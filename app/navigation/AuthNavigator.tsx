@@ -5,15 +5,16 @@ import { SignInCodeScreen } from '@/components/auth/SignInCodeScreen';
 import { SignInScreen } from '@/components/auth/SignInScreen';
 import type { AuthRoutes } from '@/components/auth/routes';
 import { useNavigationTheme } from '@/components/common/theme/useNavigationTheme';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AuthRoutes>();
 
 export function AuthNavigator(): ReactElement {
   const theme = useNavigationTheme();
+  const stackOptions = useStackOptions();
   return (
     <NavigationContainer theme={theme}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator screenOptions={stackOptions}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
       </Stack.Navigator>

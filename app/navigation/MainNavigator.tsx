@@ -9,23 +9,26 @@ import { NotificationRouter } from '@/components/notifications/NotificationRoute
 import { MainTabs } from './MainTabs';
 import { linking } from './linking';
 import { STACK_SCREENS } from './screens';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<RootRoutes>();
 
 export function MainNavigator(): ReactElement {
   const theme = useNavigationTheme();
+  const stackOptions = useStackOptions();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   return (
     <NavigationContainer theme={theme} linking={linking} onReady={() => setIsNavigationReady(true)}>
       <CallLayout isNavigationReady={isNavigationReady}>
-        <Stack.Navigator
-          screenOptions={STACK_OPTIONS}
-          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
-        >
-          <Stack.Screen name="Tabs" component={MainTabs} />
+        <Stack.Navigator screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}>
+          <Stack.Screen name="Tabs" component={MainTabs} options={stackOptions} />
           {STACK_SCREENS.map(({ name, component, options }) => (
-            <Stack.Screen key={name} name={name} component={component} options={options} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ ...options, ...stackOptions }}
+            />
           ))}
         </Stack.Navigator>
       </CallLayout>

@@ -5,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Gradient } from '@/components/common/Gradient';
 import { Icon } from '@/components/common/Icon';
+import { useAlertAnnouncement } from '@/components/common/forms/useAlertAnnouncement';
 import { FormScreen } from '@/components/common/layout/FormScreen';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
 import { showToast } from '@/components/common/overlays/toast';
@@ -22,6 +23,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
   const [code, setCode] = useState('');
   const [resendCount, setResendCount] = useState(0);
   const attempt = useAuthAttempt();
+  useAlertAnnouncement(attempt.errorText);
 
   function submitCode(completeCode: string): void {
     void attempt.run(() => auth.signIn(email, completeCode));
@@ -67,7 +69,13 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
           onChangeCode={changeCode}
         />
         {attempt.errorText !== undefined && (
-          <AppText role="alert" variant="subhead" color="danger" className="-mt-2 text-center">
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="subhead"
+            color="danger"
+            className="-mt-2 text-center"
+          >
             {attempt.errorText}
           </AppText>
         )}

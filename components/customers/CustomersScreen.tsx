@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { KeyboardSpacer } from '@/components/common/layout/KeyboardSpacer';
 import { Screen } from '@/components/common/layout/Screen';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { SectionedList } from '@/components/common/lists/SectionedList';
@@ -117,6 +118,7 @@ export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): React
         <SyncBadge isOnHeader />
       </GradientHeader>
       {renderList()}
+      <KeyboardSpacer hasSafeArea={false} />
     </Screen>
   );
 }

@@ -86,7 +86,7 @@ export function NewTextScreen({ navigation }: ScreenProps<'NewText'>): ReactElem
         emptyState={renderEmptyState()}
         onEndReached={() => data?.hasMore && setLimit(limit + PAGE_SIZE)}
       />
-      <KeyboardSpacer />
+      <KeyboardSpacer hasSafeArea={false} />
     </Screen>
   );
 }

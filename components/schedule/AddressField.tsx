@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { TextField, type TextFieldProps } from '@/components/common/forms/TextField';
+import { useKeyboardClearance } from '@/components/common/layout/useKeyboardClearance';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { useServices } from '@/components/session/contexts';
@@ -12,6 +13,9 @@ import { ADDRESS_MAX_LENGTH } from '@/domain/fields';
 import { splitAddress, type AddressMatch, type SiteLocation } from '@/domain/visits/locations';
 import { AddressSuggester } from '@/services/schedule/AddressSuggester';
 import { serviceAreaFocusQuery } from '@/services/schedule/visits.queries';
+
+/** Keeps the first two suggestions above the keyboard. */
+const SUGGESTIONS_CLEARANCE = 100;
 
 interface AddressFieldProps extends Pick<TextFieldProps, 'error' | 'trailing' | 'className'> {
   value: SiteLocation;
@@ -38,6 +42,7 @@ export function AddressField({
     suggester.suggestions.get,
   );
   useEffect(() => () => suggester.clearSuggestions(), [suggester]);
+  useKeyboardClearance(matches.length > 0 ? SUGGESTIONS_CLEARANCE : 0);
 
   function changeText(text: string): void {
     onChange({ address: text, lat: null, lng: null });

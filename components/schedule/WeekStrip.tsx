@@ -32,7 +32,10 @@ export function WeekStrip({ selectedDay, assigneeId, onSelect }: WeekStripProps)
   const swipeGesture = usePanGesture({
     runOnJS: true,
     activeOffsetX: [-SWIPE_DISTANCE, SWIPE_DISTANCE],
-    onDeactivate: ({ translationX }) => onSelect(addDays(selectedDay, translationX < 0 ? 7 : -7)),
+    onDeactivate: ({ translationX, canceled }) => {
+      // Android's back gesture takes over a swipe that starts at the edge.
+      if (!canceled) onSelect(addDays(selectedDay, translationX < 0 ? 7 : -7));
+    },
   });
 
   return (

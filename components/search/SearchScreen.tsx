@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { KeyboardSpacer } from '@/components/common/layout/KeyboardSpacer';
 import { Screen } from '@/components/common/layout/Screen';
 import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { EmptyState } from '@/components/common/states/EmptyState';
@@ -60,6 +61,7 @@ export function SearchScreen(): ReactElement {
         <SegmentedControl options={groupOptions} value={group} onChange={selectGroup} />
       </GradientHeader>
       {renderContent()}
+      <KeyboardSpacer hasSafeArea={false} />
     </Screen>
   );
 }

@@ -13,13 +13,14 @@ import type {
 /** Keeps a recording within the size limit at the bit rates that phones commonly use. */
 const MAX_RECORDING_DURATION_S = Platform.select({ ios: 180, default: 20 });
 
+/** Android also reports an expired "Only this time" as denied, but with `canAskAgain`. */
 export async function listDeniedPermissions(): Promise<MediaPermission[]> {
   const responses = {
     camera: await ImagePicker.getCameraPermissionsAsync(),
     library: await ImagePicker.getMediaLibraryPermissionsAsync(),
   };
   return (['camera', 'library'] as const).filter(
-    (permission) => responses[permission].status === ImagePicker.PermissionStatus.DENIED,
+    (permission) => !responses[permission].granted && !responses[permission].canAskAgain,
   );
 }
 

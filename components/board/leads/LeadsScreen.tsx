@@ -7,6 +7,7 @@ import { MoveCardSheet } from '@/components/board/moves/MoveCardSheet';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { KeyboardSpacer } from '@/components/common/layout/KeyboardSpacer';
 import { Screen } from '@/components/common/layout/Screen';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { EmptyState } from '@/components/common/states/EmptyState';
@@ -101,6 +102,7 @@ export function LeadsScreen({ navigation }: ScreenProps<'Leads'>): ReactElement 
         onRefresh={refresh}
         onEndReached={() => leads && limit < leads.cardCount && setLimit(limit + CARD_PAGE_SIZE)}
       />
+      <KeyboardSpacer hasSafeArea={false} />
       <MoveCardSheet
         card={cardToMove}
         stages={board?.stages ?? []}

@@ -24,6 +24,8 @@ export function AppTextInput({
   const { lineHeight, ...font } = TYPOGRAPHY[variant];
   return (
     <TextInput
+      // Most fields describe a customer, and autofill would offer the member's own details.
+      autoComplete="off"
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
+import { useAlertAnnouncement } from './useAlertAnnouncement';
 
 export interface FieldProps {
   label?: string;
@@ -21,6 +22,7 @@ export function Field({
   children,
 }: PropsWithChildren<FieldProps>): ReactElement {
   const alertMessage = error || warning;
+  useAlertAnnouncement(alertMessage);
   return (
     <View className={`gap-1.5 ${className}`}>
       {!!label && (

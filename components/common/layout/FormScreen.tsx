@@ -5,6 +5,7 @@ import { SCREEN_PADDING } from '@/constants/layout';
 import { PlainHeader } from './PlainHeader';
 import { Screen, type ScreenProps } from './Screen';
 import { ScreenFooter } from './ScreenFooter';
+import { SetKeyboardClearanceContext } from './useKeyboardClearance';
 
 const FIELD_GAP = 14;
 
@@ -32,13 +33,14 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [extraClearance, setExtraClearance] = useState(0);
   // The keyboard covers the footer's safe-area padding.
   const dockedFooterHeight = footer ? Math.max(footerHeight - bottom, 0) : 0;
   return (
     <Screen background={background} testID={testID}>
       {header}
       <KeyboardAwareScrollView
-        bottomOffset={dockedFooterHeight + CARET_CLEARANCE}
+        bottomOffset={dockedFooterHeight + CARET_CLEARANCE + extraClearance}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         style={{ flex: 1 }}
@@ -48,7 +50,9 @@ export function FormScreen({
           paddingBottom: SCREEN_PADDING + (footer ? 0 : bottom),
         }}
       >
-        {children}
+        <SetKeyboardClearanceContext value={setExtraClearance}>
+          {children}
+        </SetKeyboardClearanceContext>
       </KeyboardAwareScrollView>
       {!!footer && (
         <KeyboardStickyView

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeView } from '@/components/common/theme/ThemeView';
 
 interface ModalWindowProps {
@@ -14,7 +15,10 @@ interface ModalWindowProps {
   children: ReactNode;
 }
 
-/** A transparent native window with its own gesture root and theme variables. */
+/**
+ * A transparent native window with its own gesture root and theme variables. It also measures its
+ * own safe area, because a screen below the call bar has no top inset to inherit.
+ */
 export function ModalWindow({
   isVisible,
   label,
@@ -41,7 +45,9 @@ export function ModalWindow({
       onDismiss={isDismissalAsync ? onDismissed : undefined}
     >
       <GestureHandlerRootView>
-        <ThemeView>{children}</ThemeView>
+        <SafeAreaProvider>
+          <ThemeView>{children}</ThemeView>
+        </SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );

@@ -6,6 +6,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { colorScheme } from 'nativewind';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -46,6 +47,9 @@ export function DesignSystemProvider({
   useEffect(() => {
     if (isReady) notifyReady();
   }, [isReady]);
+
+  // System views, such as Android's date dialog and the iOS share sheet, follow this setting.
+  useEffect(() => colorScheme.set(appearance), [appearance]);
 
   if (!isReady) return null;
   return (

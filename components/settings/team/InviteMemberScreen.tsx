@@ -69,6 +69,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>):
         icon="person-outline"
         autoCapitalize="words"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('email')}
         formatError={translateErrorCode}
       />

@@ -6,6 +6,7 @@ import { Badge } from '@/components/common/Badge';
 import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
+import { KeyboardSpacer } from '@/components/common/layout/KeyboardSpacer';
 import { Screen } from '@/components/common/layout/Screen';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { SectionedList } from '@/components/common/lists/SectionedList';
@@ -69,6 +70,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactElement {
           />
         }
       />
+      <KeyboardSpacer hasSafeArea={false} />
     </Screen>
   );
 }
