@@ -1,3 +1,4 @@
+import { inspect } from 'node:util';
 import { requestSignInCode, verifySignInCode } from '@/domain/requests/auth';
 import { MINUTE_MS } from '@/domain/time';
 import { setUpTestServer } from '@/tests/support/testServer';
@@ -95,4 +96,16 @@ test('fault: a code request succeeds once the SMTP server stops failing mid-mess
   backend.standIns.mail.isFailing = false;
 
   await expect(verifyCode(await requestCode())).resolves.toHaveProperty('token');
+});
+
+test("fault: a failure to sign the token leaves the server's access token out of the error", async () => {
+  const cause = { headers: { Authorization: 'Bearer secret' } };
+  jest
+    .spyOn(backend.server.auth, 'createCustomToken')
+    .mockRejectedValue(new Error('signBlob denied', { cause }));
+
+  const error = await verifyCode(await requestCode()).catch((rejection) => rejection);
+
+  expect(error.message).toContain('signBlob denied');
+  expect(inspect(error, { depth: null })).not.toContain('Bearer');
 });

@@ -34,10 +34,12 @@ export async function exchangeCodeForToken(
 ): Promise<z.input<typeof verifySignInCode.output>> {
   const user = await requireUserByEmail(server, email);
   await consumeSignInCode(server, user.id, code);
-  const token = await server.auth.createCustomToken(user.id, {
-    org_id: user.org_id,
-    role: user.role,
-  });
+  const token = await server.auth
+    .createCustomToken(user.id, { org_id: user.org_id, role: user.role })
+    .catch((error) => {
+      // The error is logged, and the SDK's `cause` holds the signing request with its access token.
+      throw new Error(`createCustomToken failed: ${error}`);
+    });
   return { token, user_id: user.id, org_id: user.org_id };
 }
 
