@@ -1,14 +1,7 @@
-import { NavigationContainerRefContext } from '@react-navigation/native';
-import {
-  use,
-  useCallback,
-  useMemo,
-  useSyncExternalStore,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCurrentRouteValue } from '@/components/navigation/useCurrentRouteValue';
 import { getForegroundCall } from '@/services/calls/callState';
 import { EndedCallBar, OngoingCallBar } from './call/CallBar';
 import { useFirstSignInReadiness } from './readiness/useFirstSignInReadiness';
@@ -23,7 +16,7 @@ interface CallLayoutProps {
 /** Opens the call screen for each new call, and shows a bar that leads back to it from other screens. */
 export function CallLayout({ isNavigationReady, children }: CallLayoutProps): ReactElement {
   const { calls, endedCalls } = useCallState();
-  const isCallScreenOpen = useIsCallScreenOpen();
+  const isCallScreenOpen = useCurrentRouteValue((route) => route?.name === 'Call');
   useFirstSignInReadiness(isNavigationReady && calls.length === 0);
   useCallScreenForNewCalls(isNavigationReady);
 
@@ -39,18 +32,5 @@ export function CallLayout({ isNavigationReady, children }: CallLayoutProps): Re
       {hasBar && !call && endedCall && <EndedCallBar call={endedCall} />}
       <SafeAreaInsetsContext value={contentInsets}>{children}</SafeAreaInsetsContext>
     </View>
-  );
-}
-
-/** This component is outside the navigator, where `useNavigationState` is not available. */
-function useIsCallScreenOpen(): boolean {
-  const container = use(NavigationContainerRefContext);
-  const subscribe = useCallback(
-    (notify: () => void) => container?.addListener('state', notify) ?? (() => {}),
-    [container],
-  );
-  return useSyncExternalStore(
-    subscribe,
-    () => !!container?.isReady() && container.getCurrentRoute()?.name === 'Call',
   );
 }

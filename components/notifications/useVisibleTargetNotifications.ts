@@ -1,7 +1,8 @@
-import { NavigationContainerRefContext, type Route } from '@react-navigation/native';
+import type { Route } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { use, useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 import type { RootRoutes } from '@/components/navigation/routes';
+import { useCurrentRouteValue } from '@/components/navigation/useCurrentRouteValue';
 import { useServices } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useIsForeground } from '@/components/session/useIsForeground';
@@ -14,8 +15,8 @@ import { latestUnreadAtQuery } from '@/services/notifications/notifications.quer
 export function useVisibleTargetNotifications(): void {
   const { push } = useServices();
   const markRead = useCommand(markNotificationsRead);
-  const threadId = useCurrentRouteId(getThreadId);
-  const targetId = useCurrentRouteId(getTargetId);
+  const threadId = useCurrentRouteValue(getThreadId);
+  const targetId = useCurrentRouteValue(getTargetId);
   const isForeground = useIsForeground();
   const { currentData: unreadAtMs } = useLocalQuery(latestUnreadAtQuery, targetId ?? skipToken);
 
@@ -29,18 +30,6 @@ export function useVisibleTargetNotifications(): void {
       void markRead({ target_id: targetId, seen_at: unreadAtMs });
     }
   }, [isForeground, markRead, targetId, unreadAtMs]);
-}
-
-function useCurrentRouteId(
-  getId: (route: Route<string> | undefined) => string | null,
-): string | null {
-  const container = use(NavigationContainerRefContext);
-  if (!container) throw new Error('useCurrentRouteId needs a NavigationContainer above it');
-  const subscribe = useCallback(
-    (listener: () => void) => container.addListener('state', listener),
-    [container],
-  );
-  return useSyncExternalStore(subscribe, () => getId(container.getCurrentRoute()));
 }
 
 function getTargetId(route: Route<string> | undefined): string | null {
