@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { useNow } from '@/components/session/useNow';
 import type { Tone } from '@/constants/tones';
 import { STAGE_WARNING_DAY_COUNT, getDaysInStage } from '@/domain/board/stages';

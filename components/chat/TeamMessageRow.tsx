@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { MessageBubble } from '@/components/common/messaging/MessageBubble';
 import type { MessageFooterProps } from '@/components/common/messaging/MessageFooter';
 import { MediaGrid } from '@/components/media/MediaGrid';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { SyncBadge } from '@/components/session/SyncBadge';
 
 /** Stays on screen, so that a team chat cannot be mistaken for a customer's conversation. */

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import type { Tone } from '@/constants/tones';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { AppText } from './AppText';
-import { getButtonColors, type ButtonVariant } from './buttonColors';
 import { Icon, type IconName } from './Icon';
-import { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 import { PillBackground } from './PillBackground';
 import { PressableScale } from './PressableScale';
-import { Spinner } from './Spinner';
+import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { Spinner } from './indicators/Spinner';
+import { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
 const TEXT_BUTTON_PADDING = 4;
 const NARROW_WINDOW_PADDING = 9;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/tones';
-import { formatLabelWithCount } from './accessibleLabels';
-import { getButtonColors, type ButtonVariant } from './buttonColors';
 import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { PillBackground } from './PillBackground';
 import { PressableScale } from './PressableScale';
-import { Spinner } from './Spinner';
+import { formatLabelWithCount } from './accessibleLabels';
+import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { Spinner } from './indicators/Spinner';
 
 const ICON_SIZE_RATIO = 0.48;
 

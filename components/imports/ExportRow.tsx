@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/common/Icon';
-import { Spinner } from '@/components/common/Spinner';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { useServices, useSession, useWorkspace } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
-import { Spinner } from '@/components/common/Spinner';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { useSession } from '@/components/session/contexts';
 import type { Attachment } from '@/domain/collections/media';
 import { isPhotoOrVideo } from '@/domain/media/mediaTypes';

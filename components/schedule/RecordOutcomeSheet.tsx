@@ -8,12 +8,12 @@ import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { LONG_TEXT_MAX_LENGTH } from '@/domain/fields';
+import { joinDetails } from '@/i18n/joinDetails';
 import { visitQuery } from '@/services/schedule/visits.queries';
 import { FollowUpField } from './outcome/FollowUpField';
 import { OutcomeTiles } from './outcome/OutcomeTiles';
 import { useOutcomeForm } from './outcome/useOutcomeForm';
 import { useVisitFormatters } from './useVisitFormatters';
-import { joinDetails } from './visitText';
 
 interface RecordOutcomeSheetProps {
   /** Null hides the sheet. */

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { TextSpan } from '@/components/common/TextSpan';
+import { Badge } from '@/components/common/indicators/Badge';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
 import { useWorkspace } from '@/components/session/contexts';
@@ -16,12 +16,13 @@ import { useNow, useToday } from '@/components/session/useNow';
 import { MINUTE_MS, getDay } from '@/domain/time';
 import { splitAddress } from '@/domain/visits/locations';
 import { getVisitEndMs } from '@/domain/visits/visitTime';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { VisitProps } from './VisitLoader';
 import { OnMyWayButton } from './customerText/OnMyWayButton';
 import { openNavigation } from './openNavigation';
 import { useStopPosition, type StopPosition } from './useRouteStops';
 import { useVisitFormatters } from './useVisitFormatters';
-import { formatDrive, formatDuration, joinDetails } from './visitText';
+import { formatDrive, formatDuration } from './visitText';
 
 export function UpcomingVisitCard({ visit }: VisitProps): ReactElement {
   const { t } = useTranslation('schedule');

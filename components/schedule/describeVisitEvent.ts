@@ -4,8 +4,9 @@ import { outcomeSchema } from '@/domain/collections/visits';
 import type { HistoryEvent } from '@/domain/documents';
 import type { Formatters } from '@/i18n/formatters';
 import { i18n } from '@/i18n/i18n';
+import { joinDetails } from '@/i18n/joinDetails';
 import { OUTCOME_APPEARANCES } from './outcome/outcomeAppearances';
-import { formatDuration, joinDetails } from './visitText';
+import { formatDuration } from './visitText';
 
 export interface VisitEventDescription {
   icon: IconName;

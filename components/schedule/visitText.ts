@@ -37,8 +37,6 @@ export function formatDrive(durationMin: number | null | undefined): string {
     : t('route.driveUnknown');
 }
 
-export { joinDetails } from '@/i18n/joinDetails';
-
 /** Returns the outcome, "Cancelled" or "Needs outcome"; null for a visit that is still ahead. */
 export function getStatusLabel(visit: Visit, nowMs: number): StatusLabel | null {
   if (visit.status === 'cancelled')

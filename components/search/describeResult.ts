@@ -1,12 +1,12 @@
 import { CommonActions } from '@react-navigation/native';
 import type { IconName } from '@/components/common/Icon';
 import type { RootRoutes } from '@/components/navigation/routes';
-import { joinDetails } from '@/components/schedule/visitText';
 import type { Tone } from '@/constants/tones';
 import { getCustomerDetails } from '@/domain/customers/customerDetails';
 import type { Customer } from '@/domain/documents';
 import { hasMatch, type SearchTerm } from '@/domain/searchMatches';
 import type { Formatters } from '@/i18n/formatters';
+import { joinDetails } from '@/i18n/joinDetails';
 import type { SearchResult } from '@/services/search/search.queries';
 
 export interface ResultDescription {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StaleBadge } from '@/components/common/StaleBadge';
+import { StaleBadge } from '@/components/common/indicators/StaleBadge';
 import { useAppSelector } from './state/reduxStore';
 import { useFormatters } from './useFormatters';
 import { useSyncStatus } from './useSyncStatus';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatLeadSource } from '@/components/board/cardText';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
+import { Badge } from '@/components/common/indicators/Badge';
 import { LinkedText } from '@/components/common/messaging/LinkedText';
 import type { Card } from '@/domain/documents';
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useEventDescription } from '@/components/board/history/useEventDescription';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import type { HistoryEvent } from '@/domain/documents';
 
 export const MoveNotice = memo(function MoveNotice({

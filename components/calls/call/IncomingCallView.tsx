@@ -2,14 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { useServices } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { PhoneCall } from '@/services/calls/callState';
 import { CallControl } from './CallControl';
+import { CallFrame } from './CallFrame';
 import { CallerContextCard } from './CallerContextCard';
 import { CallerIdentity } from './CallerIdentity';
-import { CallFrame } from './CallFrame';
 import { TextBackSheet } from './TextBackSheet';
 
 interface IncomingCallViewProps {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNextVisit } from '@/components/calls/useNextVisit';
 import { Avatar } from '@/components/common/Avatar';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { useFormatters } from '@/components/session/useFormatters';

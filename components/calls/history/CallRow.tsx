@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeCallMember, describeCallResult } from '@/components/calls/callText';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Icon } from '@/components/common/Icon';
 import { PressableScale } from '@/components/common/PressableScale';
+import { Badge } from '@/components/common/indicators/Badge';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import {
   ROW_CONTENT_CLASS_NAME,

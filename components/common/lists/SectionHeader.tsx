@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
 import { Button, type ButtonAction } from '@/components/common/Button';
+import { Badge } from '@/components/common/indicators/Badge';
 
 export interface SectionHeaderProps {
   title: string;

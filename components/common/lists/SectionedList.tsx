@@ -1,16 +1,16 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { useListBottomInset } from '@/components/common/layout/useListBottomInset';
 import {
   useRefreshControl,
   type RefreshHandler,
 } from '@/components/common/layout/useRefreshControl';
-import { Spinner } from '@/components/common/Spinner';
 import { SCREEN_PADDING } from '@/constants/layout';
+import { SectionHeader } from './SectionHeader';
 import { flattenSections, type ListEntry, type ListSection } from './flattenSections';
 import { RowPositionContext, type RowPosition } from './rowPosition';
-import { SectionHeader } from './SectionHeader';
 
 // By default FlashList keeps the first visible row in place, which hides a row inserted above it.
 const UNANCHORED = { disabled: true };

@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { Spinner } from '@/components/common/Spinner';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { SHADOWS } from '@/constants/layout';
 import { DaySeparator } from './DaySeparator';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
+import { Badge } from '@/components/common/indicators/Badge';
 
 interface EntryControlsProps {
   /** The label of the field that the controls are in. */

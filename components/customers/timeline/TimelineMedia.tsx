@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { MediaTile } from '@/components/media/MediaTile';
 import { useOpenViewer } from '@/components/media/useOpenViewer';
 import type { Message, Note } from '@/domain/documents';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import type { ConversationListItem } from '@/services/inbox/inbox.queries';
 
 /** The conversation's most urgent state, as a badge before its preview. */

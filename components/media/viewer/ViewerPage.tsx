@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '@/components/common/Spinner';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { TransferProgressBar } from '@/components/media/TransferProgressBar';
 import type { MediaItem } from '@/components/media/routes';
 import { useMediaUri } from '@/components/media/useMediaUri';

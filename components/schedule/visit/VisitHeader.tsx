@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import type { VisitProps } from '@/components/schedule/VisitLoader';

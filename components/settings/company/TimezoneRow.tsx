@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Spinner } from '@/components/common/Spinner';
 import { SearchField } from '@/components/common/forms/SearchField';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
 import { useConfirm } from '@/components/common/overlays/useConfirm';

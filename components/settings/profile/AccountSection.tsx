@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignOut } from '@/components/auth/useSignOut';
 import { Icon } from '@/components/common/Icon';
-import { Spinner } from '@/components/common/Spinner';
+import { Spinner } from '@/components/common/indicators/Spinner';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
-import { Badge } from '@/components/common/Badge';
+import { Badge } from '@/components/common/indicators/Badge';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AppText } from './AppText';
+import { AppText } from '@/components/common/AppText';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { Badge } from './Badge';
-import { useIsNarrowWindow } from './layout/useIsNarrowWindow';
 
 interface StaleBadgeProps {
   /** Formatted time of the last synchronization, such as "9:32 AM". */

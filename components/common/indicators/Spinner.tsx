@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useColors } from '@/components/common/theme/useColors';
 import type { ColorName } from '@/constants/colors';
-import { useColors } from './theme/useColors';
 
 export function Spinner({ color = 'accent' }: { color?: ColorName }): ReactElement {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { Icon, type IconName } from '@/components/common/Icon';
+import { useColors } from '@/components/common/theme/useColors';
 import { TONES, type Tone } from '@/constants/tones';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-import { useColors } from './theme/useColors';
 
 interface BadgeProps {
   label: string;
