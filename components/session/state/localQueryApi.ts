@@ -6,6 +6,7 @@ import { logError } from '@/services/common/logError';
 import { TABLE_NAMES } from '@/services/store/StoreWriter';
 import type { LocalQuery } from '@/services/store/defineQuery';
 import { shareUnchangedValues } from '@/services/store/shareUnchangedValues';
+import { runByPriority } from './queryPriority';
 
 interface QueryInvocation {
   query: LocalQuery<unknown, unknown>;
@@ -28,7 +29,8 @@ export const localQueryApi = createApi({
         const session = (extra as AppServices).auth.session.get();
         if (!session) return { error: 'session_expired' };
         try {
-          return { data: { result: await session.runQuery(query, argument) } };
+          const result = await runByPriority(query.name, () => session.runQuery(query, argument));
+          return { data: { result } };
         } catch (error) {
           logError(error);
           return { error: getErrorCode(error) };
