@@ -73,10 +73,11 @@ test('a visit that crosses midnight is due on the day that it ends', async () =>
   expect(await phone.runQuery(myTasksQuery, ARGUMENT)).toMatchObject([{ due: '2027-01-12' }]);
 });
 
-test("the summary scans no table that grows with the organisation's history", async () => {
+test("the summary and the tasks scan no table that grows with the organisation's history", async () => {
   const phone = await createTestPhone(company);
   const querySpy = jest.spyOn(phone.database, 'query');
   await phone.runQuery(homeSummaryQuery, ARGUMENT);
+  await phone.runQuery(myTasksQuery, ARGUMENT);
 
   const planSteps = [];
   for (const [sql, parameters] of [...querySpy.mock.calls]) {

@@ -8,8 +8,10 @@ import {
   type SalesSummary,
 } from '@/services/board/board.queries';
 import { findSalesBoard } from '@/services/board/boardRows';
+import { unhandledReviewsQuery } from '@/services/reviews/reviews.queries';
+import { visitsNeedingOutcomeQuery } from '@/services/schedule/visits.queries';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
-import { myTasksQuery, type TasksArgument } from '@/services/todos/tasks.queries';
+import { createVisitTask, type TasksArgument } from '@/services/todos/tasks.queries';
 
 export interface HomeSummary extends SalesSummary {
   todayLeadCount: number;
@@ -22,17 +24,21 @@ export interface HomeSummary extends SalesSummary {
 /** Home's tiles. They count the results of their lists' own queries, so the two cannot differ. */
 export const homeSummaryQuery = defineQuery({
   name: 'homeSummary',
-  tables: [...salesSummaryQuery.tables, ...myTasksQuery.tables],
+  tables: [
+    ...salesSummaryQuery.tables,
+    ...unhandledReviewsQuery.tables,
+    ...visitsNeedingOutcomeQuery.tables,
+  ],
   async run(context, { nowMs, timezone }: TasksArgument): Promise<HomeSummary> {
     const today = getDay(nowMs, timezone);
-    const tasks = await myTasksQuery.run(context, { nowMs, timezone });
-    const reviewTasks = tasks.filter((task) => task.kind === 'reviews');
-    const visitTasks = tasks.filter((task) => task.kind === 'visits');
+    const reviews = await unhandledReviewsQuery.run(context);
+    const visits = await visitsNeedingOutcomeQuery.run(context, { nowMs });
+    const visitTasks = visits.map((visit) => createVisitTask(visit, timezone));
     return {
       ...(await salesSummaryQuery.run(context)),
       todayLeadCount: await countLeadsSince(context, getDayRange(today, timezone).startMs),
-      reviewCount: reviewTasks.length,
-      lowRatingCount: reviewTasks.filter(({ review }) => isLowRating(review.rating)).length,
+      reviewCount: reviews.length,
+      lowRatingCount: reviews.filter((review) => isLowRating(review.rating)).length,
       missingOutcomeCount: visitTasks.length,
       overdueOutcomeCount: visitTasks.filter((task) => isOverdue(task, today)).length,
     };

@@ -32,12 +32,7 @@ export const myTasksQuery = defineQuery({
     const todos = await myTodosQuery.run(context);
     const reviews = await unhandledReviewsQuery.run(context);
     return [
-      ...visits.map((visit): Task => ({
-        kind: 'visits',
-        id: `visit:${visit.id}`,
-        due: getDay(getVisitEndMs(visit), timezone),
-        visit,
-      })),
+      ...visits.map((visit) => createVisitTask(visit, timezone)),
       ...todos.map(createTodoTask),
       ...reviews.map((review): Task => ({
         kind: 'reviews',
@@ -51,4 +46,9 @@ export const myTasksQuery = defineQuery({
 
 export function createTodoTask(todo: TodoItem): Task {
   return { kind: 'todos', id: `todo:${todo.id}`, due: todo.due, todo };
+}
+
+export function createVisitTask(visit: VisitWithCustomer, timezone: string): Task {
+  const due = getDay(getVisitEndMs(visit), timezone);
+  return { kind: 'visits', id: `visit:${visit.id}`, due, visit };
 }
