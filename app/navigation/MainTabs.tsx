@@ -15,6 +15,7 @@ import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { TasksScreen } from '@/components/tasks/TasksScreen';
 import { useOverdueTaskCount } from '@/components/tasks/useMyTasks';
+import { useTabPrefetch } from './useTabPrefetch';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -30,10 +31,11 @@ export function MainTabs(): ReactElement {
   const { t } = useTranslation('home');
   const inboxBadgeCount = useInboxBadgeCount();
   const overdueTaskCount = useOverdueTaskCount();
+  const prefetchTab = useTabPrefetch();
   return (
     <>
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => <TabBar {...props} onTabPressIn={prefetchTab} />}
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         screenOptions={({ route }) => ({
           headerShown: false,

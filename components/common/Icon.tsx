@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from './theme/useColors';
 
@@ -16,7 +16,11 @@ interface IconProps {
 }
 
 /** Decorative glyph, hidden from screen readers. The enclosing control carries the label. */
-export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+}: IconProps): ReactElement {
   const colors = useColors();
   const isBoard = name === 'board' || name === 'board-outline';
   return (
@@ -28,4 +32,4 @@ export function Icon({ name, size = 20, color = 'textSecondary' }: IconProps): R
       style={isBoard ? FLIPPED_STYLE : undefined}
     />
   );
-}
+});

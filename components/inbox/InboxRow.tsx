@@ -21,6 +21,7 @@ interface InboxRowProps {
   preview: string;
   isUnread: boolean;
   unreadIndicator?: ReactNode;
+  onPressIn?: () => void;
   onPress: () => void;
   onLongPress?: () => void;
   'aria-label'?: string;

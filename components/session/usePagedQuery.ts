@@ -5,7 +5,7 @@ import { useSession } from './contexts';
 import { useLocalQuery } from './useLocalQuery';
 import { useSyncStatus } from './useSyncStatus';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 const NO_FILTERS = {};
 
 interface PagedSource extends Pick<PagedList, 'collection' | 'scopeId'> {

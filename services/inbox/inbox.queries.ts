@@ -2,6 +2,8 @@ import type { Conversation, Message } from '@/domain/documents';
 import { defineQuery } from '@/services/store/defineQuery';
 import { listOutboxTexts } from './outboxTexts';
 
+export const CONVERSATION_PAGE_SIZE = 25;
+
 export type ConversationFilter = 'all' | 'unread' | 'needsReply' | 'blocked';
 
 export interface ConversationListItem extends Conversation {

@@ -5,8 +5,17 @@ import { SHADOWS } from '@/constants/layout';
 import { TabBarItem } from './TabBarItem';
 import { useTabBarHeight } from './useTabBarHeight';
 
+interface TabBarProps extends BottomTabBarProps {
+  onTabPressIn?: (routeName: string) => void;
+}
+
 /** Reads the `title`, `tabBarIcon` and numeric `tabBarBadge` options of each tab screen. */
-export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  onTabPressIn,
+}: TabBarProps): ReactElement {
   const height = useTabBarHeight();
   return (
     <View
@@ -24,6 +33,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps): R
             renderIcon={options.tabBarIcon}
             badgeCount={Number(options.tabBarBadge ?? 0)}
             isFocused={isFocused}
+            onPressIn={() => onTabPressIn?.(route.name)}
             onPress={() => {
               const event = navigation.emit({
                 type: 'tabPress',

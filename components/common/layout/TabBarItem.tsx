@@ -16,6 +16,7 @@ interface TabBarItemProps {
   renderIcon: BottomTabNavigationOptions['tabBarIcon'];
   badgeCount: number;
   isFocused: boolean;
+  onPressIn: () => void;
   onPress: () => void;
 }
 
@@ -24,6 +25,7 @@ export function TabBarItem({
   renderIcon,
   badgeCount,
   isFocused,
+  onPressIn,
   onPress,
 }: TabBarItemProps): ReactElement {
   const colors = useColors();
@@ -33,6 +35,7 @@ export function TabBarItem({
       role="tab"
       aria-label={formatLabelWithCount(label, badgeCount)}
       isSelected={isFocused}
+      onPressIn={onPressIn}
       onPress={onPress}
       className="flex-1 items-center gap-px pt-[7px]"
     >

@@ -8,6 +8,7 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
 import {
+  CONVERSATION_PAGE_SIZE,
   conversationCountQuery,
   conversationListQuery,
   type ConversationFilter,
@@ -17,14 +18,12 @@ import { ConversationRow } from './ConversationRow';
 import { ConversationRowMenu } from './ConversationRowMenu';
 import { EmptyConversationList } from './EmptyConversationList';
 
-const PAGE_SIZE = 25;
-
 export function ConversationList({ lineId }: { lineId: string | null }): ReactElement {
   const { t } = useTranslation('inbox');
   const { isLoaded } = useSyncStatus();
   const refresh = useRefresh();
   const [filter, setFilter] = useState<ConversationFilter>('all');
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, setLimit] = useState(CONVERSATION_PAGE_SIZE);
   const [menuItem, setMenuItem] = useState<ConversationListItem | null>(null);
   const { data, isError, refetch } = useLocalQuery(conversationListQuery, {
     lineId,
@@ -80,7 +79,7 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
         header={isInboxEmpty ? null : filterChips}
         emptyState={renderEmptyState()}
         onRefresh={refresh}
-        onEndReached={() => data?.length === limit && setLimit(limit + PAGE_SIZE)}
+        onEndReached={() => data?.length === limit && setLimit(limit + CONVERSATION_PAGE_SIZE)}
       />
       <ConversationRowMenu item={menuItem} onClose={() => setMenuItem(null)} />
     </>
