@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CountBadge } from '@/components/common/CountBadge';
+import { CountBadge } from '@/components/common/indicators/CountBadge';
 import { INBOX_AVATAR_SIZE, InboxRow } from '@/components/inbox/InboxRow';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';

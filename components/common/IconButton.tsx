@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import type { Tone } from '@/constants/tones';
-import { CountBadge } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { PillBackground } from './PillBackground';
 import { PressableScale } from './PressableScale';
 import { formatLabelWithCount } from './accessibleLabels';
 import { getButtonColors, type ButtonVariant } from './buttonColors';
+import { CountBadge } from './indicators/CountBadge';
 import { Spinner } from './indicators/Spinner';
 
 const ICON_SIZE_RATIO = 0.48;

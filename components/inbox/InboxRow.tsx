@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { PressableScale } from '@/components/common/PressableScale';
-import { UnreadDot } from '@/components/common/UnreadDot';
+import { UnreadDot } from '@/components/common/indicators/UnreadDot';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { RowFrame } from '@/components/common/lists/RowFrame';
 

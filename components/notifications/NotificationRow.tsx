@@ -8,7 +8,7 @@ import { Icon } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import { PressableScale } from '@/components/common/PressableScale';
 import { TextSpan } from '@/components/common/TextSpan';
-import { UnreadDot } from '@/components/common/UnreadDot';
+import { UnreadDot } from '@/components/common/indicators/UnreadDot';
 import { getTitleInset } from '@/components/common/lists/RowContent';
 import { RowFrame } from '@/components/common/lists/RowFrame';
 import { splitTextSegments } from '@/components/common/messaging/textSegments';

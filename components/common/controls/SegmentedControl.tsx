@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
-import { CountBadge } from '@/components/common/CountBadge';
+import { CountBadge } from '@/components/common/indicators/CountBadge';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { DURATIONS_MS } from '@/constants/motion';
 import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';

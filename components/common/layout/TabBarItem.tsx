@@ -1,11 +1,11 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatLabelWithCount } from '@/components/common/accessibleLabels';
 import { AppText } from '@/components/common/AppText';
-import { SelectionPressable } from '@/components/common/controls/SelectionPressable';
-import { CountBadge } from '@/components/common/CountBadge';
 import { Gradient } from '@/components/common/Gradient';
+import { formatLabelWithCount } from '@/components/common/accessibleLabels';
+import { SelectionPressable } from '@/components/common/controls/SelectionPressable';
+import { CountBadge } from '@/components/common/indicators/CountBadge';
 import { useColors } from '@/components/common/theme/useColors';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 

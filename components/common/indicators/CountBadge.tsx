@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
+import { useColors } from '@/components/common/theme/useColors';
 import type { ColorName } from '@/constants/colors';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
-import { AppText } from './AppText';
-import { useColors } from './theme/useColors';
 
 const MAX_DISPLAYED_COUNT = 99;
 
