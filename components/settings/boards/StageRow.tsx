@@ -52,13 +52,13 @@ export function StageRow({ stage, boardStages }: StageRowProps): ReactElement {
         actions={[
           {
             label: t('stages.rename'),
-            icon: 'create-outline',
+            icon: 'create',
             onPress: () => setOpenSheet('rename'),
           },
           {
             label: t('stages.delete'),
             subtitle: isRequired ? t('errors.last_open_stage') : undefined,
-            icon: 'trash-outline',
+            icon: 'trash',
             isDestructive: true,
             isDisabled: isRequired,
             onPress: () => setOpenSheet('delete'),
