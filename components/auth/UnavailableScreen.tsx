@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { FocusedStatusBar } from '@/components/common/layout/FocusedStatusBar';
 import { Screen } from '@/components/common/layout/Screen';
 import { ErrorState } from '@/components/common/states/ErrorState';
@@ -16,11 +17,13 @@ export function UnavailableScreen({ errorCode, onRetry }: UnavailableScreenProps
   return (
     <Screen>
       <FocusedStatusBar />
-      <ErrorState
-        title={t('unavailable')}
-        message={translateErrorCode(errorCode ?? 'unknown')}
-        onRetry={onRetry}
-      />
+      <View className="flex-1 justify-center pb-16">
+        <ErrorState
+          title={t('unavailable')}
+          message={translateErrorCode(errorCode ?? 'unknown')}
+          onRetry={onRetry}
+        />
+      </View>
     </Screen>
   );
 }

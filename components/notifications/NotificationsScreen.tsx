@@ -2,6 +2,7 @@ import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { FloatingBar } from '@/components/common/layout/FloatingBar';
+import { FloatingBarSpacer } from '@/components/common/layout/FloatingBarSpacer';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
 import { SectionedList } from '@/components/common/lists/SectionedList';
@@ -53,6 +54,7 @@ export function NotificationsScreen(): ReactElement {
         sections={sections}
         getItemKey={getItemKey}
         renderItem={renderItem}
+        footer={<FloatingBarSpacer />}
         onRefresh={refresh}
         onEndReached={loadMore}
         isLoadingMore={olderRowsStatus === 'loading'}

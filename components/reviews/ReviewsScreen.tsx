@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
 import { FloatingBar } from '@/components/common/layout/FloatingBar';
+import { FloatingBarSpacer } from '@/components/common/layout/FloatingBarSpacer';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
 import { SectionedList } from '@/components/common/lists/SectionedList';
@@ -47,6 +48,7 @@ export function ReviewsScreen({ navigation, route }: ScreenProps<'Reviews'>): Re
         getItemKey={getReviewKey}
         renderItem={renderReview}
         header={summary.totalCount > 0 ? <RatingSummaryCard summary={summary} /> : null}
+        footer={<FloatingBarSpacer />}
         onRefresh={refresh}
         onEndReached={loadMore}
         emptyState={

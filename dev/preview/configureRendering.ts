@@ -1,5 +1,11 @@
 import './preview.css';
-import { LogBox } from 'react-native';
 
-// react-content-loader's animation passes `collapsable` to an SVG element, which only React DOM reports.
-LogBox.ignoreLogs([/non-boolean attribute `collapsable`/]);
+const logError = console.error;
+
+// react-native-web's Animated passes `collapsable` to the SVG gradient of react-content-loader.
+// The prop is valid on a phone, so React DOM's warning about it is dropped.
+console.error = (...values: unknown[]): void => {
+  const isCollapsableWarning =
+    String(values[0]).includes('non-boolean attribute') && values.includes('collapsable');
+  if (!isCollapsableWarning) logError(...values);
+};

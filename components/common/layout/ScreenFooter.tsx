@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { useToastClearance } from '@/components/common/overlays/useToastClearance';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 const FOOTER_PADDING = 12;
 
@@ -27,6 +28,7 @@ export function ScreenFooter({ hint, children }: ScreenFooterProps): ReactElemen
           variant="footnote"
           color="textSecondary"
           aria-live="polite"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="text-center"
         >
           {hint}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { TextSpan } from '@/components/common/TextSpan';
 
 const STATUS_ICONS = {
@@ -30,6 +31,8 @@ export function MessageFooter({
   isAssistant = false,
 }: MessageFooterProps & { isAssistant?: boolean }): ReactElement | null {
   const { t } = useTranslation();
+  // In a narrow window the status may wrap, which would leave the separator at the end of a line.
+  const isNarrow = useIsNarrowWindow();
   if (!author && !time && !status) return null;
   const isFailed = status === 'failed';
   return (
@@ -42,7 +45,7 @@ export function MessageFooter({
           </TextSpan>
           {!!author && !!time && ' · '}
           {time}
-          {status && ' ·'}
+          {status && !isNarrow && ' ·'}
         </AppText>
       )}
       {status && (

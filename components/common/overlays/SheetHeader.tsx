@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { SHEET_SPRING } from '@/constants/motion';
-import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
+import { MAX_COMPACT_FONT_SCALE, MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 const CLOSE_DISTANCE = 90;
@@ -62,7 +62,12 @@ export function SheetHeader({
               {title}
             </AppText>
             {!!subtitle && (
-              <AppText variant="footnote" color="textSecondary" numberOfLines={3}>
+              <AppText
+                variant="footnote"
+                color="textSecondary"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {subtitle}
               </AppText>
             )}
