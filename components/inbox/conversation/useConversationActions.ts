@@ -6,6 +6,7 @@ import { useTriageActions } from '@/components/inbox/useTriageActions';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
+import { useDocument } from '@/components/session/useLocalQuery';
 import { isAssistantEnabled } from '@/domain/assistant/assistantPolicy';
 import { handBackConversation } from '@/domain/commands/texting/conversationCommands';
 import type { PhoneLine } from '@/domain/documents';
@@ -23,11 +24,11 @@ export function useConversationActions(
   const triageActions = useTriageActions(conversation, () => navigation.goBack());
   const handBack = useCommand(handBackConversation);
   const blockNumbers = useBlockNumbers();
+  const lastCustomerText = useDocument('messages', conversation?.last_inbound_message_id ?? null);
   if (!customer) return [];
 
   const customerId = customer.id;
-  const lastMessage = conversation?.last_message;
-  const description = lastMessage?.author === 'customer' ? lastMessage.body : undefined;
+  const description = lastCustomerText?.body;
   const actions: SheetAction[] = [
     {
       label: t('actions.openCustomer'),
