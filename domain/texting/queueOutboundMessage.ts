@@ -1,6 +1,7 @@
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
 import { getTakeOverChanges } from '@/domain/assistant/assistantPolicy';
 import { getConversationId } from '@/domain/collections/texting';
+import { findPhoneContact } from '@/domain/customers/phoneContacts';
 import type { Message, NewFieldsOf } from '@/domain/documents';
 import { saveConversation, summarizeMessage } from './saveConversation';
 import { assertCanText } from './sendRestriction';
@@ -24,10 +25,17 @@ export async function queueOutboundMessage(
   transaction: DocumentTransaction,
   { id, number, ...fields }: OutboundMessage,
 ): Promise<Message> {
+  const conversationId = getConversationId(fields.line_id, number);
+  // Prefetched together, which saves the next steps two round trips.
+  await Promise.all([
+    findPhoneContact(transaction, number),
+    transaction.readStored({ collection: 'messages', id }),
+    transaction.readStored({ collection: 'conversations', id: conversationId }),
+  ]);
   await assertCanText(transaction, number);
   const message = await transaction.create('messages', id, {
     ...fields,
-    conversation_id: getConversationId(fields.line_id, number),
+    conversation_id: conversationId,
     client_id: id,
     direction: 'out',
     status: 'queued',

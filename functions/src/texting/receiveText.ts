@@ -26,9 +26,14 @@ export async function receiveText(
   { sid, from, body, media }: InboundText,
 ): Promise<void> {
   const id = `in_${encodeNumberForId(sid)}`;
-  if (await transaction.readStored({ collection: 'messages', id })) return;
+  const [storedMessage, { country }] = await Promise.all([
+    transaction.readStored({ collection: 'messages', id }),
+    transaction.require('organisations', transaction.orgId),
+    // Prefetched, which saves the assistant's write hook a round trip.
+    transaction.get('phone_lines', line.id),
+  ]);
+  if (storedMessage) return;
 
-  const { country } = await transaction.require('organisations', transaction.orgId);
   const number = normalizePhoneNumber(from, country) ?? from;
   const conversationId = getConversationId(line.id, number);
   const [contact, previous] = await Promise.all([
