@@ -20,7 +20,10 @@ function createScreenProject(platform) {
   return {
     displayName: platform,
     preset: presetName,
-    testMatch: ['<rootDir>/{app,components}/**/*.test.tsx', '<rootDir>/native/**/*.test.{ts,tsx}'],
+    testMatch: [
+      '<rootDir>/{app,components,tests/screens}/**/*.test.tsx',
+      '<rootDir>/native/**/*.test.{ts,tsx}',
+    ],
     resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.[jt]sx?$': babelTransformer, '\\.mjs$': babelTransformer },
     transformIgnorePatterns: [
