@@ -1,5 +1,6 @@
 import { addCustomer, createRandomNumber } from '@/dev/seed/company';
 import { addConversation } from '@/dev/seed/conversations';
+import { seedCard } from '@/tests/support/boardFixtures';
 import { expect, test } from './support/fixtures';
 
 function addTexts({ seed }, line, bodies) {
@@ -37,4 +38,27 @@ test('a member without the line gets none of its search results', async ({
   await phone.page.getByRole('searchbox').fill('leak');
 
   await expect(phone.page.getByTestId('search-result')).toHaveText([/Service line/]);
+});
+
+test("a match in a card's description opens the card at the description", async ({
+  company,
+  openPhone,
+}) => {
+  const { maya } = company.users;
+  const card = seedCard(company, { description: 'Replace the sump pump' });
+  for (let index = 0; index < 30; index += 1) {
+    company.seed.add('notes', {
+      card_id: card.id,
+      owner_id: maya.id,
+      author_id: maya.id,
+      body: 'Thanks',
+    });
+  }
+  const phone = await openPhone(maya);
+  await phone.tap('Search');
+
+  await phone.page.getByRole('searchbox').fill('sump');
+  await phone.tap(/sump pump/);
+
+  await expect(phone.page.getByTestId('message-list').getByText('sump pump')).toBeInViewport();
 });

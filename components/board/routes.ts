@@ -16,7 +16,13 @@ export type NewLeadParams = {
 
 export type BoardRoutes = {
   Leads: undefined;
-  Card: { cardId: string; tab?: CardTab; noteId?: string; shouldFocusComposer?: boolean };
+  Card: {
+    cardId: string;
+    tab?: CardTab;
+    noteId?: string;
+    shouldShowDescription?: boolean;
+    shouldFocusComposer?: boolean;
+  };
   EditCard: { cardId: string };
   NewLead: NewLeadParams | undefined;
   NewNote: undefined;

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/common/Icon';
-import { showToast } from '@/components/common/overlays/toast';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
 import type { Tone } from '@/constants/tones';
 import type { CardRow } from '@/services/board/cardRows';
@@ -10,21 +9,21 @@ interface ContactAction {
   label: string;
   icon: IconName;
   tone: Tone;
+  isDisabled?: boolean;
   onPress: () => void;
 }
 
-/** Call, text and book a visit. An action that is not possible shows the cause when pressed. */
-export function useContactActions(card: CardRow): ContactAction[] {
+interface ContactActions {
+  actions: ContactAction[];
+  /** Why Call and Text are disabled, in the user's words. */
+  disabledReason: string | null;
+}
+
+/** Call, text and book a visit. */
+export function useContactActions(card: CardRow): ContactActions {
   const { t } = useTranslation('board');
   const navigation = useNavigation();
   const contact = useCustomerContact(card.customer);
-
-  // The conversation of a customer who opted out still opens, and explains that itself.
-  function runIfReachable(action: () => void): void {
-    if (contact.callDisabledReason)
-      showToast({ tone: 'warning', message: contact.callDisabledReason });
-    else action();
-  }
 
   const bookVisit: ContactAction = {
     label: t('card.bookVisit'),
@@ -38,20 +37,28 @@ export function useContactActions(card: CardRow): ContactAction[] {
         title: card.title === card.customer?.name ? undefined : card.title,
       }),
   };
-  if (!card.customer) return [bookVisit];
-  return [
-    {
-      label: t('card.call'),
-      icon: 'call',
-      tone: 'success',
-      onPress: () => runIfReachable(contact.call),
-    },
-    {
-      label: t('card.text'),
-      icon: 'chatbubble',
-      tone: 'accent',
-      onPress: () => runIfReachable(contact.openConversation),
-    },
-    bookVisit,
-  ];
+  if (!card.customer) return { actions: [bookVisit], disabledReason: null };
+
+  // The conversation of a customer who opted out still opens, and explains that itself.
+  const isDisabled = contact.callDisabledReason !== null;
+  return {
+    disabledReason: contact.callDisabledReason,
+    actions: [
+      {
+        label: t('card.call'),
+        icon: 'call',
+        tone: 'success',
+        isDisabled,
+        onPress: () => contact.call(),
+      },
+      {
+        label: t('card.text'),
+        icon: 'chatbubble',
+        tone: 'accent',
+        isDisabled,
+        onPress: () => contact.openConversation(),
+      },
+      bookVisit,
+    ],
+  };
 }

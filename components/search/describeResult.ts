@@ -64,7 +64,7 @@ export function describeResult(
         body: joinMatches(card.description),
         icon: 'board',
         tone: 'info',
-        openAction: createOpenAction('Card', { cardId: card.id }),
+        openAction: createOpenAction('Card', { cardId: card.id, shouldShowDescription: true }),
       };
     }
     case 'notes':

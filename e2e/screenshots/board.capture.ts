@@ -126,3 +126,16 @@ test('empty, loading and error states', async ({ company, openPhone }) => {
     await captureScreen(phone, name);
   }
 });
+
+test('a lead without a number', async ({ company, openPhone }) => {
+  const customer = addCustomer(company.seed, { name: 'Carla Jennings' });
+  seedCard(company, { title: 'Low water pressure', customer_id: customer.id });
+  const phone = await openPhone(company.users.maya);
+  await phone.tap(/^New leads/);
+  await phone.page.getByTestId('lead-card').waitFor();
+  await captureScreen(phone, 'leads-no-number');
+
+  await phone.tap(/^Low water pressure/);
+  await phone.getTab('Notes').waitFor();
+  await captureScreen(phone, 'card-no-number');
+});

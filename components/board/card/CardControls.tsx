@@ -15,7 +15,7 @@ import type { CardDetails } from '@/services/board/card.queries';
 export function CardControls({ card }: { card: CardDetails }): ReactElement {
   const { t } = useTranslation('board');
   const { getDisplayName } = useMemberNames();
-  const actions = useContactActions(card);
+  const { actions, disabledReason } = useContactActions(card);
   const [isMoving, setIsMoving] = useState(false);
   return (
     <View className="gap-2 px-1">
@@ -32,6 +32,11 @@ export function CardControls({ card }: { card: CardDetails }): ReactElement {
           <IconButton key={action.icon} {...action} tone="header" iconSize={19} />
         ))}
       </View>
+      {disabledReason !== null && (
+        <AppText variant="footnote" color="onPrimary">
+          {disabledReason}
+        </AppText>
+      )}
       <StageProgress card={card} />
       <View className="flex-row items-center justify-between gap-2">
         <AppText

@@ -20,7 +20,7 @@ export type CardTab = (typeof CARD_TABS)[number];
 
 export function CardScreen({ navigation, route: { params } }: ScreenProps<'Card'>): ReactElement {
   const { t } = useTranslation('board');
-  const { cardId, noteId, shouldFocusComposer } = params;
+  const { cardId, noteId, shouldShowDescription, shouldFocusComposer } = params;
   const query = useLocalQuery(cardDetailsQuery, cardId);
   const counts = useLocalQuery(cardCountsQuery, cardId).currentData;
   const startOnboarding = useStartOnboarding();
@@ -44,7 +44,12 @@ export function CardScreen({ navigation, route: { params } }: ScreenProps<'Card'
         }))}
         value={tab}
         onChange={(newTab) =>
-          navigation.setParams({ tab: newTab, noteId: undefined, shouldFocusComposer: undefined })
+          navigation.setParams({
+            tab: newTab,
+            noteId: undefined,
+            shouldShowDescription: undefined,
+            shouldFocusComposer: undefined,
+          })
         }
       />
       {card.stage.kind === 'won' && card.canStartOnboarding && (
@@ -60,6 +65,7 @@ export function CardScreen({ navigation, route: { params } }: ScreenProps<'Card'
         <CardNotes
           card={card}
           highlightedNoteId={noteId}
+          shouldShowDescription={shouldShowDescription}
           shouldFocusComposer={shouldFocusComposer}
         />
       )}

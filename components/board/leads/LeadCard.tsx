@@ -19,7 +19,7 @@ interface LeadCardProps {
 
 export const LeadCard = memo(function LeadCard({ card, onMovePress }: LeadCardProps): ReactElement {
   const navigation = useNavigation();
-  const actions = useContactActions(card);
+  const { actions, disabledReason } = useContactActions(card);
   const details = joinDetails(
     card.source && formatLeadSource(card.source),
     card.description !== card.title && card.description,
@@ -41,6 +41,11 @@ export const LeadCard = memo(function LeadCard({ card, onMovePress }: LeadCardPr
           <Button key={action.icon} {...action} variant="subtle" size="compact" className="grow" />
         ))}
       </View>
+      {disabledReason !== null && (
+        <AppText variant="footnote" color="textSecondary" className="px-4 pb-3">
+          {disabledReason}
+        </AppText>
+      )}
     </SurfaceCard>
   );
 });

@@ -20,12 +20,14 @@ import { UnsentNotesBanner } from './UnsentNotesBanner';
 interface CardNotesProps {
   card: Card;
   highlightedNoteId?: string;
+  shouldShowDescription?: boolean;
   shouldFocusComposer?: boolean;
 }
 
 export function CardNotes({
   card,
   highlightedNoteId,
+  shouldShowDescription,
   shouldFocusComposer,
 }: CardNotesProps): ReactElement {
   const { t } = useTranslation('board');
@@ -87,6 +89,7 @@ export function CardNotes({
         getDayLabel={(entry) => formatDayLabel(entry.at)}
         renderItem={renderEntry}
         initialItemKey={highlightedNoteId}
+        shouldOpenAtHeader={shouldShowDescription}
         header={<CardDescription card={card} />}
         emptyState={placeholder}
       />

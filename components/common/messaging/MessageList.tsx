@@ -35,6 +35,7 @@ interface MessageListProps<Item> {
   getItemType?: (item: Item) => string;
   /** Opens at this item instead of the newest. It must be in the first non-empty `items`. */
   initialItemKey?: string;
+  shouldOpenAtHeader?: boolean;
   onLoadOlder?: () => void;
   isLoadingOlder?: boolean;
   /** Rendered above the oldest item. */
@@ -50,6 +51,7 @@ export function MessageList<Item>({
   getDayLabel,
   getItemType,
   initialItemKey,
+  shouldOpenAtHeader = false,
   onLoadOlder,
   isLoadingOlder = false,
   header,
@@ -89,6 +91,7 @@ export function MessageList<Item>({
   const initialIndex = initialItemKey
     ? items.findIndex((item) => getItemKey(item) === initialItemKey)
     : -1;
+  const scrollIndex = initialIndex >= 0 ? initialIndex : items.length - 1;
   return (
     <View className="flex-1">
       <FlashList
@@ -98,7 +101,7 @@ export function MessageList<Item>({
         keyExtractor={getItemKey}
         getItemType={getItemType}
         renderItem={renderRow}
-        initialScrollIndex={initialIndex >= 0 ? initialIndex : items.length - 1}
+        initialScrollIndex={shouldOpenAtHeader ? undefined : scrollIndex}
         initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
         onStartReached={onLoadOlder}
