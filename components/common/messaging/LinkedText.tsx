@@ -1,10 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { AppText, type AppTextProps } from '@/components/common/AppText';
-import { showToast } from '@/components/common/overlays/toast';
 import { TextSpan } from '@/components/common/TextSpan';
 import type { ColorName } from '@/constants/colors';
+import { openLink } from './openLink';
 import { splitTextSegments, type TextRange, type TextSegment } from './textSegments';
 
 interface LinkedTextProps extends Omit<AppTextProps, 'children'> {
@@ -20,15 +18,10 @@ export function LinkedText({
   linkColor = 'accent',
   ...textProps
 }: LinkedTextProps): ReactElement {
-  const { t } = useTranslation();
   const segments = useMemo(
     () => splitTextSegments(text, mentionRanges ?? []),
     [mentionRanges, text],
   );
-
-  function openLink(url: string): void {
-    Linking.openURL(url).catch(() => showToast({ message: t('linkFailed'), tone: 'danger' }));
-  }
 
   function renderSegment(segment: TextSegment): ReactNode {
     const segmentText = text.slice(segment.start, segment.end);

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
+import { TextSpan } from '@/components/common/TextSpan';
 import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
-import { LinkedText } from '@/components/common/messaging/LinkedText';
+import { openLink } from '@/components/common/messaging/openLink';
 import type { CustomerContact } from '@/components/customers/useCustomerContact';
 import { openNavigation } from '@/components/schedule/openNavigation';
+import { copyText } from '@/components/session/copyText';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Site } from '@/domain/collections/customers';
 import { getCustomerDetails } from '@/domain/customers/customerDetails';
@@ -50,9 +52,14 @@ export function CustomerDetailRows({
   }
   if (email) {
     rows.push(
-      <ListRow key="email" icon="mail" title={t('page.email')}>
-        <LinkedText variant="footnote" color="textSecondary" text={email} selectable />
-      </ListRow>,
+      <ListRow
+        key="email"
+        icon="mail"
+        title={t('page.email')}
+        subtitle={<TextSpan color="accent">{email}</TextSpan>}
+        onPress={() => openLink(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+        onLongPress={() => copyText(email)}
+      />,
     );
   }
   if (aliases.length > 0) {
