@@ -15,6 +15,8 @@ function createNodeProject(displayName, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which doubles the run on a machine with two.
+  maxWorkers: '100%',
   projects: [
     createNodeProject('unit', [
       '<rootDir>/{app,components,constants,dev,domain,environment,functions,i18n,scripts,services}/**/*.test.ts',

@@ -16,11 +16,25 @@ export function findChromiumPath(): string {
   return executablePath;
 }
 
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  // These use the network or start extra processes for each browser context.
+  'InitialWebUI',
+  'MediaRouter',
+  'OptimizationHints',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'Translate',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+];
+
 export const CHROMIUM_ARGUMENTS = [
   '--disable-gpu',
   '--disable-quic',
   '--use-fake-device-for-media-stream',
   '--allow-loopback-in-peer-connection',
-  '--disable-features=WebRtcHideLocalIpsWithMdns',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
   '--autoplay-policy=no-user-gesture-required',
 ];

@@ -36,7 +36,8 @@ test('Home for a member with no line and no data', async ({ company, openPhone }
 });
 
 test('Home and My tasks before the first sync has finished', async ({ company, openPhone }) => {
-  const phone = await openPhone(company.users.maya);
+  const phone = await openPhone(null);
+  await phone.submitSignIn(company.users.maya.email);
   await phone.setDatabaseFault('stalled');
   await captureScreen(phone, 'home-loading');
   await phone.openTab('My tasks');

@@ -25,8 +25,14 @@ export class Phone {
     await this.tap('Email me a code');
   }
 
-  /** Signs in with the mailed code, and leaves the screen that opens after a first sign-in. */
+  /** Signs in and waits for the first sync, after which Home shows its tiles. */
   async signIn(email: string) {
+    await this.submitSignIn(email);
+    await this.getButton(/^New leads/).waitFor();
+  }
+
+  /** Enters the mailed code, and leaves the screen that opens after a first sign-in. */
+  async submitSignIn(email: string) {
     await this.requestCode(email);
     await this.page.getByLabel('Six-digit code').waitFor();
     await this.page.getByLabel('Six-digit code').fill(await fetchSignInCode(email));
