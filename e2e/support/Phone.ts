@@ -1,7 +1,7 @@
 import { expect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
 import { readDevAddresses } from '@/dev/addresses';
 import type { DatabaseFault } from '@/dev/preview/databaseFaults';
-import { terminateAbandonedChannels } from './listenChannels';
+import { removeAbandonedListeners } from './listenChannels';
 
 const { standInsUrl, ports } = readDevAddresses();
 
@@ -12,7 +12,7 @@ export class Phone {
 
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
-    terminateAbandonedChannels(page);
+    removeAbandonedListeners(page);
   }
 
   static async create(browser: Browser, options: BrowserContextOptions = {}) {

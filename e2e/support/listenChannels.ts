@@ -2,28 +2,59 @@ import type { Page } from '@playwright/test';
 
 const CHANNEL_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
-/**
- * The Firestore emulator never expires the channel of a page that reloaded, closed or went offline,
- * and runs its listeners' queries on every write. This ends each such channel, as Firestore does.
- */
-export function terminateAbandonedChannels(page: Page) {
-  let channelUrl: URL | null = null;
+/** One WebChannel session of the Firestore SDK. A target is one listener's query. */
+interface Channel {
+  url: URL;
+  messageCount: number;
+  targetIds: Set<number>;
+}
 
-  function terminateChannel() {
-    if (!channelUrl) return;
-    channelUrl.searchParams.set('TYPE', 'terminate');
+/**
+ * The Firestore emulator keeps the listeners of a page that reloaded, closed or went offline, even
+ * once their channel is closed, and runs their queries on every write. This removes them.
+ */
+export function removeAbandonedListeners(page: Page) {
+  let channel: Channel | null = null;
+
+  function releaseChannel() {
     // The emulator may already have stopped.
-    fetch(channelUrl, { method: 'POST' }).catch(() => undefined);
-    channelUrl = null;
+    if (channel) removeTargets(channel).catch(() => undefined);
+    channel = null;
   }
 
-  page.on('request', (request) => {
-    const url = new URL(request.url());
-    const sessionId = url.searchParams.get('SID');
-    if (url.pathname !== CHANNEL_PATH || request.method() !== 'POST' || !sessionId) return;
-    if (sessionId !== channelUrl?.searchParams.get('SID')) terminateChannel();
-    channelUrl = url;
+  page.on('response', (response) => {
+    const url = new URL(response.url());
+    if (url.pathname !== CHANNEL_PATH) return;
+    const fields = new URLSearchParams(response.request().postData() ?? '');
+    if (!fields.has('ofs')) return;
+    // Only the request that opens a channel has no session id.
+    if (!url.searchParams.has('SID')) releaseChannel();
+    channel = {
+      url,
+      messageCount: Number(fields.get('ofs')) + Number(fields.get('count')),
+      targetIds: applyMessages(channel?.targetIds ?? new Set(), fields),
+    };
   });
-  page.on('domcontentloaded', terminateChannel);
-  page.on('close', terminateChannel);
+  page.on('domcontentloaded', releaseChannel);
+  page.on('close', releaseChannel);
+}
+
+function applyMessages(targetIds: Set<number>, fields: URLSearchParams) {
+  for (const [name, value] of fields) {
+    if (!name.endsWith('__data__')) continue;
+    const { addTarget, removeTarget } = JSON.parse(value);
+    if (addTarget) targetIds.add(addTarget.targetId);
+    else targetIds.delete(removeTarget);
+  }
+  return targetIds;
+}
+
+function removeTargets({ url, messageCount, targetIds }: Channel) {
+  const database = url.searchParams.get('database');
+  const body = new URLSearchParams({ count: String(targetIds.size), ofs: String(messageCount) });
+  for (const [index, removeTarget] of [...targetIds].entries()) {
+    body.set(`req${index}___data__`, JSON.stringify({ database, removeTarget }));
+  }
+  url.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1));
+  return fetch(url, { method: 'POST', body });
 }
