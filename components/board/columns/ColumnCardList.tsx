@@ -6,6 +6,7 @@ import { DraggableCard } from '@/components/board/drag/DraggableCard';
 import { COLUMN_PADDING } from '@/components/board/drag/columnLayout';
 import type { DragHandlers } from '@/components/board/drag/useBoardDrag';
 import { useRefreshControl } from '@/components/common/layout/useRefreshControl';
+import { INITIAL_DRAW_BATCH } from '@/components/common/lists/initialDrawBatch';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useRefresh } from '@/components/session/useSyncStatus';
 import { FLOATING_ACTION_BUTTON_SIZE } from '@/constants/layout';
@@ -83,6 +84,7 @@ export function ColumnCardList({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
+      overrideProps={INITIAL_DRAW_BATCH}
       showsVerticalScrollIndicator={false}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

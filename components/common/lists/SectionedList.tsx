@@ -10,6 +10,7 @@ import {
 import { SCREEN_PADDING } from '@/constants/layout';
 import { SectionHeader } from './SectionHeader';
 import { flattenSections, type ListEntry, type ListSection } from './flattenSections';
+import { INITIAL_DRAW_BATCH } from './initialDrawBatch';
 import { RowPositionContext, type RowPosition } from './rowPosition';
 
 // By default FlashList keeps the first visible row in place, which hides a row inserted above it.
@@ -87,6 +88,7 @@ export function SectionedList<Item>({
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={UNANCHORED}
+      overrideProps={INITIAL_DRAW_BATCH}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING, paddingBottom }}
