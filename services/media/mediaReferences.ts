@@ -1,16 +1,12 @@
 import type { Attachment, Media } from '@/domain/collections/media';
-import { getCommand } from '@/domain/commands/registry';
-import { listEntries } from '@/services/outbox/outboxEntries';
+import { listEntries, listEntryAttachments } from '@/services/outbox/outboxEntries';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { listDraftAttachments } from './attachmentDrafts';
 
 /** Returns the attachments in drafts and the outbox, of which this phone may have the only copy. */
 export async function listUnsentAttachments(store: StoreReader): Promise<Attachment[]> {
   const entries = await listEntries(store);
-  return [
-    ...(await listDraftAttachments(store)),
-    ...entries.flatMap((entry) => getCommand(entry.name).getAttachments?.(entry.input) ?? []),
-  ];
+  return [...(await listDraftAttachments(store)), ...entries.flatMap(listEntryAttachments)];
 }
 
 export function listStoredMedia(store: StoreReader): Promise<Media[]> {

@@ -182,6 +182,18 @@ test('an entry waits for the retry of an earlier change to a document that it re
   expect(listServerBodies()).toEqual(['Before the block', 'After the block']);
 });
 
+test('retry uploads the attachments of a failed entry again', async () => {
+  const clientId = await enqueueText('Photo', { attachments: [PHOTO] });
+  failRequests(new DomainError('upload_missing', 'expired'), 'Photo');
+  await flushOnline();
+  phone.uploadAttachments = jest.fn();
+
+  await phone.outbox.retry(clientId);
+  await phone.outbox.flush();
+
+  expect(phone.uploadAttachments).toHaveBeenCalledWith([expect.objectContaining(PHOTO)]);
+});
+
 test('flush waits for an upload and then sends its entry', async () => {
   await enqueueText('Photo', { attachments: [PHOTO] });
 

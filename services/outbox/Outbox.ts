@@ -3,7 +3,7 @@ import type { Command } from '@/domain/commands/defineCommand';
 import type { Account } from '@/services/auth/account';
 import { OutboxSender, type OutboxSenderDependencies } from './OutboxSender';
 import { applyCommandLocally } from './applyCommandLocally';
-import { deleteEntry, updateEntry } from './outboxEntries';
+import { deleteEntry, getEntry, listEntryAttachments, updateEntry } from './outboxEntries';
 
 export interface OutboxDependencies extends OutboxSenderDependencies {
   account: Account;
@@ -38,14 +38,18 @@ export class Outbox {
   /** Queues a failed entry again, or confirms one that waited too long. */
   async retry(clientId: string): Promise<void> {
     const { store, clock } = this.dependencies;
-    await store.write((writer) =>
-      updateEntry(writer, clientId, {
+    await store.write(async (writer) => {
+      const entry = await getEntry(writer, clientId);
+      if (!entry) return;
+      await updateEntry(writer, clientId, {
         status: 'pending',
         attempt_count: 0,
         error_code: null,
         confirmed_at: clock.getNowMs(),
-      }),
-    );
+        // The server deletes an upload that stays unused, so it is checked again.
+        needs_upload: listEntryAttachments(entry).length > 0,
+      });
+    });
     void this.sender.flush();
   }
 

@@ -9,7 +9,13 @@ import type { Clock } from '@/services/common/ServerClock';
 import { logError } from '@/services/common/logError';
 import type { LocalStore } from '@/services/store/LocalStore';
 import { isEntryBlocked } from './entryDependencies';
-import { deleteEntry, listEntries, updateEntry, type OutboxEntry } from './outboxEntries';
+import {
+  deleteEntry,
+  listEntries,
+  listEntryAttachments,
+  updateEntry,
+  type OutboxEntry,
+} from './outboxEntries';
 import { getChangesAfterFailure, isConfirmationDue, isConnectionError } from './retryPolicy';
 
 const MAX_RETRY_DELAY_MS = 8000;
@@ -123,7 +129,7 @@ export class OutboxSender {
   private async uploadEntry(entry: OutboxEntry): Promise<void> {
     const { store, uploadAttachments } = this.dependencies;
     try {
-      await uploadAttachments(getCommand(entry.name).getAttachments?.(entry.input) ?? []);
+      await uploadAttachments(listEntryAttachments(entry));
       await store.write((writer) => updateEntry(writer, entry.client_id, { needs_upload: false }));
     } catch (error) {
       await this.recordFailure(entry, error).catch(logError);

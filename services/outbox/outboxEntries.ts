@@ -1,4 +1,6 @@
 import type { DocumentWrite } from '@/domain/DocumentTransaction';
+import type { Attachment } from '@/domain/collections/media';
+import { getCommand } from '@/domain/commands/registry';
 import type { DocumentReference } from '@/domain/documents';
 import type { StoreReader } from '@/services/store/StoreReader';
 import type { StoreWriter } from '@/services/store/StoreWriter';
@@ -26,6 +28,18 @@ export function listEntries(store: StoreReader): Promise<OutboxEntry[]> {
   return store.queryData('SELECT data FROM outbox ORDER BY sequence');
 }
 
+export async function getEntry(store: StoreReader, clientId: string): Promise<OutboxEntry | null> {
+  const [entry] = await store.queryData<OutboxEntry>(
+    'SELECT data FROM outbox WHERE client_id = ?',
+    [clientId],
+  );
+  return entry ?? null;
+}
+
+export function listEntryAttachments(entry: OutboxEntry): Attachment[] {
+  return getCommand(entry.name).getAttachments?.(entry.input) ?? [];
+}
+
 export async function insertEntry(
   store: StoreWriter,
   entry: OutboxEntry,
@@ -50,10 +64,7 @@ export async function updateEntry(
   clientId: string,
   changes: Partial<OutboxEntry>,
 ): Promise<void> {
-  const [entry] = await store.queryData<OutboxEntry>(
-    'SELECT data FROM outbox WHERE client_id = ?',
-    [clientId],
-  );
+  const entry = await getEntry(store, clientId);
   if (!entry) return;
   await store.query('UPDATE outbox SET data = ? WHERE client_id = ?', [
     JSON.stringify({ ...entry, ...changes }),
