@@ -1,34 +1,41 @@
+type JsonRecord = Record<string, unknown>;
+
 /**
  * Returns `next` with every part that equals its counterpart in `previous` replaced by that
  * counterpart, so memoized rows skip rendering. Array items are paired by `id`, or else by index,
  * so a row keeps its identity when the list is reordered.
  */
 export function shareUnchangedValues(previous: unknown, next: unknown): unknown {
-  if (Array.isArray(previous) && Array.isArray(next)) {
-    const previousByKey = new Map(previous.map((item, index) => [getItemKey(item, index), item]));
-    const items = next.map((item, index) =>
-      shareUnchangedValues(previousByKey.get(getItemKey(item, index)), item),
-    );
-    const isUnchanged =
-      items.length === previous.length && items.every((item, index) => item === previous[index]);
-    return isUnchanged ? previous : items;
-  }
-  if (isPlainObject(previous) && isPlainObject(next)) {
-    const entries = Object.entries(next).map(
-      ([key, value]) => [key, shareUnchangedValues(previous[key], value)] as const,
-    );
-    const isUnchanged =
-      entries.length === Object.keys(previous).length &&
-      entries.every(([key, value]) => key in previous && value === previous[key]);
-    return isUnchanged ? previous : Object.fromEntries(entries);
-  }
+  if (Array.isArray(previous) && Array.isArray(next)) return shareUnchangedItems(previous, next);
+  if (isRecord(previous) && isRecord(next)) return shareUnchangedFields(previous, next);
   return next;
 }
 
-function getItemKey(item: unknown, index: number): unknown {
-  return isPlainObject(item) && 'id' in item ? item.id : index;
+function shareUnchangedItems(previous: unknown[], next: unknown[]): unknown[] {
+  const previousByKey = new Map(previous.map((item, index) => [getItemKey(item, index), item]));
+  const items = next.map((item, index) =>
+    shareUnchangedValues(previousByKey.get(getItemKey(item, index)), item),
+  );
+  const isUnchanged =
+    items.length === previous.length && items.every((item, index) => item === previous[index]);
+  return isUnchanged ? previous : items;
 }
 
-function isPlainObject(value: unknown): value is Record<string, unknown> {
-  return Object.prototype.toString.call(value) === '[object Object]';
+function shareUnchangedFields(previous: JsonRecord, next: JsonRecord): JsonRecord {
+  const keys = Object.keys(next);
+  const values = keys.map((key) => shareUnchangedValues(previous[key], next[key]));
+  const isUnchanged =
+    keys.length === Object.keys(previous).length &&
+    keys.every((key, index) => key in previous && values[index] === previous[key]);
+  return isUnchanged
+    ? previous
+    : Object.fromEntries(keys.map((key, index) => [key, values[index]]));
+}
+
+function getItemKey(item: unknown, index: number): unknown {
+  return isRecord(item) && 'id' in item ? item.id : index;
+}
+
+function isRecord(value: unknown): value is JsonRecord {
+  return typeof value === 'object' && value?.constructor === Object;
 }

@@ -84,7 +84,7 @@ export class TestPhone {
   }
 
   exportDatabase() {
-    return this.files.databasesByName.get(FILE_NAME).export();
+    return this.files.exportFile(FILE_NAME);
   }
 
   listOutboxEntries() {

@@ -1,7 +1,8 @@
-import initSqlJs, { type Database } from 'sql.js';
+import initSqlJs, { type Database, type Statement } from 'sql.js';
 import type { DatabaseFiles, SqlDatabase } from '@/services/store/sqlDatabase';
 
 const sqlJs = initSqlJs();
+const statementsByDatabase = new WeakMap<Database, Map<string, Statement>>();
 
 /** Real SQLite, in memory. A file outlives its connections, so reopening it is a restart. */
 export class TestDatabaseFiles implements DatabaseFiles {
@@ -10,6 +11,8 @@ export class TestDatabaseFiles implements DatabaseFiles {
   async open(fileName: string): Promise<SqlDatabase> {
     const database = this.databasesByName.get(fileName) ?? new (await sqlJs).Database();
     this.databasesByName.set(fileName, database);
+    // By default, sql.js writes a rollback journal to its emulated file system on every commit.
+    database.run('PRAGMA journal_mode = MEMORY');
     return createConnection(database);
   }
 
@@ -17,10 +20,25 @@ export class TestDatabaseFiles implements DatabaseFiles {
     this.databasesByName.set(fileName, new (await sqlJs).Database(content));
   }
 
+  exportFile(fileName: string) {
+    const database = this.databasesByName.get(fileName);
+    // sql.js frees every prepared statement when it exports.
+    statementsByDatabase.delete(database);
+    return database.export();
+  }
+
   async delete(fileName: string) {
     this.databasesByName.get(fileName)?.close();
     this.databasesByName.delete(fileName);
   }
+}
+
+/** Reuses statements, as the phone's adapter does. */
+function getStatement(database: Database, sql: string) {
+  const statementsBySql = statementsByDatabase.get(database) ?? new Map();
+  statementsByDatabase.set(database, statementsBySql);
+  if (!statementsBySql.has(sql)) statementsBySql.set(sql, database.prepare(sql));
+  return statementsBySql.get(sql);
 }
 
 function createConnection(database: Database): SqlDatabase {
@@ -39,13 +57,14 @@ function createConnection(database: Database): SqlDatabase {
     },
     async query<Row>(sql: string, parameters = []) {
       assertOpen();
-      const statement = database.prepare(sql, parameters);
+      const statement = getStatement(database, sql);
       try {
+        statement.bind(parameters);
         const rows: Row[] = [];
         while (statement.step()) rows.push(statement.getAsObject() as Row);
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
     /** Rolls back an open transaction, as SQLite does after a crash. */
