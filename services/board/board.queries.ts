@@ -14,7 +14,7 @@ import {
   type CardTotals,
 } from './cardRows';
 
-export const CARD_PAGE_SIZE = 20;
+export const CARD_PAGE_SIZE = 12;
 
 const TABLES: TableName[] = ['boards', 'stages', 'cards', 'customers'];
 const IS_OPEN = `data ->> 'stage_id' IN (SELECT id FROM stages WHERE data ->> 'kind' = 'open')`;

@@ -61,7 +61,11 @@ function createConnection(database: Database): SqlDatabase {
       try {
         statement.bind(parameters);
         const rows: Row[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as Row);
+        const columnNames = statement.getColumnNames();
+        while (statement.step()) {
+          const entries = statement.get().map((value, index) => [columnNames[index], value]);
+          rows.push(Object.fromEntries(entries) as Row);
+        }
         return rows;
       } finally {
         statement.reset();

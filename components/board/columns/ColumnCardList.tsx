@@ -6,12 +6,15 @@ import { DraggableCard } from '@/components/board/drag/DraggableCard';
 import { COLUMN_PADDING } from '@/components/board/drag/columnLayout';
 import type { DragHandlers } from '@/components/board/drag/useBoardDrag';
 import { useRefreshControl } from '@/components/common/layout/useRefreshControl';
-import { INITIAL_DRAW_BATCH } from '@/components/common/lists/initialDrawBatch';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useRefresh } from '@/components/session/useSyncStatus';
 import { FLOATING_ACTION_BUTTON_SIZE } from '@/constants/layout';
 import type { StageColumn } from '@/services/board/board.queries';
 import type { CardRow } from '@/services/board/cardRows';
+
+// Two columns mount at once and each card has a gesture, so only about a screenful is drawn.
+const INITIAL_DRAW_BATCH = { initialDrawBatchSize: 6 };
+const DRAW_DISTANCE = 120;
 
 const CONTENT_STYLE = {
   paddingHorizontal: COLUMN_PADDING,
@@ -84,6 +87,7 @@ export function ColumnCardList({
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW_BATCH}
       showsVerticalScrollIndicator={false}
       keyboardDismissMode="on-drag"
