@@ -1,4 +1,5 @@
 import { findMember, type Team } from '@/components/session/memberNames';
+import { isMissedCall } from '@/domain/calls/missedCalls';
 import type { Call } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import { i18n } from '@/i18n/i18n';
@@ -40,7 +41,8 @@ export function getNameInSentence(userId: string, team: Team): string {
 export function describeCallMember(call: Call, workspace: Workspace): string | null {
   const getName = (userId: string): string => getNameInSentence(userId, workspace);
 
-  if (call.returned_by) return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
+  if (call.returned_by && isMissedCall(call))
+    return i18n.t('calls:member.returned', { name: getName(call.returned_by) });
   if (call.user_id && call.ring?.transferred_by) {
     return i18n.t('calls:member.transferred', {
       from: getName(call.ring.transferred_by),

@@ -1,5 +1,6 @@
 import type { FieldsOf } from '@/domain/documents';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@/domain/time';
+import { UNRETURNED_FIELDS } from './missedCalls';
 
 export const RING_TIMEOUT_MS = 25 * SECOND_MS;
 
@@ -39,6 +40,8 @@ export function startRinging(
   if (userIds.length === 0) return routeUnansweredCall(context);
   return {
     ...enterPhase('queued', context.nowMs),
+    // A text from an earlier ring attempt does not return a transfer that is missed.
+    ...UNRETURNED_FIELDS,
     status: 'ringing',
     user_id: null,
     ring: {

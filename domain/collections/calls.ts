@@ -33,6 +33,7 @@ export const calls = defineCollection({
     user_id: allowNull(idSchema),
     /** A member answered, but their phone could not reach the carrier. */
     has_failed_answer: z.boolean().default(false),
+    /** A text sets this while the call still rings, so it applies only once the call is missed. */
     returned_at: allowNull(instantSchema),
     returned_by: allowNull(idSchema),
     /** The text that returned the call, which is unreturned again if that text fails. */

@@ -11,11 +11,16 @@ import type { Settings } from '@/functions/src/settings';
 import type { CallContext } from './callContext';
 import { getDestinationRestriction } from './destinations';
 
-/** A voicemail replaces the notification of its missed call. */
+/**
+ * A voicemail replaces the notification of its missed call. A call that a member texted back while
+ * it rang gets no automatic text, and is announced only if it has a voicemail.
+ */
 export const announceMissedCall = defineWriteHook(
   'calls',
   async ({ server, transaction }, { before, after: call }) => {
     if (!call || !isMissedCall(call) || before?.status === call.status) return;
+    const isReturned = call.returned_at !== null;
+    if (isReturned && !call.voicemail) return;
     const [line, organisation, customer] = await Promise.all([
       transaction.get('phone_lines', call.line_id),
       transaction.get('organisations', call.org_id),
@@ -31,7 +36,8 @@ export const announceMissedCall = defineWriteHook(
       title: getCallerName(call.number, customer, organisation.country),
       body: call.voicemail ? `Left a voicemail on ${line.label}` : `Missed call on ${line.label}`,
     });
-    if (!before || !isMissedCall(before))
+    const wasMissed = before !== null && isMissedCall(before);
+    if (!wasMissed && !isReturned)
       await queueMissedCallText(transaction, { call, line, organisation }, server.settings);
   },
 );

@@ -1,17 +1,23 @@
-import { MISSED_STATUSES } from '@/domain/calls/missedCalls';
-import type { Call } from '@/domain/documents';
+import { MISSED_STATUSES, UNRETURNED_FIELDS } from '@/domain/calls/missedCalls';
+import type { Call, Message } from '@/domain/documents';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { defineWriteHook } from '@/functions/src/core/writeHooks';
+
+/** "Text back" can reach the server before the end of the call that it responds to. */
+const STATUSES_RETURNED_BY_TEXT: Call['status'][] = [...MISSED_STATUSES, 'ringing'];
 
 export const returnCallsByCall = defineWriteHook(
   'calls',
   async ({ transaction }, { before, after: call }) => {
     if (!call?.number || !isReturningCall(call) || (before && isReturningCall(before))) return;
-    await markCallsReturned(
-      transaction,
-      { line_id: call.line_id, number: call.number },
-      { returned_by: call.user_id, returned_message_id: null },
-    );
+    for (const missedCall of await findUnreturnedCalls(transaction, call, MISSED_STATUSES)) {
+      // After a lost webhook, `call` ends hours late, and the customer may have called since.
+      if (missedCall.started_at > call.started_at) continue;
+      await transaction.update('calls', missedCall.id, {
+        returned_at: transaction.nowMs,
+        returned_by: call.user_id,
+      });
+    }
   },
 );
 
@@ -24,23 +30,8 @@ export const returnCallsByText = defineWriteHook(
     const countsNow = message.status !== 'failed';
     if (countedBefore === countsNow) return;
 
-    if (countsNow) {
-      const conversation = await transaction.get('conversations', message.conversation_id);
-      if (!conversation) return;
-      await markCallsReturned(
-        transaction,
-        { line_id: message.line_id, number: conversation.number },
-        { returned_by: message.user_id, returned_message_id: message.id },
-      );
-    } else {
-      for (const call of await transaction.find('calls', { returned_message_id: message.id })) {
-        await transaction.update('calls', call.id, {
-          returned_at: null,
-          returned_by: null,
-          returned_message_id: null,
-        });
-      }
-    }
+    if (countsNow) await markCallsReturned(transaction, message);
+    else await markCallsUnreturned(transaction, message);
   },
 );
 
@@ -50,17 +41,37 @@ function isReturningCall({ direction, status, phase }: Call): boolean {
   return status === 'answered' || status === 'unanswered';
 }
 
-async function markCallsReturned(
+async function markCallsReturned(transaction: ServerTransaction, message: Message): Promise<void> {
+  const conversation = await transaction.get('conversations', message.conversation_id);
+  if (!conversation) return;
+  const calls = await findUnreturnedCalls(transaction, conversation, STATUSES_RETURNED_BY_TEXT);
+  for (const call of calls) {
+    await transaction.update('calls', call.id, {
+      returned_at: transaction.nowMs,
+      returned_by: message.user_id,
+      returned_message_id: message.id,
+    });
+  }
+}
+
+async function markCallsUnreturned(
   transaction: ServerTransaction,
-  caller: Pick<Call, 'line_id' | 'number'>,
-  changes: Pick<Call, 'returned_by' | 'returned_message_id'>,
+  message: Message,
 ): Promise<void> {
+  for (const call of await transaction.find('calls', { returned_message_id: message.id })) {
+    await transaction.update('calls', call.id, UNRETURNED_FIELDS);
+  }
+}
+
+async function findUnreturnedCalls(
+  transaction: ServerTransaction,
+  { line_id, number }: Pick<Call, 'line_id' | 'number'>,
+  statuses: Call['status'][],
+): Promise<Call[]> {
   const callLists = await Promise.all(
-    MISSED_STATUSES.map((status) =>
-      transaction.find('calls', { ...caller, status, returned_at: null }),
+    statuses.map((status) =>
+      transaction.find('calls', { line_id, number, status, returned_at: null }),
     ),
   );
-  for (const call of callLists.flat()) {
-    await transaction.update('calls', call.id, { ...changes, returned_at: transaction.nowMs });
-  }
+  return callLists.flat();
 }
