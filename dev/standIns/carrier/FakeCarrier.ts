@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { getAccountUrl } from '@/functions/src/carrier/messagesApi';
 import type { Settings } from '@/functions/src/settings';
 import { INBOUND_TEXT_PATH } from '@/functions/src/texting/webhookPaths';
 import type { CarrierRecord, SendFault } from './carrierRecords';
@@ -26,12 +27,17 @@ type NewRecord = Omit<CarrierRecord, 'sid' | 'error_code' | 'date_created'>;
 export class FakeCarrier {
   /** Texts in both directions, oldest first. */
   readonly messages: CarrierRecord[] = [];
+  /** Every file that a customer sent, which their phone still shows after the carrier deletes it. */
   readonly filesById = new Map<string, CarrierFile>();
+  /** The files that the carrier's API still serves. */
+  readonly hostedFileIds = new Set<string>();
   sendRequestCount = 0;
   /** While false, a test posts status callbacks itself with `postStatus`. */
   areCallbacksEnabled = true;
   /** While true, a media download is cut off after its first byte. */
   isMediaFailing = false;
+  /** While true, deleting a media file gets HTTP 500. */
+  isDeletionFailing = false;
   maxPageSize = 1000;
   private readonly faultsByLineNumber = new Map<string, SendFault[]>();
   private readonly deliveries: Promise<void>[] = [];
@@ -54,16 +60,18 @@ export class FakeCarrier {
 
   /** Records a customer's text and posts the inbound webhook. */
   sendCustomerText({ from, to, body = '', media = [] }: CustomerText): Promise<Response> {
+    const sid = createSid('SM');
     const mediaFields: Record<string, string> = { NumMedia: String(media.length) };
     const mediaUrls = media.map((file, index) => {
       const fileId = createSid('ME');
-      const url = `${this.settings.carrier.baseUrl}/media/${fileId}`;
+      const url = `${getAccountUrl(this.settings.carrier)}/Messages/${sid}/Media/${fileId}`;
       this.filesById.set(fileId, file);
+      this.hostedFileIds.add(fileId);
       mediaFields[`MediaUrl${index}`] = url;
       mediaFields[`MediaContentType${index}`] = file.contentType;
       return url;
     });
-    const { sid } = this.addRecord({
+    this.addRecord(sid, {
       from,
       to,
       body,
@@ -80,7 +88,7 @@ export class FakeCarrier {
     fields: Omit<NewRecord, 'status'>,
     finalStatus: 'delivered' | 'undelivered',
   ): CarrierRecord {
-    const record = this.addRecord({ ...fields, status: 'queued' });
+    const record = this.addRecord(createSid('SM'), { ...fields, status: 'queued' });
     if (this.areCallbacksEnabled) this.deliveries.push(this.reportDelivery(record, finalStatus));
     return record;
   }
@@ -101,9 +109,9 @@ export class FakeCarrier {
     await Promise.all(this.deliveries);
   }
 
-  private addRecord(fields: NewRecord): CarrierRecord {
+  private addRecord(sid: string, fields: NewRecord): CarrierRecord {
     const date_created = new Date().toUTCString();
-    const record = { ...fields, sid: createSid('SM'), error_code: null, date_created };
+    const record = { ...fields, sid, error_code: null, date_created };
     this.messages.push(record);
     return record;
   }
@@ -121,6 +129,6 @@ export class FakeCarrier {
   }
 }
 
-function createSid(prefix: string): string {
+export function createSid(prefix: string): string {
   return `${prefix}${randomBytes(16).toString('hex')}`;
 }

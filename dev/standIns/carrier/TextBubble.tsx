@@ -13,7 +13,7 @@ export function TextBubble({ record, isFromCustomer }: TextBubbleProps): ReactEl
     <article style={{ maxWidth: '85%', alignSelf: 'flex-start', ...(isFromCustomer && OWN_STYLE) }}>
       {record.media_urls.map((carrierUrl) => {
         // The carrier's own media URLs need the account's credentials.
-        const url = carrierUrl.replace('/carrier/media/', '/carrier/customer/media/');
+        const url = carrierUrl.replace(/\/2010-04-01\/.+\/Media\//, '/customer/media/');
         return (
           <a key={url} href={url} target="_blank" rel="noreferrer" style={{ display: 'block' }}>
             <img src={url} alt="Attachment" style={{ maxWidth: 160, borderRadius: 10 }} />

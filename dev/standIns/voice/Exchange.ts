@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { createSid } from '@/dev/standIns/carrier/FakeCarrier';
 import { decodeWav } from '@/domain/calls/wav';
 import { SECOND_MS } from '@/domain/time';
+import { getAccountUrl } from '@/functions/src/carrier/messagesApi';
 import type { Settings } from '@/functions/src/settings';
 import { CallQueues } from './CallQueues';
 import { CustomerLeg } from './CustomerLeg';
@@ -16,13 +18,13 @@ type WebhookFields = Record<string, string>;
 export class Exchange {
   readonly phones = new Set<CustomerPhone>();
   readonly dialedLegsById = new Map<string, CustomerLeg>();
-  readonly recordingsByLegId = new Map<string, Buffer>();
+  readonly recordingsBySid = new Map<string, Buffer>();
   private readonly queues = new CallQueues();
 
   constructor(readonly settings: Settings) {}
 
-  getRecordingUrl(legId: string): string {
-    return new URL(`/voice/recordings/${legId}`, this.settings.carrier.baseUrl).href;
+  getRecordingUrl(recordingSid: string): string {
+    return `${getAccountUrl(this.settings.carrier)}/Recordings/${recordingSid}`;
   }
 
   async runIncomingCall(leg: CustomerLeg): Promise<void> {
@@ -98,10 +100,12 @@ export class Exchange {
   private async record(leg: CustomerLeg, { attributes }: Verb): Promise<WebhookFields> {
     const wav = await leg.record();
     if (!wav) return {};
-    this.recordingsByLegId.set(leg.id, wav);
+    const recordingSid = createSid('RE');
+    this.recordingsBySid.set(recordingSid, wav);
     const fields = {
+      RecordingSid: recordingSid,
       RecordingStatus: 'completed',
-      RecordingUrl: this.getRecordingUrl(leg.id),
+      RecordingUrl: this.getRecordingUrl(recordingSid),
       RecordingDuration: String(Math.ceil(getDurationSeconds(wav))),
     };
     fetchVerbs(this.settings, attributes.recordingStatusCallback ?? '', leg, fields).catch(

@@ -1,17 +1,17 @@
 import path from 'node:path';
 import { Router, urlencoded } from 'express';
 import { WebSocketServer } from 'ws';
+import { NOT_FOUND_ERROR, requireCredentials } from '@/dev/standIns/carrier/apiRouter';
 import { createPageRouter } from '@/dev/standIns/pages/createPageRouter';
 import type { StandIn, StandInContext } from '@/dev/standIns/standIn';
 import { findSipAccount } from '@/functions/src/calls/sipAccount';
-import { getCarrierAuthorization } from '@/functions/src/carrier/messagesApi';
 import { CustomerPhone } from './CustomerPhone';
 import { Exchange } from './Exchange';
 import { SipEndpoint } from './SipEndpoint';
 
 export interface VoiceStandIn extends StandIn {
   exchange: Exchange;
-  /** The Calls resource of the carrier's REST API, which shares its base URL with Messages. */
+  /** The carrier's Calls and Recordings resources, which share their base URL with Messages. */
   restRouter: Router;
 }
 
@@ -33,15 +33,8 @@ export function createVoiceStandIn({ settings, httpServer }: StandInContext): Vo
     socket.on('close', () => exchange.phones.delete(phone));
   });
 
-  const router = createPageRouter(path.join(__dirname, 'page/CustomerPhonePage.tsx'));
-  router.get('/recordings/:legId', (request, response) => {
-    const wav = exchange.recordingsByLegId.get(request.params.legId);
-    if (wav) response.type('audio/wav').send(wav);
-    else response.sendStatus(404);
-  });
-
   return {
-    router,
+    router: createPageRouter(path.join(__dirname, 'page/CustomerPhonePage.tsx')),
     restRouter: createRestRouter(exchange),
     exchange,
     close() {
@@ -51,19 +44,25 @@ export function createVoiceStandIn({ settings, httpServer }: StandInContext): Vo
   };
 }
 
-function createRestRouter(exchange: Exchange): Router {
-  const expectedAuthorization = getCarrierAuthorization(exchange.settings.carrier);
-  return Router().post(
-    '/2010-04-01/Accounts/:accountSid/Calls/:legId.json',
-    urlencoded(),
-    (request, response) => {
-      if (request.get('Authorization') !== expectedAuthorization)
-        return void response.sendStatus(401);
-      const leg = exchange.dialedLegsById.get(request.params.legId);
-      if (!leg) return void response.status(404).json({ code: 20404 });
-      leg.redirectUrl = request.body.Url;
-      leg.emit('redirect');
-      response.json({ sid: leg.id, status: 'in-progress' });
-    },
-  );
+function createRestRouter({ settings, dialedLegsById, recordingsBySid }: Exchange): Router {
+  const resources = Router();
+  resources.post('/Calls/:legId.json', urlencoded(), (request, response) => {
+    const leg = dialedLegsById.get(request.params.legId);
+    if (!leg) return void response.status(NOT_FOUND_ERROR.status).json(NOT_FOUND_ERROR);
+    leg.redirectUrl = request.body.Url;
+    leg.emit('redirect');
+    response.json({ sid: leg.id, status: 'in-progress' });
+  });
+
+  resources.get('/Recordings/:recordingSid', (request, response) => {
+    const wav = recordingsBySid.get(request.params.recordingSid);
+    if (wav) response.type('audio/wav').send(wav);
+    else response.status(NOT_FOUND_ERROR.status).json(NOT_FOUND_ERROR);
+  });
+
+  resources.delete('/Recordings/:recordingSid.json', (request, response) => {
+    if (recordingsBySid.delete(request.params.recordingSid)) response.sendStatus(204);
+    else response.status(NOT_FOUND_ERROR.status).json(NOT_FOUND_ERROR);
+  });
+  return Router().use('/2010-04-01/Accounts/:accountSid', requireCredentials(settings), resources);
 }

@@ -4,7 +4,7 @@ import { DomainError } from '@/domain/errors';
 import { isAssignedToLine } from '@/domain/permissions';
 import type { transferCall } from '@/domain/requests/calls';
 import { SECOND_MS } from '@/domain/time';
-import { getCarrierAuthorization } from '@/functions/src/carrier/messagesApi';
+import { getAccountUrl, getCarrierAuthorization } from '@/functions/src/carrier/messagesApi';
 import type { RequestContext } from '@/functions/src/core/requestHandlers';
 import { runUserTransaction } from '@/functions/src/core/runTransaction';
 import { listUserDevices } from '@/functions/src/push/listUserDevices';
@@ -54,9 +54,8 @@ export async function requestTransfer(
 
 /** A dialled customer would be disconnected with the member's leg, so the carrier must move them first. */
 async function redirectDialedLeg(settings: Settings, call: Call): Promise<void> {
-  const { baseUrl, accountSid } = settings.carrier;
   const legId = encodeURIComponent(call.dialed_leg_id ?? '');
-  const response = await fetch(`${baseUrl}/2010-04-01/Accounts/${accountSid}/Calls/${legId}.json`, {
+  const response = await fetch(`${getAccountUrl(settings.carrier)}/Calls/${legId}.json`, {
     method: 'POST',
     headers: {
       Authorization: getCarrierAuthorization(settings.carrier),

@@ -62,13 +62,15 @@ export function createCallWebhooks(server: Server): Record<string, WebhookHandle
     'dial-ended': recordEvent((leg) => ({ type: 'customerDialEnded', result: getDialResult(leg) })),
     redirected: (_leg, call) => routeCustomer(server, call, { type: 'customerRedirected' }),
     'recording-ended': recordEvent(() => ({ type: 'hungUp' })),
-    recording: async ({ RecordingStatus, RecordingUrl, RecordingDuration }, { orgId, callId }) => {
+    recording: async (leg, { orgId, callId }) => {
+      const { RecordingSid, RecordingStatus, RecordingUrl, RecordingDuration } = leg;
       if (RecordingStatus !== 'completed' || !RecordingUrl || RecordingDuration === 0) return;
       await runSystemTransaction(server, orgId, async (transaction) =>
         transaction.recordEffect(copyVoicemail, {
           call_id: callId,
           url: RecordingUrl,
           duration_s: RecordingDuration,
+          recording_sid: RecordingSid,
         }),
       );
     },

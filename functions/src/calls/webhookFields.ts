@@ -17,6 +17,7 @@ export const carrierLegSchema = z.object({
   QueueResult: z.string().optional(),
   DialCallStatus: z.string().optional(),
   DialCallDuration: durationSchema,
+  RecordingSid: z.string().max(200).nullable().default(null),
   RecordingStatus: z.string().default('completed'),
   RecordingUrl: z.url({ protocol: /^https?$/ }).optional(),
   RecordingDuration: durationSchema,

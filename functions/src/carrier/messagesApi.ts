@@ -60,6 +60,11 @@ export function getCarrierAuthorization({ accountSid, authToken }: CarrierSettin
   return `Basic ${Buffer.from(`${accountSid}:${authToken}`).toString('base64')}`;
 }
 
+/** Returns the URL below which the account's REST resources are. */
+export function getAccountUrl({ baseUrl, accountSid }: CarrierSettings): string {
+  return `${baseUrl}/2010-04-01/Accounts/${accountSid}`;
+}
+
 /** Never rejects. */
 export async function postCarrierMessage(
   carrier: CarrierSettings,
@@ -112,11 +117,11 @@ async function readSendOutcome(response: Response): Promise<SendOutcome> {
   return { kind: 'answered', result: parseCarrierStatus(status, error_code), sid };
 }
 
-function getMessagesUrl({ baseUrl, accountSid }: CarrierSettings): string {
-  return `${baseUrl}/2010-04-01/Accounts/${accountSid}/Messages.json`;
+function getMessagesUrl(carrier: CarrierSettings): string {
+  return `${getAccountUrl(carrier)}/Messages.json`;
 }
 
-function fetchCarrier(
+export function fetchCarrier(
   carrier: CarrierSettings,
   url: string,
   options: RequestInit = {},

@@ -5,6 +5,7 @@ import {
   startUpload,
 } from '@/domain/requests/media';
 import { MINUTE_MS } from '@/domain/time';
+import { deleteCarrierFile } from '@/functions/src/carrier/deleteCarrierFile';
 import { handleRequest } from '@/functions/src/core/requestHandlers';
 import { runUserTransaction } from '@/functions/src/core/runTransaction';
 import type { Feature } from '@/functions/src/core/server';
@@ -40,6 +41,6 @@ export const mediaFeature: Feature = {
     }),
   ],
   writeHooks: [...mediaReferenceHooks, deleteVisitPhotos],
-  effects: [copyInboundMedia, deleteStoredMedia, expireUpload],
+  effects: [copyInboundMedia, deleteCarrierFile, deleteStoredMedia, expireUpload],
   createRouter: createMediaLinkRouter,
 };

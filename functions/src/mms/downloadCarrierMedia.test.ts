@@ -62,3 +62,9 @@ test('a file over the size limit is refused', async () => {
 
   await expect(downloadText(carrierUrl, carrierUrl)).rejects.toThrow('exceeds');
 });
+
+test('an empty response is not returned as media', async () => {
+  const carrierUrl = await startServer((_request, response) => response.end());
+
+  await expect(downloadText(carrierUrl, carrierUrl)).rejects.toThrow('empty body');
+});

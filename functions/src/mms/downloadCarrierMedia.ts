@@ -33,5 +33,6 @@ export async function downloadCarrierMedia(
     }
     chunks.push(chunk);
   }
+  if (sizeBytes === 0) throw new Error(`Media download from ${origin} returned an empty body`);
   return Buffer.concat(chunks);
 }

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { mediaSchema, type Media } from '@/domain/collections/media';
 import { getMediaType, getSafeFileName, parseMime } from '@/domain/media/mediaTypes';
 import { retryInboundMedia } from '@/domain/requests/media';
+import { deleteCarrierFile } from '@/functions/src/carrier/deleteCarrierFile';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { defineEffect } from '@/functions/src/core/effects';
 import type { RequestContext } from '@/functions/src/core/requestHandlers';
@@ -10,11 +11,14 @@ import { runSystemTransaction, runUserTransaction } from '@/functions/src/core/r
 import { hasContentSignature } from '@/functions/src/media/contentSignature';
 import { requireReadableMedia } from '@/functions/src/media/readableMedia';
 import type { Settings } from '@/functions/src/settings';
-import { putObject } from '@/functions/src/storage/objectStorage';
+import { putVerifiedObject } from '@/functions/src/storage/objectStorage';
 import { downloadCarrierMedia } from './downloadCarrierMedia';
 
 /** Private, because a carrier's media URL may need no credentials. */
 const PENDING_COPIES_COLLECTION = 'pending_media_copies';
+
+/** A webhook names a file's REST resource only in its URL. A file with another URL is not deleted. */
+const MEDIA_RESOURCE_PATTERN = /Messages\/[\w-]+\/Media\/[\w-]+/;
 
 interface PendingCopy {
   source_url: string;
@@ -62,11 +66,13 @@ export const copyInboundMedia = defineEffect({
       transaction.getPrivate<PendingCopy>(PENDING_COPIES_COLLECTION, ids.media_id),
     );
     if (!copy) return;
+    const resource_path = MEDIA_RESOURCE_PATTERN.exec(copy.source_url)?.[0];
     try {
       const changes = await copyFromCarrier(server.settings, copy);
       await runSystemTransaction(server, orgId, async (transaction) => {
         await updateMessageMedia(transaction, ids, changes);
         transaction.deletePrivate(PENDING_COPIES_COLLECTION, ids.media_id);
+        if (resource_path) transaction.recordEffect(deleteCarrierFile, { resource_path });
       });
     } catch (error) {
       if (!isLastAttempt) throw error;
@@ -99,7 +105,7 @@ async function copyFromCarrier(
   const content = await downloadCarrierMedia(settings.carrier, source_url);
   const declaredType = getMediaType(mime);
   const type = hasContentSignature(declaredType, content) ? declaredType : 'document';
-  await putObject(settings.storage, key, content, mime);
+  await putVerifiedObject(settings.storage, key, content, mime);
   return { type, size_bytes: content.length, copy_status: 'copied' };
 }
 

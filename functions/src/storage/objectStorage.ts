@@ -41,6 +41,20 @@ export async function putObject(
   await sendS3Request(storage, { method: 'PUT', key, headers, body });
 }
 
+/** Like `putObject`, but rejects unless reading the object back returns `body`. */
+export async function putVerifiedObject(
+  storage: StorageSettings,
+  key: string,
+  body: Uint8Array,
+  contentType: string,
+): Promise<void> {
+  await putObject(storage, key, body, contentType);
+  const storedBody = await getObject(storage, key);
+  if (!storedBody.equals(body)) {
+    throw new Error(`Object "${key}" differs from the ${body.length} bytes that were uploaded`);
+  }
+}
+
 /** Returns the object, or only the first `part.byteCount` bytes of the version with `part.etag`. */
 export async function getObject(
   storage: StorageSettings,

@@ -2,30 +2,40 @@ import { randomUUID } from 'node:crypto';
 import { encodeWav } from '@/domain/calls/wav';
 import { getPhoneContactId } from '@/domain/collections/customers';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
-import { startOutgoingCall } from '@/domain/requests/calls';
-import { DAY_MS } from '@/domain/time';
+import { startOutgoingCall, transferCall } from '@/domain/requests/calls';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { getObject } from '@/functions/src/storage/objectStorage';
 import { CALLER_NUMBER, VoiceCarrier } from '@/tests/support/calls/VoiceCarrier';
 import { setUpTestServer } from '@/tests/support/testServer';
 
+const RECORDING_SID = 'RE1';
+// One second of silence, then one of sound.
+const SAMPLES = new Float32Array(16_000).map((_sample, index) => (index < 8000 ? 0 : 0.5));
+const WAV = Buffer.from(encodeWav({ samples: SAMPLES, sampleRate: 8000 }));
+
 const backend = setUpTestServer();
 const carrier = new VoiceCarrier(backend);
 
+const getCarrierRecordings = () => backend.standIns.voice.exchange.recordingsBySid;
+
+async function reportRecording() {
+  const [, record] = await carrier.postWebhook('/voice/incoming');
+  await carrier.postWebhook(record.attributes.recordingStatusCallback, {
+    RecordingSid: RECORDING_SID,
+    RecordingUrl: backend.standIns.voice.exchange.getRecordingUrl(RECORDING_SID),
+    RecordingDuration: '2',
+  });
+  await backend.runEffects();
+}
+
+function failMessage(messageId: string) {
+  return runSystemTransaction(backend.server, backend.company.organisation.id, (transaction) =>
+    transaction.update('messages', messageId, { status: 'failed' }),
+  );
+}
+
 describe('voicemail', () => {
-  // One second of silence, then one of sound.
-  const samples = new Float32Array(16_000).map((_sample, index) => (index < 8000 ? 0 : 0.5));
-  const wav = Buffer.from(encodeWav({ samples, sampleRate: 8000 }));
-
-  async function reportRecording() {
-    const [, record] = await carrier.postWebhook('/voice/incoming');
-    await carrier.postWebhook(record.attributes.recordingStatusCallback, {
-      RecordingUrl: backend.standIns.voice.exchange.getRecordingUrl('CA1'),
-      RecordingDuration: '2',
-    });
-    await backend.runEffects();
-  }
-
   test('with nobody available, the caller hears the line’s greeting at once, as text', async () => {
     const greeting = 'Bob & Sons </Say><Dial>+19005550100</Dial>';
     await carrier.configureLine({ voicemail_greeting: greeting });
@@ -38,13 +48,13 @@ describe('voicemail', () => {
   });
 
   test('the recording is stored, with a waveform of its audio', async () => {
-    backend.standIns.voice.exchange.recordingsByLegId.set('CA1', wav);
+    getCarrierRecordings().set(RECORDING_SID, WAV);
 
     await reportRecording();
 
     const call = await carrier.getCall();
     expect(call.voicemail_waveform).toEqual([...Array(16).fill(0), ...Array(16).fill(100)]);
-    expect(wav.equals(await getObject(backend.server.settings.storage, call.voicemail.url))).toBe(
+    expect(WAV.equals(await getObject(backend.server.settings.storage, call.voicemail.url))).toBe(
       true,
     );
   });
@@ -53,11 +63,31 @@ describe('voicemail', () => {
     await reportRecording();
     expect((await carrier.getCall()).status).toBe('missed');
 
-    backend.standIns.voice.exchange.recordingsByLegId.set('CA1', wav);
+    getCarrierRecordings().set(RECORDING_SID, WAV);
     backend.advanceClock(20_000);
     await backend.runEffects();
 
     expect((await carrier.getCall()).status).toBe('voicemail');
+  });
+});
+
+describe('the carrier’s copy of a voicemail', () => {
+  beforeEach(() => {
+    getCarrierRecordings().set(RECORDING_SID, WAV);
+  });
+
+  test('is deleted once ours is stored', async () => {
+    await reportRecording();
+
+    expect(getCarrierRecordings().has(RECORDING_SID)).toBe(false);
+  });
+
+  test('fault: is kept when the storage acknowledges an upload that it did not store', async () => {
+    backend.standIns.storage.faults.push({ method: 'PUT', result: 200 });
+
+    await reportRecording();
+
+    expect(getCarrierRecordings().has(RECORDING_SID)).toBe(true);
   });
 });
 
@@ -164,9 +194,7 @@ describe('returning a missed call', () => {
       'message1',
     );
 
-    await runSystemTransaction(backend.server, luis.org_id, (transaction) =>
-      transaction.update('messages', 'message1', { status: 'failed' }),
-    );
+    await failMessage('message1');
 
     expect((await carrier.getCall()).returned_at).toBeNull();
   });
@@ -193,5 +221,91 @@ describe('returning a missed call', () => {
     await carrier.hangUp({ CallSid: 'CA2' });
 
     expect((await carrier.getCall()).returned_by).toBe(luis.id);
+  });
+});
+
+test('an answered call that the scheduled job ends does not return a later missed call', async () => {
+  const { luis } = backend.company.users;
+  await carrier.addDevices(luis);
+  await carrier.startCall();
+  await carrier.answerAs(luis);
+  backend.advanceClock(HOUR_MS);
+  await carrier.missCall({ CallSid: 'CA2' });
+
+  backend.advanceClock(4 * HOUR_MS);
+  await backend.runScheduledJobs();
+
+  expect(await backend.list('calls')).toMatchObject([
+    { status: 'answered', phase: 'ended' },
+    { status: 'missed', returned_at: null },
+  ]);
+});
+
+describe('a member’s text while the call rings', () => {
+  let luis, maya, enqueue;
+
+  beforeEach(async () => {
+    ({ luis, maya } = backend.company.users);
+    await carrier.addDevices(luis, maya);
+    enqueue = await carrier.startCall();
+    const line_id = backend.company.lines.service.id;
+    const input = { line_id, number: CALLER_NUMBER, body: 'I’m driving.' };
+    await backend.execute(luis, sendMessage, input, 'message1');
+  });
+
+  test('returns the call once it is missed', async () => {
+    await carrier.hangUp();
+
+    expect(await carrier.getCall()).toMatchObject({ status: 'missed', returned_by: luis.id });
+  });
+
+  test('leaves the call for a teammate to answer', async () => {
+    await carrier.answerAs(maya);
+
+    expect(await carrier.getCall()).toMatchObject({ status: 'answered', user_id: maya.id });
+  });
+
+  test('prevents the missed-call notification', async () => {
+    await carrier.hangUp();
+
+    expect(await backend.list('notifications')).toEqual([]);
+  });
+
+  test('prevents the automatic text', async () => {
+    await carrier.configureLine({ missed_call_text: 'Sorry we missed you.' });
+
+    await carrier.hangUp();
+
+    expect(await backend.list('messages')).toMatchObject([{ author: 'user' }]);
+  });
+
+  test('does not prevent the notification of a voicemail', async () => {
+    await carrier.finishVerb(enqueue, { QueueResult: 'leave' });
+    getCarrierRecordings().set(RECORDING_SID, WAV);
+
+    await reportRecording();
+
+    expect(await backend.list('notifications')).toMatchObject(
+      Array(4).fill({ body: 'Left a voicemail on Service', read: false }),
+    );
+  });
+
+  test('does not count if it fails before the call ends', async () => {
+    await failMessage('message1');
+
+    await carrier.hangUp();
+
+    expect(await carrier.getCall()).toMatchObject({ status: 'missed', returned_at: null });
+  });
+
+  test('does not return a later transfer that is missed', async () => {
+    await carrier.answerAs(maya);
+    const { id } = await carrier.getCall();
+    await backend.request(maya, transferCall, { call_id: id, user_id: luis.id });
+    await carrier.finishVerb(enqueue, { QueueResult: 'bridged' });
+
+    await carrier.hangUp();
+
+    expect(await carrier.getCall()).toMatchObject({ status: 'missed', returned_at: null });
   });
 });

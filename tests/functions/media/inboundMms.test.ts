@@ -1,6 +1,7 @@
 import { retryInboundMedia } from '@/domain/requests/media';
 import { HOUR_MS } from '@/domain/time';
-import { getObject } from '@/functions/src/storage/objectStorage';
+import { EFFECTS_COLLECTION } from '@/functions/src/core/effects';
+import { getObject, putObject } from '@/functions/src/storage/objectStorage';
 import { PDF_BYTES, createNoisePhoto } from '@/tests/support/media/mediaFixtures';
 import { setUpTestServer } from '@/tests/support/testServer';
 
@@ -115,4 +116,58 @@ test('fault: a member can restart a copy that failed on every attempt', async ()
   await backend.runEffects();
 
   expect(await readStoredContents()).toEqual([PDF_BYTES]);
+});
+
+test('the carrier’s copy is deleted once ours is stored', async () => {
+  await receiveMms([PDF_FILE, PDF_FILE]);
+
+  await backend.runEffects();
+
+  expect(backend.standIns.carrier.hostedFileIds.size).toBe(0);
+});
+
+test('fault: the carrier’s copy is kept when every attempt to copy it fails', async () => {
+  await receiveMms([PDF_FILE]);
+
+  await failCopyAttempts(MAX_ATTEMPT_COUNT);
+
+  expect(backend.standIns.carrier.hostedFileIds.size).toBe(1);
+});
+
+test('fault: the carrier’s copy is kept when ours reads back with other content', async () => {
+  await receiveMms([PDF_FILE]);
+  const [{ url, mime }] = (await getMessage()).media;
+  await putObject(backend.server.settings.storage, url, PDF_BYTES.subarray(0, 1), mime);
+  backend.standIns.storage.faults.push({ method: 'PUT', result: 200 });
+
+  await backend.runEffects();
+
+  expect(backend.standIns.carrier.hostedFileIds.size).toBe(1);
+});
+
+describe('after the carrier fails to delete its copy', () => {
+  beforeEach(async () => {
+    backend.standIns.carrier.isDeletionFailing = true;
+    await receiveMms([PDF_FILE]);
+    await backend.runEffects();
+    backend.standIns.carrier.isDeletionFailing = false;
+    backend.advanceClock(HOUR_MS);
+  });
+
+  test('fault: the deletion is retried', async () => {
+    expect(backend.standIns.carrier.hostedFileIds.size).toBe(1);
+
+    await backend.runEffects();
+
+    expect(backend.standIns.carrier.hostedFileIds.size).toBe(0);
+  });
+
+  test('fault: a file that no longer exists ends the retries', async () => {
+    backend.standIns.carrier.hostedFileIds.clear();
+
+    await backend.runEffects();
+
+    const effects = await backend.server.firestore.collection(EFFECTS_COLLECTION).get();
+    expect(effects.size).toBe(0);
+  });
 });
