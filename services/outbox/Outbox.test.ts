@@ -1,9 +1,11 @@
 import { setNumbersBlocked } from '@/domain/commands/customers/setNumbersBlocked';
+import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import { updatePreferences } from '@/domain/commands/profile/updatePreferences';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { DomainError } from '@/domain/errors';
 import { HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { ServerError, UnreachableError } from '@/services/api/apiClient';
+import { conversationListQuery } from '@/services/inbox/inbox.queries';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { waitUntil } from '@/tests/support/waitUntil';
 
@@ -154,6 +156,97 @@ test('discarding an entry undoes its local changes', async () => {
   await phone.outbox.discard(await enqueueText('Hello'));
 
   expect(await phone.list('conversations')).toEqual([]);
+});
+
+describe('with two texts queued to a new number', () => {
+  let firstId, secondId;
+  beforeEach(async () => {
+    firstId = await enqueueText('First');
+    secondId = await enqueueText('Second');
+  });
+
+  function listInboxRows() {
+    return phone.runQuery(conversationListQuery, { lineId: null, filter: 'all', limit: 25 });
+  }
+
+  /** The server refuses the texts with `bodies`, and then the connection is lost. */
+  function refuseTexts(...bodies: string[]) {
+    phone.backend.interceptRequest = async (_name, { input }) => {
+      if (bodies.includes(input.body)) throw new DomainError('upload_missing', 'refused');
+      throw new UnreachableError('timeout');
+    };
+    return flushOnline();
+  }
+
+  test('discarding the first keeps the Inbox row of the second', async () => {
+    await phone.outbox.discard(firstId);
+
+    expect(await listInboxRows()).toMatchObject([
+      { last_message: { body: 'Second' }, lastStatus: 'queued' },
+    ]);
+  });
+
+  test('a refusal of the first keeps the Inbox row of the second', async () => {
+    await refuseTexts('First');
+
+    expect(await listInboxRows()).toMatchObject([
+      { last_message: { body: 'Second' }, lastStatus: 'failed' },
+    ]);
+  });
+
+  test('discarding the first shows the customer that the server then creates', async () => {
+    await phone.outbox.discard(firstId);
+    const [{ id }] = await phone.list('customers');
+
+    await flushOnline();
+
+    expect(phone.backend.list('customers')).toMatchObject([{ id }]);
+  });
+
+  test('discarding the first keeps a name that the customer was given', async () => {
+    const [{ id }] = await phone.list('customers');
+    const input = { customer_id: id, name: 'Dana', expected: { name: '' } };
+    await phone.outbox.enqueue(updateCustomer, input);
+
+    await phone.outbox.discard(firstId);
+
+    expect(await listInboxRows()).toMatchObject([{ customerName: 'Dana' }]);
+  });
+
+  test('discarding both keeps the Inbox row of a third', async () => {
+    await enqueueText('Third');
+
+    await phone.outbox.discard(firstId);
+    await phone.outbox.discard(secondId);
+
+    expect(await listInboxRows()).toMatchObject([{ last_message: { body: 'Third' } }]);
+  });
+
+  test('retrying the refused first shows one customer', async () => {
+    await refuseTexts('First');
+
+    await phone.outbox.retry(firstId);
+
+    expect(await phone.list('customers')).toHaveLength(1);
+  });
+
+  test('retrying the second after both were refused shows its Inbox row', async () => {
+    await refuseTexts('First', 'Second');
+
+    await phone.outbox.retry(secondId);
+
+    expect(await listInboxRows()).toMatchObject([{ last_message: { body: 'Second' } }]);
+  });
+
+  test('discarding the first keeps the second visible after an opt-out has synced', async () => {
+    const [{ id, number }] = await phone.list('phone_contacts');
+    phone.company.seed.add('phone_contacts', { id, number, opted_out: true });
+    await phone.storeSeed();
+
+    await phone.outbox.discard(firstId);
+
+    expect(await phone.list('messages')).toMatchObject([{ body: 'Second' }]);
+  });
 });
 
 test('an unfinished upload holds back only its own conversation', async () => {

@@ -1,12 +1,11 @@
 import type { z } from 'zod';
 import type { Command } from '@/domain/commands/defineCommand';
-import type { Account } from '@/services/auth/account';
 import { OutboxSender, type OutboxSenderDependencies } from './OutboxSender';
 import { applyCommandLocally } from './applyCommandLocally';
 import { deleteEntry, getEntry, listEntryAttachments, updateEntry } from './outboxEntries';
+import { reapplyDependentEntries } from './reapplyDependentEntries';
 
 export interface OutboxDependencies extends OutboxSenderDependencies {
-  account: Account;
   createId(): string;
 }
 
@@ -37,7 +36,7 @@ export class Outbox {
 
   /** Queues a failed entry again, or confirms one that waited too long. */
   async retry(clientId: string): Promise<void> {
-    const { store, clock } = this.dependencies;
+    const { store, account, clock } = this.dependencies;
     await store.write(async (writer) => {
       const entry = await getEntry(writer, clientId);
       if (!entry) return;
@@ -49,13 +48,20 @@ export class Outbox {
         // The server deletes an upload that stays unused, so it is checked again.
         needs_upload: listEntryAttachments(entry).length > 0,
       });
+      if (entry.status === 'failed') await reapplyDependentEntries(writer, account, entry);
     });
     void this.sender.flush();
   }
 
   /** Removes an entry and its patches. It cannot recall a request that has already left the phone. */
   async discard(clientId: string): Promise<void> {
-    await this.dependencies.store.write((writer) => deleteEntry(writer, clientId));
+    const { store, account } = this.dependencies;
+    await store.write(async (writer) => {
+      const entry = await getEntry(writer, clientId);
+      if (!entry) return;
+      await deleteEntry(writer, clientId);
+      await reapplyDependentEntries(writer, account, entry);
+    });
     void this.sender.requestPass();
   }
 

@@ -3,6 +3,7 @@ import { getCommand } from '@/domain/commands/registry';
 import { COLLECTION_NAMES } from '@/domain/documents';
 import { executeCommand } from '@/domain/requests/sync';
 import type { ApiClient } from '@/services/api/apiClient';
+import type { Account } from '@/services/auth/account';
 import { BackoffTimer } from '@/services/common/BackoffTimer';
 import { SerialQueue } from '@/services/common/SerialQueue';
 import type { Clock } from '@/services/common/ServerClock';
@@ -16,11 +17,13 @@ import {
   updateEntry,
   type OutboxEntry,
 } from './outboxEntries';
+import { reapplyDependentEntries } from './reapplyDependentEntries';
 import { getChangesAfterFailure, isConfirmationDue, isConnectionError } from './retryPolicy';
 
 const MAX_RETRY_DELAY_MS = 8000;
 
 export interface OutboxSenderDependencies {
+  account: Account;
   store: LocalStore;
   api: ApiClient;
   clock: Clock;
@@ -142,13 +145,15 @@ export class OutboxSender {
     this.deferredClientIds.add(entry.client_id);
     this.scheduleRetry();
     if (isConnectionError(error) || this.isStopped) return;
+    const { store, account } = this.dependencies;
     const changes = getChangesAfterFailure(entry, error);
-    const isDropped = changes.status === 'failed' && getCommand(entry.name).isAutomatic;
-    await this.dependencies.store.write((writer) =>
-      isDropped
-        ? deleteEntry(writer, entry.client_id)
-        : updateEntry(writer, entry.client_id, changes),
-    );
+    await store.write(async (writer) => {
+      await updateEntry(writer, entry.client_id, changes);
+      if (changes.status !== 'failed') return;
+      const { isAutomatic, isSkippedOnFailure } = getCommand(entry.name);
+      if (isAutomatic) await deleteEntry(writer, entry.client_id);
+      if (isSkippedOnFailure) await reapplyDependentEntries(writer, account, entry);
+    });
   }
 
   private scheduleRetry(): void {

@@ -6,6 +6,18 @@ export function isEntryBlocked(entry: OutboxEntry, index: number, entries: Outbo
   return entries.slice(0, index).some((earlierEntry) => dependsOn(entry, earlierEntry));
 }
 
+/** Returns the entries that use a document in `paths`, directly or through each other. Omits failed ones. */
+export function listDependentEntries(entries: OutboxEntry[], paths: string[]): OutboxEntry[] {
+  const affectedPaths = [...paths];
+  const dependentEntries: OutboxEntry[] = [];
+  for (const entry of entries) {
+    if (entry.status === 'failed' || !hasCommonPath(entry.accessed_paths, affectedPaths)) continue;
+    dependentEntries.push(entry);
+    affectedPaths.push(...entry.written_paths);
+  }
+  return dependentEntries;
+}
+
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
   if (earlierEntry.status !== 'failed') {
     return (

@@ -1,9 +1,8 @@
-import type { DocumentWrite } from '@/domain/DocumentTransaction';
 import type { Attachment } from '@/domain/collections/media';
 import { getCommand } from '@/domain/commands/registry';
-import type { DocumentReference } from '@/domain/documents';
 import type { StoreReader } from '@/services/store/StoreReader';
 import type { StoreWriter } from '@/services/store/StoreWriter';
+import { deletePatches, insertPatches, listPatches, type Patch } from './entryPatches';
 
 /** A command that the server has not acknowledged. Stored as JSON, so a change needs a migration. */
 export interface OutboxEntry {
@@ -43,19 +42,13 @@ export function listEntryAttachments(entry: OutboxEntry): Attachment[] {
 export async function insertEntry(
   store: StoreWriter,
   entry: OutboxEntry,
-  writes: DocumentWrite[],
+  patches: Patch[],
 ): Promise<void> {
-  const patches = writes.map(({ collection, id, kind, fields }) => [collection, id, kind, fields]);
   await store.query('INSERT INTO outbox (client_id, data) VALUES (?, ?)', [
     entry.client_id,
     JSON.stringify(entry),
   ]);
-  await store.query(
-    `INSERT INTO patches (client_id, collection, id, kind, fields)
-     SELECT ?, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(?)`,
-    [entry.client_id, JSON.stringify(patches)],
-  );
-  store.invalidateRows(writes);
+  await insertPatches(store, entry.client_id, patches);
   store.changedTables.add('outbox');
 }
 
@@ -70,21 +63,12 @@ export async function updateEntry(
     JSON.stringify({ ...entry, ...changes }),
     clientId,
   ]);
-  store.invalidateRows(
-    await store.query<DocumentReference>('SELECT collection, id FROM patches WHERE client_id = ?', [
-      clientId,
-    ]),
-  );
+  store.invalidateRows(await listPatches(store, clientId));
   store.changedTables.add('outbox');
 }
 
 export async function deleteEntry(store: StoreWriter, clientId: string): Promise<void> {
   await store.query('DELETE FROM outbox WHERE client_id = ?', [clientId]);
-  store.invalidateRows(
-    await store.query<DocumentReference>(
-      'DELETE FROM patches WHERE client_id = ? RETURNING collection, id',
-      [clientId],
-    ),
-  );
+  await deletePatches(store, clientId);
   store.changedTables.add('outbox');
 }
