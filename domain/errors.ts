@@ -14,12 +14,23 @@ export class DomainError extends Error {
   }
 }
 
-/** Parses untrusted `input`, and refuses it with `invalid_input` if it does not match `schema`. */
+/**
+ * Parses untrusted `input`. Refuses text past its limit with `too_long`, a list past its limit with
+ * `too_many`, and any other mismatch with `invalid_input`.
+ */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
   const result = schema.safeParse(input);
-  if (!result.success) throw new DomainError('invalid_input', z.prettifyError(result.error));
-  return result.data;
+  if (result.success) return result.data;
+
+  const message = z.prettifyError(result.error);
+  if (exceedsMaxLength(result.error, 'string')) throw new DomainError('too_long', message);
+  if (exceedsMaxLength(result.error, 'array')) throw new DomainError('too_many', message);
+  throw new DomainError('invalid_input', message);
+}
+
+function exceedsMaxLength({ issues }: z.ZodError, valueType: 'string' | 'array'): boolean {
+  return issues.some((issue) => issue.code === 'too_big' && issue.origin === valueType);
 }

@@ -65,11 +65,11 @@ test("deleting the last message also removes its text from the chat's preview", 
 });
 
 test.each([
-  ['blank', ' \n'],
-  ['over 4,000 characters', 'a'.repeat(4001)],
-])('a message that is %s is refused', async (_title, body) => {
+  ['blank', ' \n', 'invalid_input'],
+  ['over 4,000 characters', 'a'.repeat(4001), 'too_long'],
+])('a message that is %s is refused', async (_title, body, expectedCode) => {
   await expect(runCommand(luis, sendTeamMessage, { chat_id, body })).rejects.toMatchObject({
-    code: 'invalid_input',
+    code: expectedCode,
   });
 });
 

@@ -10,12 +10,12 @@ function listSentBodies(phone) {
 }
 
 test.each([
-  ['a blank body', ' \n '],
-  ['1,601 characters', 'a'.repeat(1601)],
-])('a text with %s is refused', async (_title, body) => {
+  ['a blank body', ' \n ', 'invalid_input'],
+  ['1,601 characters', 'a'.repeat(1601), 'too_long'],
+])('a text with %s is refused', async (_title, body, expectedCode) => {
   const { sendText } = await createTextingPhone();
 
-  await expect(sendText(body)).rejects.toMatchObject({ code: 'invalid_input' });
+  await expect(sendText(body)).rejects.toMatchObject({ code: expectedCode });
 });
 
 test('a text to a blocked number is refused', async () => {

@@ -60,7 +60,7 @@ test("a to-do for a teammate is listed as delegated, not as the user's", async (
 
 test.each([
   ['blank text', { text: '  ' }, 'invalid_input'],
-  ['501 characters', { text: 'x'.repeat(501) }, 'invalid_input'],
+  ['501 characters', { text: 'x'.repeat(501) }, 'too_long'],
   ['a day that does not exist', { due: '2027-02-30' }, 'invalid_input'],
   ['an assignee who is not on the team', { assignee_id: 'unknown' }, 'user_inactive'],
   ['a deleted card', { card_id: 'deleted' }, 'not_found'],
