@@ -2,10 +2,12 @@ import { getSampleCardId, getSampleVisitId } from '@/dev/seed/sampleCompany';
 import { getDay } from '@/domain/time';
 import type { TestApp } from './launchApp';
 import {
+  connectBluetooth,
   connectCall,
   longPressText,
   receiveCall,
   reportLayout,
+  switchToCellular,
   typeText,
   type Step,
 } from './steps';
@@ -243,6 +245,8 @@ export const CALL_VIEWS: ScreenCase['views'] = {
   'the text-back sheet': [[receiveCall, 'Text back'], 'Write your own'],
   'a connected call': [[connectCall], 'Hang up'],
   'the keypad': [[connectCall, 'Keypad'], 'WXYZ'],
+  'the audio route sheet': [[connectCall, connectBluetooth, 'Phone'], 'Play this call through'],
+  'a reconnecting call': [[connectCall, switchToCellular], 'Reconnecting…'],
   'the transfer sheet': [[connectCall, 'Transfer'], 'Luis Ortega'],
   'an ended call': [[connectCall, 'Hang up'], 'What’s next?'],
 };

@@ -2,10 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, type TestApp } from './launchApp';
 import { linking } from '@/app/navigation/linking';
 import { STACK_SCREENS } from '@/app/navigation/screens';
+import { getConversationId } from '@/domain/collections/texting';
 import { i18n } from '@/i18n/i18n';
+import { DESTINATION, RING_ID } from '@/tests/support/calls/callFixtures';
 import { CALL_VIEWS, SIGN_IN_VIEWS, STACK_CASES, TAB_CASES } from './screenCases';
 import { listControlDefects } from './listControlDefects';
-import { pressControl, type Step } from './steps';
+import { pressControl, receiveCall, type Step } from './steps';
 
 const consoleError = jest.spyOn(console, 'error');
 const consoleWarn = jest.spyOn(console, 'warn');
@@ -57,6 +59,50 @@ describe('Call', () => {
   afterEach(() => app.close());
 
   testViews(CALL_VIEWS);
+
+  describe('Text back', () => {
+    const replyPattern = /I’m driving/;
+    const listSentReplies = () =>
+      app.backend.list('messages').filter(({ body }) => replyPattern.test(body));
+
+    beforeEach(async () => {
+      receiveCall(app);
+      await pressControl('Text back');
+    });
+
+    test('texts the caller from the line that rang', async () => {
+      await pressControl(replyPattern);
+
+      const conversation_id = getConversationId(app.lines.service.id, DESTINATION.party.number);
+      await waitFor(() => expect(listSentReplies()).toMatchObject([{ conversation_id }]));
+    });
+
+    test('declines the call', async () => {
+      await pressControl(replyPattern);
+
+      const { endCall } = app.callDevices.ui;
+      await waitFor(() => expect(endCall).toHaveBeenCalledWith(RING_ID, 'declined'));
+    });
+
+    test('sends the reply if the call ends while the sheet closes', async () => {
+      await pressControl(replyPattern);
+
+      app.callDevices.ui.emit({ type: 'ended', callId: RING_ID });
+
+      await waitFor(() => expect(listSentReplies()).toHaveLength(1));
+    });
+
+    test('“Write your own” opens the caller’s conversation', async () => {
+      await pressControl(/Write your own/);
+
+      await waitFor(() =>
+        expect(app.navigation.getCurrentRoute()).toMatchObject({
+          name: 'Conversation',
+          params: { lineId: app.lines.service.id, number: DESTINATION.party.number },
+        }),
+      );
+    });
+  });
 });
 
 describe('SignIn', () => {

@@ -45,3 +45,12 @@ export async function connectCall(app: TestApp) {
   await waitUntil(() => signalling.inviteTokens.length > 0);
   signalling.lastSession.emit({ type: 'connected' });
 }
+
+export function connectBluetooth({ callDevices }: TestApp, current = 'earpiece') {
+  const routes = { current, available: ['earpiece', 'speaker', 'bluetooth'] };
+  callDevices.ui.emit({ type: 'audioRoutesChanged', routes });
+}
+
+export function switchToCellular({ devices }: TestApp) {
+  devices.networkType.set('cellular');
+}

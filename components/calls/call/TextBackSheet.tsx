@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
+import { ListRow } from '@/components/common/lists/ListRow';
+import { RowGroup } from '@/components/common/lists/RowGroup';
+import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { showToast } from '@/components/common/overlays/toast';
 import { useServices } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
@@ -17,6 +19,7 @@ interface TextBackSheetProps {
   onClose: () => void;
 }
 
+/** Acts on the press, unlike an `ActionSheet`, because the call can end and unmount it while it closes. */
 export function TextBackSheet({ call, number, ...sheetProps }: TextBackSheetProps): ReactElement {
   const { t } = useTranslation('calls');
   const { controller } = useServices().calls;
@@ -25,6 +28,7 @@ export function TextBackSheet({ call, number, ...sheetProps }: TextBackSheetProp
 
   /** A refused text, as to a customer who opted out, leaves the call ringing. */
   async function declineWithText(body: string): Promise<void> {
+    sheetProps.onClose();
     if (!(await queueMessage({ line_id: call.line.id, number, body, is_time_sensitive: true })))
       return;
     controller.endCall(call.id);
@@ -39,24 +43,29 @@ export function TextBackSheet({ call, number, ...sheetProps }: TextBackSheetProp
     controller.endCall(call.id);
   }
 
-  const replies = REPLY_NAMES.map((name): SheetAction => {
-    const body = t(`incoming.replies.${name}`);
-    return { label: body, icon: 'chatbubble', onPress: () => void declineWithText(body) };
-  });
+  const replies = REPLY_NAMES.map((name) => t(`incoming.replies.${name}`));
   return (
-    <ActionSheet
+    <BottomSheet
       {...sheetProps}
       title={t('incoming.textBack')}
       subtitle={t('incoming.textBackHint', { line: call.line.label })}
-      actions={[
-        ...replies,
-        {
-          label: t('incoming.writeOwn'),
-          icon: 'create',
-          tone: 'neutral',
-          onPress: declineAndWrite,
-        },
-      ]}
-    />
+    >
+      <RowGroup variant="plain" className="-mt-2">
+        {replies.map((body) => (
+          <ListRow
+            key={body}
+            title={body}
+            icon="chatbubble"
+            onPress={() => void declineWithText(body)}
+          />
+        ))}
+        <ListRow
+          title={t('incoming.writeOwn')}
+          icon="create"
+          tone="neutral"
+          onPress={declineAndWrite}
+        />
+      </RowGroup>
+    </BottomSheet>
   );
 }
