@@ -2,6 +2,7 @@ import { addSampleData } from '@/dev/seed/addSampleData';
 import { addCustomer } from '@/dev/seed/company';
 import { HOUR_MS } from '@/domain/time';
 import type { Phone } from '@/e2e/support/Phone';
+import { respondWithServerError } from '@/e2e/support/backendFaults';
 import { pressButton, test } from '@/e2e/support/calls';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
@@ -101,6 +102,21 @@ test('call readiness', async ({ company, openRingingPhone }) => {
   await phone.restart('/dial?number=5125550142');
   await phone.tap('Call');
   await captureScreen(phone, 'calls-microphone-denied');
+});
+
+test('call readiness without a registration', async ({ company, openPhone }) => {
+  const phone = await openPhone(null, { permissions: ['microphone'] });
+  await phone.page.route('**/api', (route) =>
+    route.request().postDataJSON()?.data.name === 'registerDevice'
+      ? respondWithServerError(route)
+      : route.fallback(),
+  );
+  await phone.signIn(company.users.luis.email);
+  await phone.getText(/^This phone isn’t set up to ring/).waitFor();
+  await captureScreen(phone, 'calls-home-unregistered');
+  await phone.tap('Fix');
+  await phone.getButton('Turn on: Incoming calls').waitFor();
+  await captureScreen(phone, 'calls-readiness-unregistered');
 });
 
 test('call history', async ({ company, server, openPhone }) => {

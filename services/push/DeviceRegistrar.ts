@@ -26,6 +26,8 @@ type Registration = z.output<typeof registrationSchema>;
 export class DeviceRegistrar {
   /** Null until the server has accepted a registration for the current sign-in. */
   readonly deviceId = new ObservableValue<string | null>(null);
+  /** True once an attempt has left the current sign-in without a device, which no call then rings. */
+  readonly isRegistrationMissing = new ObservableValue(false);
   private readonly updates = new SerialQueue();
   private readonly retryTimer = new BackoffTimer(MAX_RETRY_DELAY_MS, () => this.requestUpdate());
   private hasFailed = false;
@@ -46,9 +48,13 @@ export class DeviceRegistrar {
       const { status } = auth.state.get();
       if (status !== 'signed_in' && status !== 'signed_out') return;
       const userId = auth.session.get()?.userId;
-      const registration = await this.loadRegistration();
-      if (registration && registration.userId !== userId) await this.unregister(registration);
-      if (userId) await this.register(userId);
+      try {
+        const registration = await this.loadRegistration();
+        if (registration && registration.userId !== userId) await this.unregister(registration);
+        if (userId) await this.register(userId);
+      } finally {
+        this.isRegistrationMissing.set(userId !== undefined && this.deviceId.get() === null);
+      }
     });
   }
 

@@ -139,6 +139,37 @@ describe('registration', () => {
     expect(listRegisteredTokens()).toEqual([]);
   });
 
+  test('is not reported missing when a later update has no connection', async () => {
+    const { push, gateway, networkType } = await startPushService();
+    networkType.set(null);
+
+    gateway.rotateToken('second-token');
+    await flushPromises();
+
+    expect(push.isRegistrationMissing.get()).toBe(false);
+  });
+
+  describe('that fails at sign-in', () => {
+    let service;
+    beforeEach(async () => {
+      service = await startPushService();
+      await service.setAuthStatus('signed_out');
+      service.networkType.set(null);
+      await service.setAuthStatus('signed_in');
+    });
+
+    test('is reported missing', () => {
+      expect(service.push.isRegistrationMissing.get()).toBe(true);
+    });
+
+    test('is no longer reported missing once a retry succeeds', async () => {
+      service.networkType.set('wifi');
+      await flushPromises();
+
+      expect(service.push.isRegistrationMissing.get()).toBe(false);
+    });
+  });
+
   test('stays while the stored sign-in is unreadable', async () => {
     const { setAuthStatus, listRegisteredTokens } = await startPushService();
 

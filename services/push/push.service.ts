@@ -10,6 +10,8 @@ import type { NotificationPermission, SystemNotification } from './pushDevices';
 export interface PushService {
   /** The id of this phone's device document; null until it is registered. */
   deviceId: Observable<string | null>;
+  /** True while every attempt to register the current sign-in has failed. */
+  isRegistrationMissing: Observable<boolean>;
   /** Registers this phone again, and rejects if that fails. */
   updateRegistration(): Promise<void>;
   /** Null until it has been read. It is read again on each return to the foreground. */
@@ -49,6 +51,7 @@ export function createPushService(services: AppServices, calls: CallService): Pu
 
   return {
     deviceId: registrar.deviceId,
+    isRegistrationMissing: registrar.isRegistrationMissing,
     updateRegistration: () => registrar.updateRegistration(),
     permission,
     async requestPermission() {

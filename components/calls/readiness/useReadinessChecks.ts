@@ -4,7 +4,14 @@ import { useServices, useWorkspace } from '@/components/session/contexts';
 import { useSyncStatus } from '@/components/session/useSyncStatus';
 
 export interface ReadinessCheck {
-  name: 'microphone' | 'notifications' | 'fullScreen' | 'callingAccount' | 'voice' | 'lines';
+  name:
+    | 'microphone'
+    | 'notifications'
+    | 'fullScreen'
+    | 'callingAccount'
+    | 'voice'
+    | 'registration'
+    | 'lines';
   icon: IconName;
   isPassed: boolean;
   /** Absent when the member cannot fix it on this phone. */
@@ -21,6 +28,10 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
     calls.isVoiceConfigured.get,
   );
   const notifications = useSyncExternalStore(push.permission.subscribe, push.permission.get);
+  const isRegistrationMissing = useSyncExternalStore(
+    push.isRegistrationMissing.subscribe,
+    push.isRegistrationMissing.get,
+  );
   const { isLoaded } = useSyncStatus();
   const areLinesKnown = isLoaded || myLines.length > 0;
   if (!permissions || !notifications || !areLinesKnown) return null;
@@ -31,6 +42,12 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
       name: 'callingAccount',
       icon: 'person-circle',
       isPassed: false,
+    },
+    isRegistrationMissing && {
+      name: 'registration',
+      icon: 'cloud-offline',
+      isPassed: false,
+      requestFix: () => push.updateRegistration(),
     },
     {
       name: 'microphone',
