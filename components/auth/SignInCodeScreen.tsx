@@ -26,7 +26,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
   useAlertAnnouncement(attempt.errorText);
 
   function submitCode(completeCode: string): void {
-    void attempt.run(() => auth.signIn(email, completeCode));
+    void attempt.runRequest(() => auth.signIn(email, completeCode));
   }
 
   function changeCode(nextCode: string): void {
@@ -37,7 +37,7 @@ export function SignInCodeScreen({ route }: AuthScreenProps<'SignInCode'>): Reac
   }
 
   async function resendCode(): Promise<void> {
-    if (!(await attempt.run(() => auth.requestCode(email)))) return;
+    if (!(await attempt.runRequest(() => auth.requestCode(email)))) return;
     setCode('');
     setResendCount(resendCount + 1);
     showToast({ tone: 'success', message: t('code.resent') });

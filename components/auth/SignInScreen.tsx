@@ -34,7 +34,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   async function requestCode(): Promise<void> {
     const { data: email } = emailSchema.safeParse(typedEmail);
     if (!email) return attempt.setErrorCode('invalid_email');
-    if (await attempt.run(() => auth.requestCode(email)))
+    if (await attempt.runRequest(() => auth.requestCode(email)))
       navigation.navigate('SignInCode', { email });
   }
 

@@ -10,14 +10,14 @@ interface AuthAttempt {
   isRetryable: boolean;
   setErrorCode(code: string | null): void;
   /** Resolves with whether `request` succeeded. Does nothing while another request is pending. */
-  run(request: () => Promise<void>): Promise<boolean>;
+  runRequest(request: () => Promise<void>): Promise<boolean>;
 }
 
 export function useAuthAttempt(): AuthAttempt {
   const [isPending, setIsPending] = useState(false);
   const [errorCode, setErrorCode] = useState<string | null>(null);
 
-  async function run(request: () => Promise<void>): Promise<boolean> {
+  async function runRequest(request: () => Promise<void>): Promise<boolean> {
     if (isPending) return false;
     setIsPending(true);
     setErrorCode(null);
@@ -38,6 +38,6 @@ export function useAuthAttempt(): AuthAttempt {
     errorText: errorCode === null ? undefined : translateErrorCode(errorCode),
     isRetryable: errorCode === 'unreachable' || errorCode === 'server_error',
     setErrorCode,
-    run,
+    runRequest,
   };
 }

@@ -70,9 +70,9 @@ export function EndedCallView({ call }: { call: EndedCall }): ReactElement {
       };
     }
     if (number && REDIAL_REASONS.includes(call.endReason)) {
-      const redial = (): void => startCall({ number, customerId, lineId: call.line.id });
+      const redialNumber = (): void => startCall({ number, customerId, lineId: call.line.id });
       const label = t(call.direction === 'in' ? 'actions.callBack' : 'actions.callAgain');
-      return { label, icon: 'call', onPress: () => void saveAndClose(redial) };
+      return { label, icon: 'call', onPress: () => void saveAndClose(redialNumber) };
     }
     return { label: t('common:actions.done'), onPress: () => void saveAndClose() };
   }
