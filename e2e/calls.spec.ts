@@ -10,11 +10,23 @@ import {
   measureReceivedTone,
   pressButton,
   replaceMicrophone,
-  test,
+  test as baseTest,
 } from './support/calls';
 import { listDocuments } from './support/documents';
 
 const DANA = { name: 'Dana Whitfield', phone: '+15125550142' };
+
+const test = baseTest.extend({
+  /** Maya's phone and the customer's, with audio in both directions. */
+  answeredCall: async ({ company, openRingingPhone, openCustomerPhone }, provide) => {
+    const maya = await openRingingPhone(company.users.maya);
+    const customer = await openCustomerPhone(DANA.phone);
+    await pressButton(customer, 'Call');
+    await maya.tap('Answer');
+    await expectTwoWayAudio(maya, customer);
+    await provide({ maya, customer });
+  },
+});
 
 test('acceptance 5: a push rings a locked phone natively, and answering connects audio', async ({
   company,
@@ -107,13 +119,7 @@ test('an outgoing call shows the business number and carries audio and digits', 
     .toMatchObject([{ direction: 'out', status: 'answered', phase: 'ended' }]);
 });
 
-test('a held call is silent', async ({ company, openRingingPhone, openCustomerPhone }) => {
-  const maya = await openRingingPhone(company.users.maya);
-  const customer = await openCustomerPhone(DANA.phone);
-  await pressButton(customer, 'Call');
-  await maya.tap('Answer');
-  await expectTwoWayAudio(maya, customer);
-
+test('a held call is silent', async ({ answeredCall: { maya, customer } }) => {
   await maya.page.getByRole('switch', { name: 'Hold' }).click();
 
   await expect.poll(() => measureReceivedTone(customer)).toBe(0);
@@ -122,14 +128,9 @@ test('a held call is silent', async ({ company, openRingingPhone, openCustomerPh
 test('a transfer connects a held call to the teammate', async ({
   company,
   openRingingPhone,
-  openCustomerPhone,
+  answeredCall: { maya, customer },
 }) => {
-  const maya = await openRingingPhone(company.users.maya);
   const luis = await openRingingPhone(company.users.luis);
-  const customer = await openCustomerPhone(DANA.phone);
-  await pressButton(customer, 'Call');
-  await maya.tap('Answer');
-  await expectTwoWayAudio(maya, customer);
 
   await maya.page.getByRole('switch', { name: 'Hold' }).click();
   await expect.poll(() => measureReceivedTone(customer)).toBe(0);

@@ -2,7 +2,7 @@ import { addCustomer } from '@/dev/seed/company';
 import { addConversation, enableAssistant } from '@/dev/seed/conversations';
 import { DAY_MS } from '@/domain/time';
 import { CustomerPhone } from './support/CustomerPhone';
-import { expect, test } from './support/fixtures';
+import { expect, test as baseTest } from './support/fixtures';
 import { getBubble, getComposer, openConversation, sendText } from './support/texting';
 
 const REPLY = 'We can come at ten.';
@@ -14,6 +14,16 @@ function addDana(company, texts = [{ body: 'Can you come today?' }]) {
   addConversation(company.seed, { line: dana.line, customer, texts });
   return dana;
 }
+
+const test = baseTest.extend({
+  /** Dana's phone, and Luis's phone with her conversation open. */
+  conversation: async ({ company, openPhone }, provide) => {
+    const dana = addDana(company);
+    const phone = await openPhone(company.users.luis);
+    await openConversation(phone, 'Dana');
+    await provide({ dana, phone });
+  },
+});
 
 test("acceptance 2: a member's Inbox lists only their own line's conversations", async ({
   company,
@@ -36,12 +46,8 @@ for (const [titleSuffix, isRestarted] of [
   [', after a restart while offline', true],
 ]) {
   test(`acceptance 3: a text written offline reaches the customer once${titleSuffix}`, async ({
-    company,
-    openPhone,
+    conversation: { dana, phone },
   }) => {
-    const dana = addDana(company);
-    const phone = await openPhone(company.users.luis);
-    await openConversation(phone, 'Dana');
     await phone.setOffline(true);
 
     await sendText(phone, REPLY);
@@ -80,12 +86,8 @@ test("acceptance 4: a member's reply removes the AI handling chip", async ({
 });
 
 test('an undelivered text shows its cause, and Retry delivers it', async ({
-  company,
-  openPhone,
+  conversation: { dana, phone },
 }) => {
-  const dana = addDana(company);
-  const phone = await openPhone(company.users.luis);
-  await openConversation(phone, 'Dana');
   await dana.failNextSend('undelivered');
   await sendText(phone, REPLY);
   await expect(getBubble(phone, REPLY)).toContainText('phone is off or has no signal');
@@ -96,12 +98,8 @@ test('an undelivered text shows its cause, and Retry delivers it', async ({
 });
 
 test('a text refused after an opt-out can be edited once the customer opts in again', async ({
-  company,
-  openPhone,
+  conversation: { dana, phone },
 }) => {
-  const dana = addDana(company);
-  const phone = await openPhone(company.users.luis);
-  await openConversation(phone, 'Dana');
   await phone.setOffline(true);
   await sendText(phone, REPLY);
   await dana.sendText('STOP');

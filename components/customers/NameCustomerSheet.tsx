@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Button } from '@/components/common/Button';
-import { FormTextField } from '@/components/common/forms/FormTextField';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
@@ -12,7 +11,7 @@ import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import type { Customer } from '@/domain/documents';
 import { NAME_MAX_LENGTH } from '@/domain/fields';
 import { createRequiredTextField } from '@/domain/formFields';
-import { translateErrorCode } from '@/i18n/lookups';
+import { CustomerNameField } from './CustomerNameField';
 
 const formSchema = z.object({ name: createRequiredTextField(NAME_MAX_LENGTH) });
 
@@ -48,16 +47,12 @@ export function NameCustomerSheet({
       subtitle={formatPhone(customer.phone ?? '')}
       footer={<Button label={t('common:actions.save')} onPress={submitForm} />}
     >
-      <FormTextField
+      <CustomerNameField
         control={control}
         name="name"
-        label={t('naming.label')}
-        icon="person-outline"
         autoFocus
-        autoCapitalize="words"
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
-        formatError={translateErrorCode}
       />
     </BottomSheet>
   );

@@ -13,6 +13,7 @@ import type { Customer } from '@/domain/documents';
 import { normalizePhoneNumber } from '@/domain/phone';
 import { translateErrorCode } from '@/i18n/lookups';
 import { customerByNumberQuery } from '@/services/customers/customers.queries';
+import { CustomerNameField } from './CustomerNameField';
 import { useCreateCustomer } from './useCreateCustomer';
 
 interface NewCustomerSheetProps {
@@ -60,15 +61,7 @@ export function NewCustomerSheet({
         />
       }
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('form.name')}
-        icon="person-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
-        formatError={translateErrorCode}
-      />
+      <CustomerNameField control={control} name="name" />
       <FormTextField
         control={control}
         name="phone"

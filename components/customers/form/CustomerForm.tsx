@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/forms/FormTextField';
 import { FormScreen } from '@/components/common/layout/FormScreen';
+import { CustomerNameField } from '@/components/customers/CustomerNameField';
 import { translateErrorCode } from '@/i18n/lookups';
 import { AliasFields } from './AliasFields';
 import { PhoneFields } from './PhoneFields';
@@ -19,15 +20,10 @@ export function CustomerForm(options: CustomerFormOptions): ReactElement {
       footerHint={hasErrors ? t('form.fixErrors') : undefined}
       footer={<Button label={t('form.save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <FormTextField
+      <CustomerNameField
         control={control}
         name="name"
-        label={t('form.name')}
-        icon="person-outline"
-        autoCapitalize="words"
-        autoCorrect={false}
         autoFocus={options.initialDetails.name === ''}
-        formatError={translateErrorCode}
       />
       <PhoneFields control={control} />
       <FormTextField

@@ -72,6 +72,7 @@ export function TextSettingSheet<Value>({
     >
       <FormTextField
         {...field}
+        {...(!field.multiline && { returnKeyType: 'done', onSubmitEditing: () => submitForm() })}
         autoFocus
         control={control}
         name="text"
