@@ -45,9 +45,10 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
-  /** Matches visible text only, as screens below the current one stay mounted. */
+  /** Leaves out the screens below the current one, which stay mounted under `aria-hidden`. */
   getText(text: string | RegExp) {
-    return this.page.getByText(text).filter({ visible: true });
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(text).and(exposedElements).filter({ visible: true });
   }
 
   getTab(name: string) {
