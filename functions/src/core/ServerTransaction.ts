@@ -1,13 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import {
-  DocumentTransaction,
-  type DocumentReader,
-  type EqualityFilters,
-} from '@/domain/DocumentTransaction';
-import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { getDocumentPath, type CollectionName, type FieldsOf, type User } from '@/domain/documents';
+import { DocumentTransaction } from '@/domain/DocumentTransaction';
+import type { CollectionName, FieldsOf, User } from '@/domain/documents';
+import { FirestoreReader, buildQuery } from './FirestoreReader';
 import { EFFECTS_COLLECTION, type Effect, type EffectRecord } from './effects';
 import type { Server } from './server';
 
@@ -18,6 +14,7 @@ import type { Server } from './server';
  */
 export class ServerTransaction extends DocumentTransaction {
   private readonly privateWritesByPath = new Map<string, object | null>();
+  private readonly firestoreReader: FirestoreReader;
   private hookedWriteCount = 0;
 
   constructor(
@@ -26,7 +23,9 @@ export class ServerTransaction extends DocumentTransaction {
     orgId: string,
     private readonly actor: User | null,
   ) {
-    super(createFirestoreReader(server.firestore, transaction, orgId), orgId, server.getNowMs());
+    const reader = new FirestoreReader(server.firestore, transaction, orgId);
+    super(reader, orgId, server.getNowMs());
+    this.firestoreReader = reader;
   }
 
   /** For values that are unique across organisations. A concurrent matching write conflicts with it. */
@@ -42,7 +41,7 @@ export class ServerTransaction extends DocumentTransaction {
     const path = `${collection}/${id}`;
     const data = this.privateWritesByPath.has(path)
       ? this.privateWritesByPath.get(path)
-      : (await this.transaction.get(this.server.firestore.doc(path))).data();
+      : await this.firestoreReader.readPath(path);
     return (data ?? null) as Data | null;
   }
 
@@ -94,32 +93,4 @@ export class ServerTransaction extends DocumentTransaction {
       else this.transaction.delete(this.server.firestore.doc(path));
     }
   }
-}
-
-function buildQuery(
-  firestore: Firestore,
-  collection: CollectionName,
-  filters: EqualityFilters,
-): Query {
-  let query: Query = firestore.collection(collection);
-  for (const [field, value] of Object.entries(filters)) query = query.where(field, '==', value);
-  return query;
-}
-
-function createFirestoreReader(
-  firestore: Firestore,
-  transaction: Transaction,
-  orgId: string,
-): DocumentReader {
-  return {
-    async readDocument(reference) {
-      const snapshot = await transaction.get(firestore.doc(getDocumentPath(reference)));
-      return (snapshot.data() ?? null) as StoredDocument | null;
-    },
-    async readMatching(collection, filters) {
-      const query = buildQuery(firestore, collection, filters).where('org_id', '==', orgId);
-      const { docs } = await transaction.get(query);
-      return docs.map((snapshot) => snapshot.data() as StoredDocument);
-    },
-  };
 }

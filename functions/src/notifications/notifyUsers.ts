@@ -24,8 +24,12 @@ export async function notifyUsers(
   const notificationIds: string[] = [];
   await Promise.all(
     [...new Set(userIds)].map(async (userId) => {
-      if (!(await canNotifyUser(transaction, userId, content))) return;
-      notificationIds.push(await saveNotification(transaction, userId, content));
+      const [canNotify] = await Promise.all([
+        canNotifyUser(transaction, userId, content),
+        // Prefetched, which saves `saveNotification` a round trip.
+        transaction.get('notifications', getNotificationId(userId, content.key)),
+      ]);
+      if (canNotify) notificationIds.push(await saveNotification(transaction, userId, content));
     }),
   );
   if (notificationIds.length === 0) return;

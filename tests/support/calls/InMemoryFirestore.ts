@@ -21,9 +21,14 @@ export class InMemoryFirestore {
     };
   }
 
+  getAll(...references) {
+    return Promise.all(references.map((reference) => reference.get()));
+  }
+
   runTransaction(work) {
     return work({
-      get: (target) => target.get(),
+      get: (query) => query.get(),
+      getAll: (...references) => this.getAll(...references),
       set: ({ path }, data) => this.dataByPath.set(path, data),
     });
   }
