@@ -9,7 +9,7 @@ export interface CustomerLine {
 }
 
 /**
- * Returns the line and number of the customer's latest conversation, or else the organisation's
+ * Returns the line and number of the customer's latest text or call, or else the organisation's
  * first line and the customer's first number. Returns null if there is no line or textable number.
  */
 export async function findCustomerLine(
@@ -17,10 +17,15 @@ export async function findCustomerLine(
   customer: Customer,
 ): Promise<CustomerLine | null> {
   const numbers = [customer.phone ?? '', ...customer.additional_phones].filter(isTextableNumber);
-  const conversations = await transaction.find('conversations', { customer_id: customer.id });
-  const [latest] = conversations
-    .filter((conversation) => numbers.includes(conversation.number))
-    .sort((left, right) => right.last_message_at - left.last_message_at);
+  const filters = { customer_id: customer.id };
+  const conversations = await transaction.find('conversations', filters);
+  const calls = await transaction.find('calls', filters);
+  const [latest] = [
+    ...conversations.map((conversation) => ({ ...conversation, at: conversation.last_message_at })),
+    ...calls.map((call) => ({ ...call, at: call.started_at })),
+  ]
+    .filter(({ number }) => number !== null && numbers.includes(number))
+    .sort((left, right) => right.at - left.at);
   const lines = (await transaction.find('phone_lines', {})).sort(
     (left, right) => left.created_at - right.created_at || left.label.localeCompare(right.label),
   );

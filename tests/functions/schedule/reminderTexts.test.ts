@@ -89,6 +89,21 @@ describe('with reminders on', () => {
     expect(await runJobsAt('10:00')).toMatchObject([{ line_id: lineId }]);
   });
 
+  test('a customer who has only called is reminded from the line that they called', async () => {
+    const lineId = company.lines.service.id;
+    company.seed.add('calls', {
+      line_id: lineId,
+      customer_id: customer.id,
+      number: customer.phone,
+      direction: 'in',
+      status: 'answered',
+      started_at: parseTime('07:00', DAY_BEFORE),
+    });
+    await backend.writeSeed();
+
+    expect(await runJobsAt('10:00')).toMatchObject([{ line_id: lineId }]);
+  });
+
   test('a new time gets a reminder of its own', async () => {
     await runJobsAt('10:00');
     await moveVisit('09:00', '14:00');
