@@ -9,7 +9,7 @@ export type ConversationFilter = 'all' | 'unread' | 'needsReply' | 'blocked';
 export interface ConversationListItem extends Conversation {
   /** Empty for an unnamed customer. */
   customerName: string;
-  /** `failed` while a text needs the user's decision; null if the last message is dismissed or not stored. */
+  /** `failed` while a text needs the user's decision; null if the last message is the customer's, dismissed or not stored. */
   lastStatus: Message['status'] | null;
 }
 
@@ -46,6 +46,7 @@ export const conversationListQuery = defineQuery({
     { lineId, filter, limit }: ConversationListArgument,
   ): Promise<ConversationListItem[]> {
     const [clauses, parameters] = buildFilter(filter, lineId);
+    // SQLite compiles a statement again on each run if its LIMIT is a bare parameter.
     const rows = await store.query<{
       data: string;
       name: string | null;
@@ -53,9 +54,11 @@ export const conversationListQuery = defineQuery({
     }>(
       `SELECT data,
          (SELECT data ->> 'name' FROM customers WHERE id = conversations.data ->> 'customer_id') AS name,
-         (SELECT data ->> 'status' FROM messages WHERE id = conversations.data ->> '$.last_message.id'
+         (SELECT data ->> 'status' FROM messages
+          WHERE conversations.data ->> '$.last_message.author' != 'customer'
+            AND id = conversations.data ->> '$.last_message.id'
             AND data ->> 'is_dismissed' IS NOT 1) AS status
-       FROM conversations ${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT ?`,
+       FROM conversations ${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT (? + 0)`,
       [...parameters, limit],
     );
     const unsentTexts = (await listOutboxTexts(store)).filter(({ status }) => status !== 'pending');

@@ -69,3 +69,36 @@ test('a read does not wait for queued background writes', async () => {
 
   expect(operations.at(-1)).toBe('write');
 });
+
+test('batched writes that arrive together commit once', async () => {
+  const store = await storeVersions();
+  const onChange = jest.fn();
+  store.changes.subscribe(onChange);
+
+  await Promise.all([
+    store.writeInBatch((writer) => writer.setLocalValue('key', 'value')),
+    store.writeInBatch((writer) => writer.storeServerDocuments('customers', [customer])),
+  ]);
+
+  expect(onChange.mock.calls).toEqual([[['local_values', 'customers']]]);
+});
+
+test('every write of a failed batch is rejected', async () => {
+  const store = await storeVersions();
+
+  const results = await Promise.allSettled([
+    store.writeInBatch((writer) => writer.setLocalValue('key', 'value')),
+    store.writeInBatch(() => Promise.reject(new Error('interrupted'))),
+  ]);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+});
+
+test('a batched write after a failed batch is stored', async () => {
+  const store = await storeVersions();
+  await store.writeInBatch(() => Promise.reject(new Error('interrupted'))).catch(() => {});
+
+  await store.writeInBatch((writer) => writer.storeServerDocuments('customers', [customer]));
+
+  expect(await listCustomers(store)).toEqual([customer]);
+});

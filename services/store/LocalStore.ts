@@ -5,12 +5,20 @@ import { StoreWriter, type TableName } from './StoreWriter';
 import { migrateDatabase } from './migrations';
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
 
+type BatchedWork = (writer: StoreWriter) => Promise<void>;
+
+interface WriteBatch {
+  works: BatchedWork[];
+  commit: Promise<void>;
+}
+
 /** One user's SQLite database. Access is serialized, so a read never sees an open transaction. */
 export class LocalStore {
   /** Emits the tables that a committed transaction changed. */
   readonly changes = new Emitter<TableName[]>();
   private readonly queue = new SerialQueue();
   private readonly backgroundQueue = new SerialQueue();
+  private openBatch: WriteBatch | null = null;
 
   private constructor(private readonly database: SqlDatabase) {}
 
@@ -47,7 +55,30 @@ export class LocalStore {
     return this.backgroundQueue.run(() => this.write(work));
   }
 
+  /**
+   * Like `write`, but shares its transaction with the calls that arrive before the commit, which
+   * saves a disk flush and a round of queries for each. If one `work` throws, all of them fail.
+   */
+  writeInBatch(work: BatchedWork): Promise<void> {
+    this.openBatch ??= this.startBatch();
+    this.openBatch.works.push(work);
+    return this.openBatch.commit;
+  }
+
   close(): Promise<void> {
     return this.queue.run(() => this.database.close());
+  }
+
+  private startBatch(): WriteBatch {
+    const works: BatchedWork[] = [];
+    const closeBatch = (): void => {
+      if (this.openBatch?.works === works) this.openBatch = null;
+    };
+    const commit = this.write(async (writer) => {
+      // The loop also reaches the works that are added while it runs.
+      for (const work of works) await work(writer);
+      closeBatch();
+    }).finally(closeBatch);
+    return { works, commit };
   }
 }

@@ -6,6 +6,7 @@ import { logError } from '@/services/common/logError';
 import type { StoreReader } from './StoreReader';
 
 interface Patch extends Pick<DocumentWrite, 'id' | 'kind'> {
+  sequence: number;
   fields: string;
 }
 
@@ -17,15 +18,16 @@ export async function rebuildVisibleRows(
 ): Promise<void> {
   // The server document acts as a `create` patch that precedes all others.
   const patches = await store.query<Patch>(
-    `SELECT 0 AS sequence, id, 'create' AS kind, data AS fields FROM server_documents
-     WHERE collection = ?1 AND id IN (SELECT value FROM json_each(?2)) AND NOT data ->> 'deleted'
+    `SELECT 0 AS sequence, value AS id, 'create' AS kind, data AS fields
+     FROM json_each(?2) CROSS JOIN server_documents
+     WHERE collection = ?1 AND server_documents.id = value
      UNION ALL
-     SELECT patches.sequence, id, kind, fields FROM patches JOIN outbox USING (client_id)
-     WHERE collection = ?1 AND id IN (SELECT value FROM json_each(?2))
-       AND outbox.data ->> 'status' != 'failed'
-     ORDER BY 1`,
+     SELECT patches.sequence, value, kind, fields
+     FROM json_each(?2) CROSS JOIN patches CROSS JOIN outbox USING (client_id)
+     WHERE collection = ?1 AND patches.id = value AND outbox.data ->> 'status' != 'failed'`,
     [collection, JSON.stringify(ids)],
   );
+  patches.sort((left, right) => left.sequence - right.sequence);
   const documents = applyPatches(patches).flatMap((stored) => parseOrSkip(collection, stored));
   if (documents.length < ids.length) {
     await store.query(`DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`, [
@@ -48,8 +50,9 @@ function applyPatches(patches: Patch[]): StoredDocument[] {
   const documentsById = new Map<string, StoredDocument>();
   for (const { id, kind, fields } of patches) {
     const current = documentsById.get(id);
-    if (kind === 'create' && !current) documentsById.set(id, JSON.parse(fields));
-    if (kind === 'update' && current) documentsById.set(id, { ...current, ...JSON.parse(fields) });
+    const values = JSON.parse(fields);
+    if (kind === 'create' && !current && !values.deleted) documentsById.set(id, values);
+    if (kind === 'update' && current) documentsById.set(id, { ...current, ...values });
     if (kind === 'delete') documentsById.delete(id);
   }
   return [...documentsById.values()];

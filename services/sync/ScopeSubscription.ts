@@ -10,6 +10,7 @@ import { getCursor, setCursor, type SyncCursor } from './syncCursors';
 
 const SYNC_WINDOW_MS = 30 * DAY_MS;
 const PAGE_SIZE = 500;
+const MAX_BATCHED_DOCUMENT_COUNT = 20;
 /** `updated_at` is set before the commit, so a document can appear behind the cursor. */
 const CURSOR_OVERLAP_MS = MINUTE_MS;
 
@@ -100,7 +101,7 @@ export class ScopeSubscription {
         updated_at: hasMore ? after.instantMs : serverTimeMs,
         is_loaded: !hasMore,
       };
-      await this.writeWhileActive(async (writer) => {
+      await this.writeWhileActive(documents.length, async (writer) => {
         await writer.storeServerDocuments(scope.collection, documents);
         await setCursor(writer, scope, cursor);
       });
@@ -114,7 +115,7 @@ export class ScopeSubscription {
     // After a failed write, later snapshots are dropped: they would move the cursor past the gap.
     const processSnapshot = async (documents: StoredDocument[]): Promise<void> => {
       try {
-        await this.writeWhileActive((writer) => storeSnapshot(writer, documents));
+        await this.writeWhileActive(documents.length, (writer) => storeSnapshot(writer, documents));
       } catch (error) {
         return this.fail(error);
       }
@@ -129,13 +130,18 @@ export class ScopeSubscription {
   }
 
   /** Checks inside the transaction, so a queued write cannot restore the rows of a purged scope. */
-  private writeWhileActive(work: (writer: StoreWriter) => Promise<void>): Promise<void> {
+  private writeWhileActive(
+    documentCount: number,
+    work: (writer: StoreWriter) => Promise<void>,
+  ): Promise<void> {
     const { store } = this.options;
     const runIfActive = async (writer: StoreWriter): Promise<void> => {
       if (this.isActive()) await work(writer);
     };
     // Every scope connects at once, and screens must not wait behind all of their pages.
-    return this.state === 'live' ? store.write(runIfActive) : store.writeInBackground(runIfActive);
+    if (documentCount > MAX_BATCHED_DOCUMENT_COUNT) return store.writeInBackground(runIfActive);
+    // One server transaction reaches several listeners at once.
+    return store.writeInBatch(runIfActive);
   }
 
   private fail(error: unknown): void {

@@ -11,8 +11,8 @@ export class TestDatabaseFiles implements DatabaseFiles {
   async open(fileName: string): Promise<SqlDatabase> {
     const database = this.databasesByName.get(fileName) ?? new (await sqlJs).Database();
     this.databasesByName.set(fileName, database);
-    // By default, sql.js writes a rollback journal to its emulated file system on every commit.
-    database.run('PRAGMA journal_mode = MEMORY');
+    // By default, sql.js checks and journals the file in its emulated file system on every transaction.
+    database.run('PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE');
     return createConnection(database);
   }
 
@@ -63,8 +63,9 @@ function createConnection(database: Database): SqlDatabase {
         const rows: Row[] = [];
         const columnNames = statement.getColumnNames();
         while (statement.step()) {
-          const entries = statement.get().map((value, index) => [columnNames[index], value]);
-          rows.push(Object.fromEntries(entries) as Row);
+          const row = {} as Row;
+          statement.get().forEach((value, index) => (row[columnNames[index]] = value));
+          rows.push(row);
         }
         return rows;
       } finally {
