@@ -6,6 +6,7 @@ export const DURATIONS_MS = {
   selection: 180,
   save: 200,
   longPress: 300,
+  skeletonDelay: 150,
   skeleton: 1200,
 } as const;
 

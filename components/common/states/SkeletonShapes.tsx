@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import ContentLoader from 'react-content-loader/native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '@/components/common/theme/useColors';
 import { useIsDark } from '@/components/common/theme/useIsDark';
@@ -19,6 +20,15 @@ export function SkeletonShapes({
   const colors = useColors();
   const isDark = useIsDark();
   const isMotionReduced = useReducedMotion();
+  const [isDrawn, setIsDrawn] = useState(false);
+
+  // Most queries finish within the delay. Shapes would only flash, and postpone the content.
+  useEffect(() => {
+    const timer = setTimeout(() => setIsDrawn(true), DURATIONS_MS.skeletonDelay);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!isDrawn) return <View style={{ width, height }} />;
   return (
     <ContentLoader
       width={width}
