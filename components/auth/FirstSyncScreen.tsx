@@ -8,14 +8,14 @@ import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useAppSelector } from '@/components/session/state/reduxStore';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsStale, useRefresh } from '@/components/session/useSyncStatus';
 import { translateErrorCode } from '@/i18n/lookups';
 import { useSignOut } from './useSignOut';
 
 /** Shown after the first sign-in on a phone, until the organisation has been stored. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   const errorCode = useAppSelector((state) => state.connectivity.sync.errorCode ?? 'unreachable');
   const isOffline = errorCode === 'unreachable';
   const refresh = useRefresh();

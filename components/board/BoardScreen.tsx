@@ -6,7 +6,7 @@ import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import type { TabScreenProps } from '@/components/navigation/routes';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import {
   CARD_PAGE_SIZE,
   boardContentQuery,
@@ -22,7 +22,7 @@ export function BoardScreen({
   route: { params },
 }: TabScreenProps<'Board'>): ReactElement {
   const { t } = useTranslation('board');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const [limitByStageId, setLimitByStageId] = useState<Record<string, number>>({});
   // New route parameters clear the filter, so the board matches the count on the link that opened it.
   const [selection, setSelection] = useState({ params, filter: {} });

@@ -9,7 +9,7 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { MoreResultsNote } from '@/components/search/MoreResultsNote';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { joinDetails } from '@/i18n/joinDetails';
 import { CARD_PAGE_SIZE, cardSearchQuery } from '@/services/board/board.queries';
 import type { CardRow } from '@/services/board/cardRows';
@@ -30,7 +30,7 @@ export function CardSearchResults({
 }: CardSearchResultsProps): ReactElement {
   const { t } = useTranslation('board');
   const { formatCustomerName } = useFormatters();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const {
     data: cards,
     isError,

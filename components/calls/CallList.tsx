@@ -8,7 +8,7 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { OlderRowsBanner } from '@/components/common/states/OlderRowsBanner';
 import { useDaySections } from '@/components/session/useDaySections';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsOnline, useRefresh } from '@/components/session/useSyncStatus';
 import { isUnreturnedCall } from '@/domain/calls/missedCalls';
 import {
   unreturnedCallCountQuery,
@@ -32,7 +32,8 @@ export function CallList({ lineId, initialFilter = 'all' }: CallListProps): Reac
 
 function FilteredCallList({ lineId, initialFilter }: Required<CallListProps>): ReactElement {
   const { t } = useTranslation('calls');
-  const { isLoaded, isOnline } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isOnline = useIsOnline();
   const refresh = useRefresh();
   const [filter, setFilter] = useState(initialFilter);
   const [expansionById, setExpansionById] = useState<Record<string, boolean>>({});

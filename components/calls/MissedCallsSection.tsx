@@ -8,7 +8,7 @@ import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { getCallerName } from '@/domain/calls/callerId';
 import { joinDetails } from '@/i18n/joinDetails';
 import {
@@ -25,7 +25,7 @@ const MAX_ROW_COUNT = 3;
 export function MissedCallsSection(): ReactElement | null {
   const { t } = useTranslation('calls');
   const navigation = useNavigation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { data: entries = [] } = useLocalQuery(unreturnedCallsQuery, MAX_ROW_COUNT);
   const { data: count = 0 } = useLocalQuery(unreturnedCallCountQuery, { lineId: null });
   if (entries.length === 0) return null;

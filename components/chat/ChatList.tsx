@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { chatListQuery, type ChatListItem } from '@/services/chat/chat.queries';
 import { ChatRow } from './ChatRow';
 
@@ -21,7 +21,7 @@ export function ChatList(): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
   const refresh = useRefresh();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { data: chats, isError, refetch } = useLocalQuery(chatListQuery);
   const sections = useMemo(() => [{ key: 'chats', items: chats ?? [] }], [chats]);
   const newChatAction: ButtonAction = {

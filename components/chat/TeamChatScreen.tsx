@@ -5,7 +5,7 @@ import { Screen } from '@/components/common/layout/Screen';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { usePagedQuery } from '@/components/session/usePagedQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { chatThreadQuery } from '@/services/chat/thread.queries';
 import { ChatHeader } from './ChatHeader';
 import { ChatThreadView } from './ChatThreadView';
@@ -15,7 +15,7 @@ import { TeamChatSkeleton } from './TeamChatSkeleton';
 export function TeamChatScreen({ route }: ScreenProps<'TeamChat'>): ReactElement {
   const { t } = useTranslation('chat');
   const { chatId } = route.params;
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const {
     data: thread,
     isError,

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import type { LocalQueryState } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import type { Customer } from '@/domain/documents';
 
 interface CustomerUnavailableProps {
@@ -18,7 +18,7 @@ interface CustomerUnavailableProps {
 /** The whole screen while a customer is loading, cannot be read, or does not exist. */
 export function CustomerUnavailable({ query, header }: CustomerUnavailableProps): ReactElement {
   const { t } = useTranslation('customers');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
 
   function renderState(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/components/navigation/routes';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { parseNameOrPhone } from '@/domain/customers/customerForm';
 import type { Customer } from '@/domain/documents';
 import { customerCountQuery, customerSearchQuery } from '@/services/customers/customers.queries';
@@ -28,7 +28,7 @@ const getCustomerKey = (customer: Customer): string => customer.id;
 export function CustomersScreen({ navigation }: ScreenProps<'Customers'>): ReactElement {
   const { t } = useTranslation('customers');
   const { user } = useWorkspace();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const [search, setSearch] = useState({ text: '', limit: PAGE_SIZE });
   const { data: customers, isError, refetch } = useLocalQuery(customerSearchQuery, search);

@@ -6,7 +6,7 @@ import { ActionSheet } from '@/components/common/overlays/ActionSheet';
 import type { ScheduleTabParams } from '@/components/schedule/routes';
 import { NextFreeTime } from '@/components/schedule/booking/NextFreeTime';
 import { useWorkspace } from '@/components/session/contexts';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 
 const ACTIONS = [
   { route: 'NewText', icon: 'chatbubble', tone: 'accent', needsLine: true },
@@ -23,7 +23,7 @@ export function CreateButton(): ReactElement {
   const navigation = useNavigation();
   const container = use(NavigationContainerRefContext);
   const { myLines } = useWorkspace();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [firstLine, secondLine] = myLines.map((line) => line.label);
 

@@ -10,7 +10,7 @@ import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow'
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
 import { useNow } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsStale } from '@/components/session/useSyncStatus';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { getFirstName } from '@/domain/names';
 import { formatInstant, getMinuteOfDay } from '@/domain/time';
@@ -27,7 +27,7 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { user, organisation } = useWorkspace();
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   const isNarrow = useIsNarrowWindow();
   const nowMs = useNow();
   const dayPeriod = getDayPeriod(getMinuteOfDay(nowMs, organisation.timezone) / 60);

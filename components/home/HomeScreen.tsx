@@ -13,7 +13,7 @@ import { NextVisitCard } from '@/components/schedule/NextVisitCard';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useNow } from '@/components/session/useNow';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsOnline, useRefresh } from '@/components/session/useSyncStatus';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { homeSummaryQuery } from '@/services/home/home.queries';
 import { HomeHeader, NEXT_VISIT_OVERLAP } from './HomeHeader';
@@ -23,7 +23,8 @@ import { HomeTiles } from './HomeTiles';
 export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement {
   const { t } = useTranslation('home');
   const { timezone } = useWorkspace().organisation;
-  const { isLoaded, isOnline } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isOnline = useIsOnline();
   const refresh = useRefresh();
   const {
     data: summary,

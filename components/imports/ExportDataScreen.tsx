@@ -8,14 +8,15 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsStale } from '@/components/session/useSyncStatus';
 import { exportCountsQuery } from '@/services/imports/export.queries';
 import { AdminOnlyLayout } from './AdminOnlyLayout';
 import { ExportRow } from './ExportRow';
 
 export function ExportDataScreen(): ReactElement {
   const { t } = useTranslation('imports');
-  const { isLoaded, isStale } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isStale = useIsStale();
   const { data: counts, isError, refetch } = useLocalQuery(exportCountsQuery);
 
   function renderRows(): ReactElement {

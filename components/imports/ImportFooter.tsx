@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { ScreenFooter } from '@/components/common/layout/ScreenFooter';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { ImportRun } from './useImportRun';
 
 interface ImportFooterProps {
@@ -20,7 +20,7 @@ export function ImportFooter({
 }: ImportFooterProps): ReactElement {
   const { t } = useTranslation('imports');
   const navigation = useNavigation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
 
   if (customerCount === 0) {
     return (

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { EmptyState } from '@/components/common/states/EmptyState';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { ImportIssue } from '@/domain/imports/importIssues';
 import { describeIssue } from './issueText';
 
@@ -31,7 +31,7 @@ export function ImportIntro({
   onChooseFile,
 }: ImportIntroProps): ReactElement {
   const { t } = useTranslation('imports');
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isReading = readProgress !== null;
   return (
     <>

@@ -10,7 +10,7 @@ import { Screen } from '@/components/common/layout/Screen';
 import type { TabScreenProps } from '@/components/navigation/routes';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsStale } from '@/components/session/useSyncStatus';
 import { LineFilter } from './LineFilter';
 import { ConversationList } from './texts/ConversationList';
 import { SEGMENTS, useSegmentCounts } from './useSegmentCounts';
@@ -18,7 +18,7 @@ import { SEGMENTS, useSegmentCounts } from './useSegmentCounts';
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
   const { myLines } = useWorkspace();
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   const { segment = 'texts', callFilter, lineId: selectedLineId } = route.params ?? {};
   const lineId = myLines.find(({ id }) => id === selectedLineId)?.id ?? null;
   const counts = useSegmentCounts(lineId);

@@ -5,7 +5,7 @@ import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useCommand } from '@/components/session/useCommand';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { addFile } from '@/domain/commands/files/addFile';
 import { filesQuery, type FileItem } from '@/services/files/files.queries';
 import { DocumentRow } from './files/DocumentRow';
@@ -21,7 +21,7 @@ import { useOpenViewer } from './useOpenViewer';
 export function CardFiles({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('media');
   const { data, isError, refetch } = useLocalQuery(filesQuery, { card_id: cardId });
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const openViewer = useOpenViewer();
   const queueFile = useCommand(addFile);

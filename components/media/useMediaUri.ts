@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useSession } from '@/components/session/contexts';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Media } from '@/domain/collections/media';
 import type { MediaParent } from '@/domain/media/mediaParents';
 
@@ -23,7 +23,7 @@ interface LoadResult {
 /** Downloads `media` unless it is cached, and retries when the connection returns. */
 export function useMediaUri(media: Media | null, parent: MediaParent | null): MediaUriState {
   const session = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [lastResult, setLastResult] = useState<LoadResult | null>(null);
   const [retryCount, setRetryCount] = useState(0);
   const copyStatus = media?.copy_status ?? 'copied';

@@ -13,7 +13,7 @@ import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { useSession } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { usePagedQuery } from '@/components/session/usePagedQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
 import {
   notificationPageQuery,
@@ -29,7 +29,7 @@ const getItemKey = (item: NotificationItem): string => item.id;
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation('notifications');
   const { userId } = useSession();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const markRead = useCommand(markNotificationsRead);
   const openNotification = useOpenNotification();

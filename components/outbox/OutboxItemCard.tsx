@@ -12,7 +12,7 @@ import { useSession } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { translateCommandName, translateErrorCode } from '@/i18n/lookups';
 import type { OutboxItem } from '@/services/outbox/outbox.queries';
 import { STATUS_APPEARANCES, getDisplayStatus } from './displayStatus';
@@ -20,7 +20,7 @@ import { STATUS_APPEARANCES, getDisplayStatus } from './displayStatus';
 export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'common']);
   const { outbox } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { formatListTime, formatCustomerName } = useFormatters();
   const confirm = useConfirm();
   const status = getDisplayStatus(item, isOnline);

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { OfflinePill } from '@/components/common/indicators/OfflinePill';
 import { useAppSelector } from '@/components/session/state/reduxStore';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { outboxCountsQuery } from '@/services/outbox/outbox.queries';
 
 /** Floats over the tabs while the phone is offline or unsent work needs the user. */
 export function OutboxPill(): ReactElement | null {
   const { t } = useTranslation('outbox');
   const navigation = useNavigation();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isStorageFull = useAppSelector(
     (state) => state.connectivity.sync.errorCode === 'storage_full',
   );

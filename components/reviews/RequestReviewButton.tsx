@@ -14,7 +14,7 @@ import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useDocument } from '@/components/session/useLocalQuery';
 import { useNow } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { requestReview } from '@/domain/commands/reviews/requestReview';
 import type { Visit } from '@/domain/documents';
 import {
@@ -30,7 +30,7 @@ export function RequestReviewButton({ visit }: { visit: Visit }): ReactElement |
   const navigation = useNavigation();
   const confirm = useConfirm();
   const nowMs = useNow();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { organisation } = useWorkspace();
   const { formatCustomerName, formatDayAndTime } = useFormatters();
   const queueRequest = useCommand(requestReview);

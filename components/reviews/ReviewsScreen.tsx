@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import type { ReviewItem } from '@/services/reviews/reviews.queries';
 import { RatingSummaryCard } from './RatingSummaryCard';
 import { ReviewCard } from './ReviewCard';
@@ -22,7 +22,7 @@ const renderReview = (review: ReviewItem): ReactElement => <ReviewCard review={r
 
 export function ReviewsScreen({ navigation, route }: ScreenProps<'Reviews'>): ReactElement {
   const { t } = useTranslation('reviews');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const [segment, setSegment] = useState<ReviewSegment>('unhandled');
   const { summary, sections, isError, loadMore, retry } = useReviewList(

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { useServices } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { ADDRESS_MAX_LENGTH } from '@/domain/fields';
 import { splitAddress, type AddressMatch, type SiteLocation } from '@/domain/visits/locations';
 import { AddressSuggester } from '@/services/schedule/AddressSuggester';
@@ -34,7 +34,7 @@ export function AddressField({
 }: AddressFieldProps): ReactElement {
   const { t } = useTranslation('schedule');
   const { api } = useServices();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const focus = useLocalQuery(serviceAreaFocusQuery).data ?? null;
   const [suggester] = useState(() => new AddressSuggester(api));
   const { status, matches } = useSyncExternalStore(

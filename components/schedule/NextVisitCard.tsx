@@ -11,7 +11,7 @@ import { Skeleton } from '@/components/common/states/Skeleton';
 import { SkeletonCard } from '@/components/common/states/SkeletonCard';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useNow } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { nextVisitQuery } from '@/services/schedule/visits.queries';
 import { UpcomingVisitCard } from './UpcomingVisitCard';
 
@@ -19,7 +19,7 @@ import { UpcomingVisitCard } from './UpcomingVisitCard';
 export function NextVisitCard(): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { data: visit, isError, refetch } = useLocalQuery(nextVisitQuery, { nowMs: useNow() });
 
   if (visit) return <UpcomingVisitCard key={visit.id} visit={visit} />;

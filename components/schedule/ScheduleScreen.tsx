@@ -9,7 +9,7 @@ import type { TabScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useToday } from '@/components/session/useNow';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { getDayRange } from '@/domain/time';
 import { visitsInRangeQuery } from '@/services/schedule/visits.queries';
 import { ScheduleHeader } from './ScheduleHeader';
@@ -23,7 +23,7 @@ export function ScheduleScreen({ navigation, route }: TabScreenProps<'Schedule'>
   const { t } = useTranslation('schedule');
   const { organisation, user } = useWorkspace();
   const today = useToday();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const { day = today, assigneeId = user.id, view = 'route' } = route.params ?? {};
   const selection: ScheduleSelection = { day, assigneeId, view };

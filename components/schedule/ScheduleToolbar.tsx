@@ -11,7 +11,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { useMemberOptions } from '@/components/session/useMemberOptions';
 import { useToday } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsStale } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
 import { getInstant } from '@/domain/time';
 import type { ScheduleSelectionProps } from './ScheduleHeader';
@@ -28,7 +28,7 @@ export function ScheduleToolbar({
   const navigation = useNavigation();
   const { organisation, user } = useWorkspace();
   const today = useToday();
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   const { formatTimezoneLabel } = useVisitFormatters();
   const { getFullName } = useMemberNames();
   const memberOptions = useMemberOptions();

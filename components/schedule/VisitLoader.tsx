@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsStale } from '@/components/session/useSyncStatus';
 import { visitQuery, type VisitWithCustomer } from '@/services/schedule/visits.queries';
 import { VisitSkeleton } from './visit/VisitSkeleton';
 
@@ -24,7 +24,8 @@ interface VisitLoaderProps {
 export function VisitLoader({ visitId, children }: VisitLoaderProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const { isLoaded, isStale } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isStale = useIsStale();
   const { currentData: visit, isError, refetch } = useLocalQuery(visitQuery, visitId);
   if (visit) return children(visit);
 

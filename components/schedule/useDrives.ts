@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useServices, useSession } from '@/components/session/contexts';
 import { useNow } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { SECOND_MS } from '@/domain/time';
 import { getLegKey, type Leg } from '@/domain/visits/locations';
 import type { ApiClient } from '@/services/api/apiClient';
@@ -15,7 +15,7 @@ const cachesBySession = new WeakMap<Session, DriveCache>();
 /** Loads `legs`, and returns every known drive. A leg that failed is requested again later. */
 export function useDrives(legs: Leg[]): DriveCacheState {
   const cache = getDriveCache(useSession(), useServices().api);
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const nowMs = useNow(RETRY_INTERVAL_MS);
   const legsKey = legs.map(getLegKey).join();
   const loadLegs = useEffectEvent(() => cache.loadLegs(legs));

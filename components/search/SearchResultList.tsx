@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { createExcerpt } from '@/domain/notifications/createExcerpt';
 import type { SearchGroup, SearchResponse, SearchResult } from '@/services/search/search.queries';
 import { SearchResultRow } from './SearchResultRow';
@@ -26,7 +26,7 @@ export function SearchResultList({
   onEndReached,
 }: SearchResultListProps): ReactElement {
   const { t } = useTranslation('search');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { text, group } = request;
   const sections = useMemo(
     () =>

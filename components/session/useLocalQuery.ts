@@ -4,7 +4,7 @@ import type { CollectionName, DocumentOf } from '@/domain/documents';
 import type { LocalQuery } from '@/services/store/defineQuery';
 import { createDocumentQuery } from '@/services/store/store.queries';
 import { localQueryApi } from './state/localQueryApi';
-import { useQueryPriority } from './state/queryPriority';
+import { useQuerySubscriber } from './state/useQuerySubscriber';
 
 export interface LocalQueryState<Result> {
   /** Undefined until the first result. After the argument changes, the previous result stays until the new one is ready. */
@@ -25,7 +25,7 @@ export function useLocalQuery(
   query: LocalQuery<unknown, unknown>,
   argument?: unknown,
 ): LocalQueryState<unknown> {
-  useQueryPriority(query.name);
+  useQuerySubscriber(query.name);
   return localQueryApi.useRunQuery(argument === skipToken ? skipToken : { query, argument }, {
     // Leaving out `isFetching` saves two renders each time a query runs again with the same result.
     selectFromResult: ({ data, currentData, isError }) => ({

@@ -3,7 +3,7 @@ import type { LocalQuery } from '@/services/store/defineQuery';
 import type { PagedList } from '@/services/sync/olderPages';
 import { useSession } from './contexts';
 import { useLocalQuery } from './useLocalQuery';
-import { useSyncStatus } from './useSyncStatus';
+import { useIsStale } from './useSyncStatus';
 
 export const PAGE_SIZE = 50;
 const NO_FILTERS = {};
@@ -32,7 +32,7 @@ export function usePagedQuery<Argument, Result extends Page | null>(
   { collection, scopeId, filters = NO_FILTERS }: PagedSource,
 ): Paging & { data: Result | undefined; isError: boolean } {
   const { sync } = useSession();
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [fetchedPageCount, setFetchedPageCount] = useState(0);
   const [hasFetchFailed, setHasFetchFailed] = useState(false);

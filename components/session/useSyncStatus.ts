@@ -1,25 +1,21 @@
 import { useCallback } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useSession } from './contexts';
 import { useAppSelector } from './state/reduxStore';
 
-interface SyncSummary {
-  isOnline: boolean;
-  /** The stored data may be behind the server's. */
-  isStale: boolean;
-  /** False until the first sync has finished, while an empty list means "loading". */
-  isLoaded: boolean;
+export function useIsOnline(): boolean {
+  return useAppSelector(({ connectivity }) => connectivity.isOnline);
 }
 
-export function useSyncStatus(): SyncSummary {
+/** True while the stored data may be behind the server's. */
+export function useIsStale(): boolean {
   return useAppSelector(
-    ({ connectivity: { isOnline, sync } }) => ({
-      isOnline,
-      isStale: !isOnline || sync.state === 'stale',
-      isLoaded: sync.lastSyncedAtMs !== null,
-    }),
-    shallowEqual,
+    ({ connectivity: { isOnline, sync } }) => !isOnline || sync.state === 'stale',
   );
+}
+
+/** False until the first sync has finished, while an empty list means "loading". */
+export function useIsLoaded(): boolean {
+  return useAppSelector(({ connectivity }) => connectivity.sync.lastSyncedAtMs !== null);
 }
 
 /** Returns the handler for pull to refresh. */

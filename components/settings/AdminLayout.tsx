@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsOnline, useRefresh } from '@/components/session/useSyncStatus';
 import { adminSettingsQuery, type AdminSettings } from '@/services/admin/admin.queries';
 
 interface AdminLayoutProps {
@@ -19,7 +19,8 @@ interface AdminLayoutProps {
 /** A scrolling admin screen with its loading, error, offline and not-found states. */
 export function AdminLayout({ header, children }: AdminLayoutProps): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { isOnline, isLoaded } = useSyncStatus();
+  const isOnline = useIsOnline();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const { data: settings, isError, refetch } = useLocalQuery(adminSettingsQuery);
 

@@ -4,7 +4,7 @@ import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
 import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { cardTodosQuery, type TodoItem } from '@/services/todos/todos.queries';
 import { CardTodoComposer } from './CardTodoComposer';
 import { TodoRow } from './TodoRow';
@@ -15,7 +15,7 @@ const renderTodo = (todo: TodoItem): ReactElement => <TodoRow todo={todo} isOnCa
 /** The card page's To-dos tab. It must end at the bottom of the window, where its composer docks. */
 export function CardTodos({ cardId }: { cardId: string }): ReactElement {
   const { t } = useTranslation('tasks');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { currentData: todos, isError, refetch } = useLocalQuery(cardTodosQuery, cardId);
   const sections = useMemo(
     () =>

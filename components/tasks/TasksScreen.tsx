@@ -8,14 +8,14 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { HeaderActions } from '@/components/home/HeaderActions';
 import type { TabScreenProps } from '@/components/navigation/routes';
 import { SyncBadge } from '@/components/session/SyncBadge';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { TaskList } from './TaskList';
 import { TASK_FILTERS, filterTasks } from './taskFilters';
 import { useMyTasks } from './useMyTasks';
 
 export function TasksScreen({ navigation, route }: TabScreenProps<'Tasks'>): ReactElement {
   const { t } = useTranslation('tasks');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { data: tasks, isError, refetch } = useMyTasks();
   const filter = route.params?.filter ?? 'all';
   const options = TASK_FILTERS.map((value) => ({

@@ -10,7 +10,7 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsStale } from '@/components/session/useSyncStatus';
 import type { Todo } from '@/domain/documents';
 import { todoQuery } from '@/services/todos/todos.queries';
 import { TodoDetails } from './TodoDetails';
@@ -18,7 +18,8 @@ import { TodoDetails } from './TodoDetails';
 export function TodoScreen({ navigation, route }: ScreenProps<'Todo'>): ReactElement {
   const { t } = useTranslation('tasks');
   const { user } = useWorkspace();
-  const { isLoaded, isStale } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isStale = useIsStale();
   const { currentData: todo, isError, refetch } = useLocalQuery(todoQuery, route.params.todoId);
 
   function editTodo({ id, text, assignee_id, due, customer_id }: Todo): void {

@@ -22,14 +22,14 @@ function shareUnchangedItems(previous: unknown[], next: unknown[]): unknown[] {
 }
 
 function shareUnchangedFields(previous: JsonRecord, next: JsonRecord): JsonRecord {
+  const fields = { ...next };
   const keys = Object.keys(next);
-  const values = keys.map((key) => shareUnchangedValues(previous[key], next[key]));
-  const isUnchanged =
-    keys.length === Object.keys(previous).length &&
-    keys.every((key, index) => key in previous && values[index] === previous[key]);
-  return isUnchanged
-    ? previous
-    : Object.fromEntries(keys.map((key, index) => [key, values[index]]));
+  let isUnchanged = keys.length === Object.keys(previous).length;
+  for (const key of keys) {
+    if (next[key] !== previous[key]) fields[key] = shareUnchangedValues(previous[key], next[key]);
+    isUnchanged &&= key in previous && fields[key] === previous[key];
+  }
+  return isUnchanged ? previous : fields;
 }
 
 function getItemKey(item: unknown, index: number): unknown {

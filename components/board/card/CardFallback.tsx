@@ -8,13 +8,14 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import type { LocalQueryState } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsStale, useRefresh } from '@/components/session/useSyncStatus';
 
 /** The screen for a card that is loading, unreadable or deleted. */
 export function CardFallback({ query }: { query: LocalQueryState<unknown> }): ReactElement {
   const { t } = useTranslation('board');
   const navigation = useNavigation();
-  const { isLoaded, isStale } = useSyncStatus();
+  const isLoaded = useIsLoaded();
+  const isStale = useIsStale();
   const refresh = useRefresh();
 
   function renderState(): ReactElement {

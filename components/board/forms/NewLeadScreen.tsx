@@ -7,7 +7,7 @@ import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useCustomer } from '@/components/customers/useCustomer';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { boardListQuery } from '@/services/board/board.queries';
 import { findSalesBoard } from '@/services/board/boardRows';
 import { LeadForm } from './LeadForm';
@@ -17,7 +17,7 @@ export function NewLeadScreen({
   route: { params = {} },
 }: ScreenProps<'NewLead'>): ReactElement {
   const { t } = useTranslation('board');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { data: boards, isError, refetch } = useLocalQuery(boardListQuery);
   const customer = useCustomer(params.customerId ?? null);
   const defaultBoard = boards && (findSalesBoard(boards) ?? boards[0]);

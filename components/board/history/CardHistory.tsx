@@ -6,7 +6,7 @@ import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { OlderRowsBanner } from '@/components/common/states/OlderRowsBanner';
 import { useDaySections } from '@/components/session/useDaySections';
 import { usePagedQuery } from '@/components/session/usePagedQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import type { Card, HistoryEvent } from '@/domain/documents';
 import { cardHistoryQuery, getCardHistoryList } from '@/services/board/history.queries';
 import { HistoryRow } from './HistoryRow';
@@ -17,7 +17,7 @@ const renderEvent = (event: HistoryEvent): ReactElement => <HistoryRow event={ev
 
 export function CardHistory({ card: { id: cardId, org_id: orgId } }: { card: Card }): ReactElement {
   const { t } = useTranslation('board');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const list = useMemo(() => getCardHistoryList(orgId, cardId), [cardId, orgId]);
   const { data, isError, olderRowsStatus, loadMore, retry } = usePagedQuery(

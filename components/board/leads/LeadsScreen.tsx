@@ -16,7 +16,7 @@ import type { ScreenProps } from '@/components/navigation/routes';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { CARD_PAGE_SIZE, boardListQuery, leadsQuery } from '@/services/board/board.queries';
 import type { CardRow } from '@/services/board/cardRows';
 import { LeadCard } from './LeadCard';
@@ -26,7 +26,7 @@ const getCardKey = (card: CardRow): string => card.id;
 export function LeadsScreen({ navigation }: ScreenProps<'Leads'>): ReactElement {
   const { t } = useTranslation('board');
   const { formatMoney } = useFormatters();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const [text, setText] = useState('');
   const [ownerId, setOwnerId] = useState<string | null>(null);

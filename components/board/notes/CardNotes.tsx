@@ -7,7 +7,7 @@ import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useLocalValue } from '@/components/session/useLocalValue';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import type { Card, Note } from '@/domain/documents';
 import { cardThreadQuery, type ThreadEntry } from '@/services/board/card.queries';
 import { CardDescription } from './CardDescription';
@@ -32,7 +32,7 @@ export function CardNotes({
 }: CardNotesProps): ReactElement {
   const { t } = useTranslation('board');
   const { formatDayLabel } = useFormatters();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const { currentData: entries, isError, refetch } = useLocalQuery(cardThreadQuery, card.id);
   const [parentId, setParentId] = useLocalValue<string>(`noteParent:${card.id}`);
   const [selectedNote, setSelectedNote] = useState<Note | null>(null);

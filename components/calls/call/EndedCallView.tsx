@@ -10,7 +10,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { useServices } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { formatTimer } from '@/i18n/formatTimer';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { CallEndReason, EndedCall } from '@/services/calls/callState';
@@ -30,7 +30,7 @@ const REDIAL_REASONS: CallEndReason[] = [
 export function EndedCallView({ call }: { call: EndedCall }): ReactElement {
   const { t } = useTranslation(['calls', 'common']);
   const { controller, permissions } = useServices().calls;
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const startCall = useStartCall();
   const { number, customerId, displayName } = call.party;
   const note = useCallNote(call.documentId, customerId);

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { useServices, useWorkspace } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 
 /** Says why a call from this phone would not go through. */
 export function DialPadNotice(): ReactElement | null {
   const { t } = useTranslation(['calls', 'common']);
   const { permissions, isVoiceConfigured } = useServices().calls;
   const { myLines } = useWorkspace();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isConfigured = useSyncExternalStore(isVoiceConfigured.subscribe, isVoiceConfigured.get);
   const microphone = useSyncExternalStore(permissions.subscribe, permissions.get)?.microphone;
 

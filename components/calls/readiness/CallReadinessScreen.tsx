@@ -12,7 +12,7 @@ import { ScreenScrollView } from '@/components/common/layout/ScreenScrollView';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useServices, useWorkspace } from '@/components/session/contexts';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { TEST_RING_DELAY_S } from '@/domain/requests/calls';
 import { DoNotDisturbRow, ReadinessCheckRow, TestRingRow } from './ReadinessRows';
 import { useReadinessChecks, type ReadinessCheck } from './useReadinessChecks';
@@ -21,7 +21,7 @@ import { useTestRing } from './useTestRing';
 export function CallReadinessScreen(): ReactElement {
   const { t } = useTranslation(['calls', 'common']);
   const { permissions } = useServices().calls;
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isShort = useIsShortWindow();
   const checks = useReadinessChecks();
   const testRing = useTestRing();

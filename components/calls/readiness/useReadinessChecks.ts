@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { useServices, useWorkspace } from '@/components/session/contexts';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 
 export interface ReadinessCheck {
   name:
@@ -32,7 +32,7 @@ export function useReadinessChecks(): ReadinessCheck[] | null {
     push.isRegistrationMissing.subscribe,
     push.isRegistrationMissing.get,
   );
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const areLinesKnown = isLoaded || myLines.length > 0;
   if (!permissions || !notifications || !areLinesKnown) return null;
 

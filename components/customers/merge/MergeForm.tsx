@@ -12,7 +12,7 @@ import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useRequest } from '@/components/session/useRequest';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Customer } from '@/domain/documents';
 import { mergeCustomers } from '@/domain/requests/customers';
 import { joinDetails } from '@/i18n/joinDetails';
@@ -22,7 +22,7 @@ export function MergeForm({ customers }: { customers: [Customer, Customer] }): R
   const { t } = useTranslation('customers');
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { formatCustomerName, formatPhone } = useFormatters();
   const { send, isPending } = useRequest(mergeCustomers);
   const [target, setTarget] = useState(customers[0]);

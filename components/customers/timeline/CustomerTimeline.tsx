@@ -7,7 +7,7 @@ import { SectionedList } from '@/components/common/lists/SectionedList';
 import type { RowPosition } from '@/components/common/lists/rowPosition';
 import { ListPlaceholder } from '@/components/common/states/ListPlaceholder';
 import { useWorkspace } from '@/components/session/contexts';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import type { Customer } from '@/domain/documents';
 import type { TimelineEntry } from '@/services/customers/timelineEntries';
 import { TimelineRow } from './TimelineRow';
@@ -24,7 +24,7 @@ interface CustomerTimelineProps {
 export function CustomerTimeline({ customer, children }: CustomerTimelineProps): ReactElement {
   const { t } = useTranslation('customers');
   const { lines, myLines } = useWorkspace();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const { data, isError, refetch, olderStatus, loadNextPage, retryOlderPages } = useTimeline(
     customer.id,

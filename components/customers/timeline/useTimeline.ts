@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSession } from '@/components/session/contexts';
 import { useLocalQuery, type LocalQueryState } from '@/components/session/useLocalQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { timelineQuery, type Timeline } from '@/services/customers/timeline.queries';
 import type { PagedList } from '@/services/sync/olderPages';
 
@@ -17,7 +17,7 @@ interface TimelineState extends LocalQueryState<Timeline> {
 /** Reads the timeline page by page, and fetches the older texts and calls that belong in it. */
 export function useTimeline(customerId: string): TimelineState {
   const { sync } = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [limit, setLimit] = useState(PAGE_SIZE);
   const [failedLists, setFailedLists] = useState<PagedList[] | null>(null);
   const query = useLocalQuery(timelineQuery, { customerId, limit });

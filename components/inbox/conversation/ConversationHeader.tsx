@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStartCall } from '@/components/calls/useStartCall';
@@ -19,7 +19,10 @@ interface ConversationHeaderProps {
   line: PhoneLine;
 }
 
-export function ConversationHeader({ details, line }: ConversationHeaderProps): ReactElement {
+export const ConversationHeader = memo(function ConversationHeader({
+  details,
+  line,
+}: ConversationHeaderProps): ReactElement {
   const { customer, number } = details;
   const { t } = useTranslation(['inbox', 'common']);
   const navigation = useNavigation();
@@ -75,4 +78,4 @@ export function ConversationHeader({ details, line }: ConversationHeaderProps): 
       />
     </>
   );
-}
+});

@@ -8,7 +8,7 @@ import { ThreadSkeleton } from '@/components/common/messaging/ThreadSkeleton';
 import { EmptyState } from '@/components/common/states/EmptyState';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
 import type { ThreadItem } from '@/services/inbox/thread.queries';
 import { AssistantBanner } from './AssistantBanner';
@@ -35,7 +35,7 @@ export function ConversationView({
   const { details, line } = composerProps;
   const { t } = useTranslation('inbox');
   const { formatDayLabel, formatPhone } = useFormatters();
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<TextComposerHandle>(null);
   const [menuTextId, setMenuTextId] = useState<string | null>(null);

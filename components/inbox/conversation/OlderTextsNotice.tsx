@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OlderRowsBanner } from '@/components/common/states/OlderRowsBanner';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsStale } from '@/components/session/useSyncStatus';
 
 export function OlderTextsNotice({ onRetry }: { onRetry: () => void }): ReactElement {
   const { t } = useTranslation('inbox');
-  const { isStale } = useSyncStatus();
+  const isStale = useIsStale();
   return (
     <OlderRowsBanner
       className="mt-2"

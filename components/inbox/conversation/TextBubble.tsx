@@ -6,7 +6,7 @@ import { describeSender } from '@/components/inbox/messageText';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadText } from '@/services/inbox/threadTexts';
 import { ConfirmTextPrompt } from './ConfirmTextPrompt';
@@ -31,7 +31,7 @@ export const TextBubble = memo(function TextBubble({
   const { t } = useTranslation('inbox');
   const workspace = useWorkspace();
   const { formatTime } = useFormatters();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const retryText = useRetryText();
   const variant = getVariant(text);
   const status = variant === 'dismissed' ? variant : text.status;

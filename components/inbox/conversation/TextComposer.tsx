@@ -78,7 +78,7 @@ export function TextComposer({
     if (await queueing) {
       playHaptic('light');
       onSent();
-      await media.clear();
+      if (media.hasAttachments) await media.clear();
     } else {
       setBody(body);
     }

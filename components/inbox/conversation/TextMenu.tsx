@@ -6,7 +6,7 @@ import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Attachment } from '@/domain/collections/media';
 import { dismissFailedMessage } from '@/domain/commands/texting/dismissFailedMessage';
 import { translateErrorCode } from '@/i18n/lookups';
@@ -27,7 +27,7 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
   const { t } = useTranslation(['inbox', 'common']);
   const { outbox } = useSession();
   const { formatDayAndTime } = useFormatters();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const retryText = useRetryText();
   const discardText = useDiscardText();
   const dismissText = useCommand(dismissFailedMessage);

@@ -6,7 +6,7 @@ import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
-import { useRefresh, useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import {
   CONVERSATION_PAGE_SIZE,
   conversationCountQuery,
@@ -20,7 +20,7 @@ import { EmptyConversationList } from './EmptyConversationList';
 
 export function ConversationList({ lineId }: { lineId: string | null }): ReactElement {
   const { t } = useTranslation('inbox');
-  const { isLoaded } = useSyncStatus();
+  const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const [filter, setFilter] = useState<ConversationFilter>('all');
   const [limit, setLimit] = useState(CONVERSATION_PAGE_SIZE);

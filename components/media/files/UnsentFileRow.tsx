@@ -13,7 +13,7 @@ import { useOpenViewer } from '@/components/media/useOpenViewer';
 import { useTransferProgress } from '@/components/media/useTransferProgress';
 import { useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { isPhotoOrVideo } from '@/domain/media/mediaTypes';
 import { translateErrorCode } from '@/i18n/lookups';
@@ -24,7 +24,7 @@ import type { UnsentFile } from '@/services/files/files.queries';
 export function UnsentFileRow({ file }: { file: UnsentFile }): ReactElement {
   const { t } = useTranslation(['media', 'common']);
   const session = useSession();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const openViewer = useOpenViewer();
   const progress = useTransferProgress(file.media);

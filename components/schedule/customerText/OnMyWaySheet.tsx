@@ -12,7 +12,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useNow } from '@/components/session/useNow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import type { Customer } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
@@ -42,7 +42,7 @@ export function OnMyWaySheet({
   const { t } = useTranslation('schedule');
   const { organisation, user } = useWorkspace();
   const { formatTime, formatPhone } = useFormatters();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const nowMs = useNow();
   const queueMessage = useCommand(sendMessage);
   const [chosenMin, setChosenMin] = useState<number | null>();

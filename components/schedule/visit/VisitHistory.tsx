@@ -8,7 +8,7 @@ import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useMemberNames } from '@/components/session/useMemberNames';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useIsOnline } from '@/components/session/useSyncStatus';
 import { joinDetails } from '@/i18n/joinDetails';
 import { logError } from '@/services/common/logError';
 import { visitHistoryQuery } from '@/services/schedule/visits.queries';
@@ -49,7 +49,8 @@ export function VisitHistory({ visitId }: { visitId: string }): ReactElement | n
 function useOlderEvents(visitId: string): void {
   const { sync } = useSession();
   const orgId = useWorkspace().organisation.id;
-  const { isOnline, isLoaded } = useSyncStatus();
+  const isOnline = useIsOnline();
+  const isLoaded = useIsLoaded();
   useEffect(() => {
     if (!isOnline || !isLoaded) return;
     sync

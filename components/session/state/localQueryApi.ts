@@ -1,36 +1,37 @@
-import { original } from '@reduxjs/toolkit';
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { getErrorCode } from '@/services/api/apiClient';
 import type { AppServices } from '@/services/appServices';
 import { logError } from '@/services/common/logError';
-import { TABLE_NAMES } from '@/services/store/StoreWriter';
+import type { TableName } from '@/services/store/StoreWriter';
 import type { LocalQuery } from '@/services/store/defineQuery';
 import { shareUnchangedValues } from '@/services/store/shareUnchangedValues';
-import { runByPriority } from './queryPriority';
 
 interface QueryInvocation {
   query: LocalQuery<unknown, unknown>;
   argument: unknown;
 }
 
-/** Caches the results of SQLite queries. Each table is a tag, invalidated when the table changes. */
+/** Caches the results of SQLite queries. A result's tag is the name of its query. */
 export const localQueryApi = createApi({
   reducerPath: 'localQueries',
   baseQuery: fakeBaseQuery<string>(),
-  tagTypes: TABLE_NAMES,
+  tagTypes: ['query'],
+  // By default, one running query would delay the invalidation of all others.
+  invalidationBehavior: 'immediately',
   endpoints: (builder) => ({
     run: builder.query<{ result: unknown }, QueryInvocation>({
       serializeQueryArgs: ({ queryArgs }) =>
         `${queryArgs.query.name}(${JSON.stringify(queryArgs.argument)})`,
-      providesTags: (_data, _error, { query }) => query.tables,
-      merge: (cached, { result }) =>
-        shareUnchangedValues(original(cached), { result }) as { result: unknown },
-      async queryFn({ query, argument }, { extra }) {
+      providesTags: (_data, _error, { query }) => [getQueryTag(query.name)],
+      // `queryFn` shares values instead, because a reducer reads the cached result through slow proxies.
+      structuralSharing: false,
+      async queryFn(invocation, { extra, getState }) {
         const session = (extra as AppServices).auth.session.get();
         if (!session) return { error: 'session_expired' };
         try {
-          const result = await runByPriority(query.name, () => session.runQuery(query, argument));
-          return { data: { result } };
+          const result = await session.runQuery(invocation.query, invocation.argument);
+          const cachedResult = selectCachedResult(getState(), invocation);
+          return { data: { result: shareUnchangedValues(cachedResult, result) } };
         } catch (error) {
           logError(error);
           return { error: getErrorCode(error) };
@@ -39,3 +40,21 @@ export const localQueryApi = createApi({
     }),
   }),
 });
+
+type CacheState = Parameters<typeof localQueryApi.util.selectCachedArgsForQuery>[0];
+
+export function getQueryTag(queryName: string): { type: 'query'; id: string } {
+  return { type: 'query', id: queryName };
+}
+
+/** Returns the names of the cached and running queries that depend on one of `tables`. */
+export function selectDependentQueryNames(state: CacheState, tables: TableName[]): string[] {
+  return localQueryApi.util
+    .selectCachedArgsForQuery(state, 'run')
+    .filter(({ query }) => query.tables.some((table) => tables.includes(table)))
+    .map(({ query }) => query.name);
+}
+
+function selectCachedResult(state: unknown, invocation: QueryInvocation): unknown {
+  return localQueryApi.endpoints.run.select(invocation)(state as CacheState).data?.result;
+}

@@ -1,17 +1,21 @@
 import { combineSlices, configureStore, type Store } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import type { AppServices } from '@/services/appServices';
 import type { Unsubscribe } from '@/services/common/Emitter';
 import { observeValue } from '@/services/common/ObservableValue';
-import { localQueryApi } from './localQueryApi';
+import { QueryInvalidator } from './QueryInvalidator';
+import { getQueryTag, localQueryApi, selectDependentQueryNames } from './localQueryApi';
 import { authSlice, connectivitySlice } from './slices';
 
 const reducer = combineSlices(authSlice, connectivitySlice, localQueryApi);
 
+type AppStore = Store & { queryInvalidator: QueryInvalidator };
+
+export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppSelector = useSelector.withTypes<ReturnType<typeof reducer>>();
 
 /** Creates the store that screens read. It mirrors the services, which own the state. */
-export function createReduxStore(services: AppServices): Store {
+export function createReduxStore(services: AppServices): AppStore {
   const store = configureStore({
     reducer,
     // Actions carry query definitions, which hold functions, and results can be thousands of rows.
@@ -24,6 +28,9 @@ export function createReduxStore(services: AppServices): Store {
   });
   const { dispatch } = store;
   const { setOnline, setSyncStatus } = connectivitySlice.actions;
+  const queryInvalidator = new QueryInvalidator((queryNames) =>
+    dispatch(localQueryApi.util.invalidateTags(queryNames.map(getQueryTag))),
+  );
 
   let sessionUnsubscribes: Unsubscribe[] = [];
   observeValue(services.auth.session, (session) => {
@@ -33,11 +40,11 @@ export function createReduxStore(services: AppServices): Store {
     sessionUnsubscribes = [
       observeValue(session.sync.status, (status) => dispatch(setSyncStatus(status))),
       session.store.changes.subscribe((tables) =>
-        dispatch(localQueryApi.util.invalidateTags(tables)),
+        queryInvalidator.markStale(selectDependentQueryNames(store.getState(), tables)),
       ),
     ];
   });
   observeValue(services.auth.state, (state) => dispatch(authSlice.actions.setAuthState(state)));
   observeValue(services.devices.networkType, (type) => dispatch(setOnline(type !== null)));
-  return store;
+  return { ...store, queryInvalidator };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { PositionOffset } from '@/domain/requests/admin';
 
 interface ReorderButtonsProps {
@@ -21,7 +21,7 @@ export function ReorderButtons({
   onMove,
 }: ReorderButtonsProps): ReactElement {
   const { t } = useTranslation('settings');
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const isDisabled = isPending || !isOnline;
   const buttonProps = { variant: 'text', tone: 'accent', iconSize: 20 } as const;
   return (

@@ -9,7 +9,7 @@ import { SwitchRow } from '@/components/common/lists/SwitchRow';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useRequest } from '@/components/session/useRequest';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { isValidPeriod } from '@/domain/admin/settingFields';
 import type { OpeningPeriod } from '@/domain/collections/lines';
 import { updateLine } from '@/domain/requests/admin';
@@ -22,7 +22,7 @@ export function LineHoursScreen({ navigation, route }: ScreenProps<'LineHours'>)
   const { t } = useTranslation(['settings', 'common']);
   const { lineId } = route.params;
   const line = useWorkspace().lines.find(({ id }) => id === lineId);
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { send, isPending } = useRequest(updateLine);
   const [initialHours] = useState(line?.business_hours ?? null);
   const [isAlwaysOpen, setIsAlwaysOpen] = useState(initialHours === null);

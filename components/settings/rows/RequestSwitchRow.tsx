@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { CheckRowProps } from '@/components/common/lists/CheckRow';
 import { SwitchRow } from '@/components/common/lists/SwitchRow';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 
 interface RequestSwitchRowProps extends Omit<CheckRowProps, 'role' | 'onChange'> {
   /** Asked before the switch turns on. */
@@ -18,7 +18,7 @@ export function RequestSwitchRow({
   onSave,
   ...rowProps
 }: RequestSwitchRowProps): ReactElement {
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const [isSaving, setIsSaving] = useState(false);
   const [requestedValue, setRequestedValue] = useState<boolean | null>(null);
   if (!isSaving && requestedValue === isChecked) setRequestedValue(null);

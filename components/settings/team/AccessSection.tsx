@@ -8,7 +8,7 @@ import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useWorkspace } from '@/components/session/contexts';
 import { useRequest } from '@/components/session/useRequest';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { User } from '@/domain/documents';
 import { getFirstName } from '@/domain/names';
 import { revokeSessions } from '@/domain/requests/admin';
@@ -17,7 +17,7 @@ import { DeactivateSheet } from './DeactivateSheet';
 export function AccessSection({ member }: { member: User }): ReactElement {
   const { t } = useTranslation('settings');
   const { user } = useWorkspace();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const { send, isPending } = useRequest(revokeSessions);
   const [isDeactivating, setIsDeactivating] = useState(false);

@@ -11,7 +11,7 @@ import { showToast } from '@/components/common/overlays/toast';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useServices } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { invitationSchema } from '@/domain/admin/settingFields';
 import { roleSchema } from '@/domain/collections/organisation';
 import { getFirstName } from '@/domain/names';
@@ -23,7 +23,7 @@ import { LineChoiceField } from './LineChoiceField';
 export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { api } = useServices();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(invitationSchema),
     defaultValues: { name: '', email: '', role: 'member', line_ids: [] },

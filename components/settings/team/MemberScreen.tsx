@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/states/EmptyState';
 import type { ScreenProps } from '@/components/navigation/routes';
 import { useWorkspace } from '@/components/session/contexts';
 import { useRequest } from '@/components/session/useRequest';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { AdminLayout } from '@/components/settings/AdminLayout';
 import { MemberHeader } from '@/components/settings/rows/MemberHeader';
 import type { User } from '@/domain/documents';
@@ -48,7 +48,7 @@ export function MemberScreen({ route }: ScreenProps<'Member'>): ReactElement {
 
 function DeactivatedMemberState({ member }: { member: User }): ReactElement {
   const { t } = useTranslation('settings');
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const { send, isPending } = useRequest(reactivateMember);
   return (
     <EmptyState

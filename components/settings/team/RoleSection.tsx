@@ -6,7 +6,7 @@ import { SectionHeader } from '@/components/common/lists/SectionHeader';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useWorkspace } from '@/components/session/contexts';
 import { useRequest } from '@/components/session/useRequest';
-import { useSyncStatus } from '@/components/session/useSyncStatus';
+import { useIsOnline } from '@/components/session/useSyncStatus';
 import { SectionNote } from '@/components/settings/rows/SectionNote';
 import { isLastAdmin } from '@/domain/admin/deletionRules';
 import { roleSchema } from '@/domain/collections/organisation';
@@ -19,7 +19,7 @@ const ROLE_ICONS = { member: 'person', admin: 'key' } as const;
 export function RoleSection({ member }: { member: User }): ReactElement {
   const { t } = useTranslation('settings');
   const { user, users } = useWorkspace();
-  const { isOnline } = useSyncStatus();
+  const isOnline = useIsOnline();
   const confirm = useConfirm();
   const { send, isPending } = useRequest(changeRole);
   const isOnlyAdmin = isLastAdmin(member, users);
