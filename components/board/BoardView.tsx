@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
-import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
@@ -11,6 +10,7 @@ import type { BoardContent, StageColumn } from '@/services/board/board.queries';
 import type { CardFilter } from '@/services/board/cardRows';
 import { BoardTitle } from './BoardTitle';
 import { OwnerFilterPill } from './OwnerFilterPill';
+import { StageTabs } from './StageTabs';
 import { BoardColumns } from './columns/BoardColumns';
 import { getColumnLayout } from './drag/columnLayout';
 import { useColumnScroll } from './drag/useColumnScroll';
@@ -72,13 +72,10 @@ export function BoardView({
             onChangeText={(text) => onFilterChange({ ...filter, text })}
           />
         )}
-        <SegmentedControl
-          options={columns.map(({ stage, cardCount }, index) => ({
-            value: index,
-            label: stage.name,
-            count: isFiltered ? cardCount : undefined,
-          }))}
-          value={scroll.activeIndex}
+        <StageTabs
+          stages={content.board.stages}
+          matchCounts={isFiltered ? columns.map(({ cardCount }) => cardCount) : undefined}
+          activeIndex={scroll.activeIndex}
           onChange={scroll.scrollToColumn}
         />
       </GradientHeader>

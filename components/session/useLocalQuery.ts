@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { CollectionName, DocumentOf } from '@/domain/documents';
 import type { LocalQuery } from '@/services/store/defineQuery';
 import { createDocumentQuery } from '@/services/store/store.queries';
-import { localQueryApi } from './state/localQueryApi';
+import { getQueryKey, localQueryApi } from './state/localQueryApi';
 import { useQuerySubscriber } from './state/useQuerySubscriber';
 
 export interface LocalQueryState<Result> {
@@ -25,8 +25,9 @@ export function useLocalQuery(
   query: LocalQuery<unknown, unknown>,
   argument?: unknown,
 ): LocalQueryState<unknown> {
-  useQuerySubscriber(query.name);
-  return localQueryApi.useRunQuery(argument === skipToken ? skipToken : { query, argument }, {
+  const invocation = argument === skipToken ? null : { query, argument };
+  useQuerySubscriber(invocation && getQueryKey(invocation));
+  return localQueryApi.useRunQuery(invocation ?? skipToken, {
     // Leaving out `isFetching` saves two renders each time a query runs again with the same result.
     selectFromResult: ({ data, currentData, isError }) => ({
       data: data?.result,

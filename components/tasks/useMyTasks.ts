@@ -1,8 +1,7 @@
 import { useLocalQuery, type LocalQueryState } from '@/components/session/useLocalQuery';
 import { useWorkspace } from '@/components/session/contexts';
 import { useNow, useToday } from '@/components/session/useNow';
-import { isOverdue } from '@/domain/todos/dueGroups';
-import { myTasksQuery, type Task } from '@/services/todos/tasks.queries';
+import { myTasksQuery, overdueTaskCountQuery, type Task } from '@/services/todos/tasks.queries';
 
 /** Runs again each minute, so a visit appears when it ends, with no write and no refresh. */
 export function useMyTasks(): LocalQueryState<Task[]> {
@@ -11,6 +10,6 @@ export function useMyTasks(): LocalQueryState<Task[]> {
 }
 
 export function useOverdueTaskCount(): number {
-  const today = useToday();
-  return useMyTasks().data?.filter((task) => isOverdue(task, today)).length ?? 0;
+  const { timezone } = useWorkspace().organisation;
+  return useLocalQuery(overdueTaskCountQuery, { today: useToday(), timezone }).data ?? 0;
 }

@@ -2,3 +2,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* On a phone a covered screen keeps its layout. With no height, its list would render every row. */
+div[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}

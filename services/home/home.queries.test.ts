@@ -1,6 +1,7 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
-import { myTasksQuery } from '@/services/todos/tasks.queries';
+import { isOverdue } from '@/domain/todos/dueGroups';
+import { myTasksQuery, overdueTaskCountQuery } from '@/services/todos/tasks.queries';
 import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { homeSummaryQuery } from './home.queries';
@@ -71,6 +72,33 @@ test('a visit that crosses midnight is due on the day that it ends', async () =>
   const phone = await createTestPhone(company);
 
   expect(await phone.runQuery(myTasksQuery, ARGUMENT)).toMatchObject([{ due: '2027-01-12' }]);
+});
+
+test('the overdue count equals the number of overdue tasks in the list', async () => {
+  const today = '2027-01-12';
+  const midnightMs = Date.parse('2027-01-12T00:00-05:00');
+  const todo = {
+    owner_id: company.users.maya.id,
+    assignee_id: company.users.maya.id,
+    text: 'Call',
+  };
+  const review = { customer_id: 'dana', rating: 4, text: 'Good' };
+  for (const instantMs of [midnightMs - 1, midnightMs]) {
+    addVisit(instantMs - HOUR_MS);
+    addVisit(instantMs - HOUR_MS, { status: 'cancelled' });
+    company.seed.add('reviews', { ...review, created_at: instantMs });
+    company.seed.add('reviews', { ...review, created_at: instantMs, handled: true });
+  }
+  for (const due of ['2027-01-11', today, null]) {
+    company.seed.add('todos', { ...todo, due });
+    company.seed.add('todos', { ...todo, due, done: true });
+  }
+  const phone = await createTestPhone(company);
+
+  const tasks = await phone.runQuery(myTasksQuery, ARGUMENT);
+  const count = await phone.runQuery(overdueTaskCountQuery, { today, timezone: ARGUMENT.timezone });
+
+  expect([count, tasks.filter((task) => isOverdue(task, today)).length]).toEqual([3, 3]);
 });
 
 test("the summary and the tasks scan no table that grows with the organisation's history", async () => {

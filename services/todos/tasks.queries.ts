@@ -1,4 +1,4 @@
-import { getDay } from '@/domain/time';
+import { MINUTE_MS, getDay, getDayRange } from '@/domain/time';
 import { getVisitEndMs } from '@/domain/visits/visitTime';
 import { unhandledReviewsQuery, type ReviewItem } from '@/services/reviews/reviews.queries';
 import {
@@ -41,6 +41,29 @@ export const myTasksQuery = defineQuery({
         review,
       })),
     ];
+  },
+});
+
+/** Counts the overdue results of `myTasksQuery` without loading them, as it runs behind every screen. */
+export const overdueTaskCountQuery = defineQuery({
+  name: 'overdueTaskCount',
+  tables: ['visits', 'todos', 'reviews'],
+  async run(
+    { store, userId },
+    { today, timezone }: { today: string; timezone: string },
+  ): Promise<number> {
+    const [row] = await store.query<{ count: number }>(
+      `SELECT
+         (SELECT count(*) FROM visits
+          WHERE data ->> 'assignee_id' = ?1 AND data ->> 'status' = 'scheduled' AND data ->> 'start' < ?2
+            AND data ->> 'start' + (data ->> 'duration_min') * ${MINUTE_MS} < ?2)
+       + (SELECT count(*) FROM todos
+          WHERE data ->> 'assignee_id' = ?1 AND data ->> 'done' = 0 AND data ->> 'due' < ?3)
+       + (SELECT count(*) FROM reviews WHERE data ->> 'handled' = 0 AND data ->> 'created_at' < ?2)
+       AS count`,
+      [userId, getDayRange(today, timezone).startMs, today],
+    );
+    return row?.count ?? 0;
   },
 });
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type Animated from 'react-native-reanimated';
 import {
   useAnimatedReaction,
@@ -37,9 +37,11 @@ export function useColumnScroll(layout: ColumnLayout, initialIndex: number): Col
     },
   );
 
-  function scrollToColumn(index: number, isAnimated = !isMotionReduced): void {
-    scrollViewRef.current?.scrollTo({ x: index * layout.stride, animated: isAnimated });
-  }
+  const scrollToColumn = useCallback(
+    (index: number, isAnimated = !isMotionReduced) =>
+      scrollViewRef.current?.scrollTo({ x: index * layout.stride, animated: isAnimated }),
+    [isMotionReduced, layout.stride, scrollViewRef],
+  );
 
   return { layout, scrollViewRef, offset, onScroll, activeIndex, scrollToColumn };
 }

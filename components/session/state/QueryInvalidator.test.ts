@@ -1,67 +1,67 @@
 import { IDLE_INTERVAL_MS, QueryInvalidator } from './QueryInvalidator';
 
-let invalidatedNames;
+let invalidatedKeys;
 let invalidator;
 
 beforeEach(() => {
   jest.useFakeTimers();
-  invalidatedNames = [];
-  invalidator = new QueryInvalidator((names) => invalidatedNames.push(...names));
+  invalidatedKeys = [];
+  invalidator = new QueryInvalidator((keys) => invalidatedKeys.push(...keys));
 });
 
 afterEach(() => jest.useRealTimers());
 
-function mountScreen(queryName: string, { isFocused }: { isFocused: boolean }) {
-  const screen = { isFocused };
-  invalidator.addSubscriber({ queryName, isFocused: () => screen.isFocused });
+function mountScreen(queryKey: string, { isHidden }: { isHidden: boolean }) {
+  const screen = { isHidden };
+  invalidator.addSubscriber({ queryKey, isHidden: () => screen.isHidden });
   return screen;
 }
 
-test("only the focused screen's query is invalidated at once", () => {
-  mountScreen('inbox', { isFocused: false });
-  mountScreen('thread', { isFocused: true });
+test("a hidden tab's query is not invalidated with the shown screen's", () => {
+  mountScreen('inbox', { isHidden: true });
+  mountScreen('thread', { isHidden: false });
 
   invalidator.markStale(['inbox', 'thread']);
 
-  expect(invalidatedNames).toEqual(['thread']);
+  expect(invalidatedKeys).toEqual(['thread']);
 });
 
-test('a query that the focused screen shares with an unfocused one is not deferred', () => {
-  mountScreen('customer', { isFocused: false });
-  mountScreen('customer', { isFocused: true });
+test('a query that the shown screen shares with a hidden tab is not deferred', () => {
+  mountScreen('customer', { isHidden: true });
+  mountScreen('customer', { isHidden: false });
 
   invalidator.markStale(['customer']);
 
-  expect(invalidatedNames).toEqual(['customer']);
+  expect(invalidatedKeys).toEqual(['customer']);
 });
 
 test('a query without subscribers is not deferred', () => {
   invalidator.markStale(['customer']);
 
-  expect(invalidatedNames).toEqual(['customer']);
+  expect(invalidatedKeys).toEqual(['customer']);
 });
 
-test('a deferred query is invalidated when its screen gains focus', () => {
-  const screen = mountScreen('inbox', { isFocused: false });
+test('a deferred query is invalidated when its tab is shown', () => {
+  const tab = mountScreen('inbox', { isHidden: true });
   invalidator.markStale(['inbox']);
 
-  screen.isFocused = true;
+  tab.isHidden = false;
   invalidator.flushUrgentQueries();
 
-  expect(invalidatedNames).toEqual(['inbox']);
+  expect(invalidatedKeys).toEqual(['inbox']);
 });
 
-test('a deferred query is invalidated when a focused screen subscribes to it', () => {
-  mountScreen('customer', { isFocused: false });
+test('a deferred query is invalidated when a shown screen subscribes to it', () => {
+  mountScreen('customer', { isHidden: true });
   invalidator.markStale(['customer']);
 
-  mountScreen('customer', { isFocused: true });
+  mountScreen('customer', { isHidden: false });
 
-  expect(invalidatedNames).toEqual(['customer']);
+  expect(invalidatedKeys).toEqual(['customer']);
 });
 
 test('a burst of writes invalidates a deferred query once', () => {
-  mountScreen('inbox', { isFocused: false });
+  mountScreen('inbox', { isHidden: true });
 
   for (let index = 0; index < 3; index += 1) {
     invalidator.markStale(['inbox']);
@@ -69,5 +69,5 @@ test('a burst of writes invalidates a deferred query once', () => {
   }
   jest.runAllTimers();
 
-  expect(invalidatedNames).toEqual(['inbox']);
+  expect(invalidatedKeys).toEqual(['inbox']);
 });

@@ -1,23 +1,23 @@
 import type { Unsubscribe } from '@/services/common/Emitter';
 
-/** How long the store must go without a write before the queries of unfocused screens run again. */
-export const IDLE_INTERVAL_MS = 750;
+/** How long the store must go without a write before the queries of hidden tabs run again. */
+export const IDLE_INTERVAL_MS = 3000;
 
-export interface QuerySubscriber {
-  queryName: string;
-  isFocused(): boolean;
+interface QuerySubscriber {
+  queryKey: string;
+  isHidden(): boolean;
 }
 
 /**
- * Decides when a stale query runs again. One that only unfocused screens use waits until one of them
- * is focused or the store is idle, so it never delays the screen that the user is working on.
+ * Decides when a stale query runs again. One that only hidden tabs use waits until one of them is
+ * shown or the store is idle, so it never delays the screen that the user is working on.
  */
 export class QueryInvalidator {
   private readonly subscribers = new Set<QuerySubscriber>();
-  private readonly staleNames = new Set<string>();
+  private readonly staleKeys = new Set<string>();
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
 
-  constructor(private readonly invalidateQueries: (queryNames: string[]) => void) {}
+  constructor(private readonly invalidateQueries: (queryKeys: string[]) => void) {}
 
   addSubscriber(subscriber: QuerySubscriber): Unsubscribe {
     this.subscribers.add(subscriber);
@@ -25,28 +25,28 @@ export class QueryInvalidator {
     return () => void this.subscribers.delete(subscriber);
   }
 
-  markStale(queryNames: string[]): void {
-    for (const name of queryNames) this.staleNames.add(name);
+  markStale(queryKeys: string[]): void {
+    for (const key of queryKeys) this.staleKeys.add(key);
     this.flushUrgentQueries();
     clearTimeout(this.idleTimer);
-    if (this.staleNames.size === 0) return;
-    this.idleTimer = setTimeout(() => this.flushQueries([...this.staleNames]), IDLE_INTERVAL_MS);
+    if (this.staleKeys.size === 0) return;
+    this.idleTimer = setTimeout(() => this.flushQueries([...this.staleKeys]), IDLE_INTERVAL_MS);
   }
 
-  /** Call it whenever a screen gains focus. */
+  /** Call it whenever a tab is shown. */
   flushUrgentQueries(): void {
-    this.flushQueries([...this.staleNames].filter((name) => this.isUrgent(name)));
+    this.flushQueries([...this.staleKeys].filter((key) => this.isUrgent(key)));
   }
 
   /** Invalidating a query without subscribers only removes its cached result. */
-  private isUrgent(queryName: string): boolean {
-    const subscribers = [...this.subscribers].filter((entry) => entry.queryName === queryName);
-    return subscribers.length === 0 || subscribers.some((entry) => entry.isFocused());
+  private isUrgent(queryKey: string): boolean {
+    const subscribers = [...this.subscribers].filter((entry) => entry.queryKey === queryKey);
+    return subscribers.length === 0 || subscribers.some((entry) => !entry.isHidden());
   }
 
-  private flushQueries(queryNames: string[]): void {
-    if (queryNames.length === 0) return;
-    for (const name of queryNames) this.staleNames.delete(name);
-    this.invalidateQueries(queryNames);
+  private flushQueries(queryKeys: string[]): void {
+    if (queryKeys.length === 0) return;
+    for (const key of queryKeys) this.staleKeys.delete(key);
+    this.invalidateQueries(queryKeys);
   }
 }

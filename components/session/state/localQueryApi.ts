@@ -11,7 +11,7 @@ interface QueryInvocation {
   argument: unknown;
 }
 
-/** Caches the results of SQLite queries. A result's tag is the name of its query. */
+/** Caches the results of SQLite queries. A result's tag is its cache key. */
 export const localQueryApi = createApi({
   reducerPath: 'localQueries',
   baseQuery: fakeBaseQuery<string>(),
@@ -20,9 +20,8 @@ export const localQueryApi = createApi({
   invalidationBehavior: 'immediately',
   endpoints: (builder) => ({
     run: builder.query<{ result: unknown }, QueryInvocation>({
-      serializeQueryArgs: ({ queryArgs }) =>
-        `${queryArgs.query.name}(${JSON.stringify(queryArgs.argument)})`,
-      providesTags: (_data, _error, { query }) => [getQueryTag(query.name)],
+      serializeQueryArgs: ({ queryArgs }) => getQueryKey(queryArgs),
+      providesTags: (_data, _error, invocation) => [getQueryTag(getQueryKey(invocation))],
       // `queryFn` shares values instead, because a reducer reads the cached result through slow proxies.
       structuralSharing: false,
       async queryFn(invocation, { extra, getState }) {
@@ -43,16 +42,20 @@ export const localQueryApi = createApi({
 
 type CacheState = Parameters<typeof localQueryApi.util.selectCachedArgsForQuery>[0];
 
-export function getQueryTag(queryName: string): { type: 'query'; id: string } {
-  return { type: 'query', id: queryName };
+export function getQueryKey({ query, argument }: QueryInvocation): string {
+  return `${query.name}(${JSON.stringify(argument)})`;
 }
 
-/** Returns the names of the cached and running queries that depend on one of `tables`. */
-export function selectDependentQueryNames(state: CacheState, tables: TableName[]): string[] {
+export function getQueryTag(queryKey: string): { type: 'query'; id: string } {
+  return { type: 'query', id: queryKey };
+}
+
+/** Returns the keys of the cached and running queries that depend on one of `tables`. */
+export function selectDependentQueryKeys(state: CacheState, tables: TableName[]): string[] {
   return localQueryApi.util
     .selectCachedArgsForQuery(state, 'run')
     .filter(({ query }) => query.tables.some((table) => tables.includes(table)))
-    .map(({ query }) => query.name);
+    .map(getQueryKey);
 }
 
 function selectCachedResult(state: unknown, invocation: QueryInvocation): unknown {

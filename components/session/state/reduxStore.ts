@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/appServices';
 import type { Unsubscribe } from '@/services/common/Emitter';
 import { observeValue } from '@/services/common/ObservableValue';
 import { QueryInvalidator } from './QueryInvalidator';
-import { getQueryTag, localQueryApi, selectDependentQueryNames } from './localQueryApi';
+import { getQueryTag, localQueryApi, selectDependentQueryKeys } from './localQueryApi';
 import { authSlice, connectivitySlice } from './slices';
 
 const reducer = combineSlices(authSlice, connectivitySlice, localQueryApi);
@@ -28,8 +28,8 @@ export function createReduxStore(services: AppServices): AppStore {
   });
   const { dispatch } = store;
   const { setOnline, setSyncStatus } = connectivitySlice.actions;
-  const queryInvalidator = new QueryInvalidator((queryNames) =>
-    dispatch(localQueryApi.util.invalidateTags(queryNames.map(getQueryTag))),
+  const queryInvalidator = new QueryInvalidator((queryKeys) =>
+    dispatch(localQueryApi.util.invalidateTags(queryKeys.map(getQueryTag))),
   );
 
   let sessionUnsubscribes: Unsubscribe[] = [];
@@ -40,7 +40,7 @@ export function createReduxStore(services: AppServices): AppStore {
     sessionUnsubscribes = [
       observeValue(session.sync.status, (status) => dispatch(setSyncStatus(status))),
       session.store.changes.subscribe((tables) =>
-        queryInvalidator.markStale(selectDependentQueryNames(store.getState(), tables)),
+        queryInvalidator.markStale(selectDependentQueryKeys(store.getState(), tables)),
       ),
     ];
   });

@@ -2,14 +2,16 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { useAppStore } from './reduxStore';
 
-/** Tells the `QueryInvalidator` which screen uses a query. A component outside any screen counts as focused. */
-export function useQuerySubscriber(queryName: string): void {
+/** Tells the `QueryInvalidator` which screen uses a query. */
+export function useQuerySubscriber(queryKey: string | null): void {
   const navigation = use(NavigationContext);
   const { queryInvalidator } = useAppStore();
   useEffect(() => {
+    if (queryKey === null) return undefined;
     const removeSubscriber = queryInvalidator.addSubscriber({
-      queryName,
-      isFocused: () => navigation?.isFocused() ?? true,
+      queryKey,
+      // A covered stack screen stays current, as the forms above it start from its cached results.
+      isHidden: () => navigation?.getState().type === 'tab' && !navigation.isFocused(),
     });
     const removeListener = navigation?.addListener('focus', () =>
       queryInvalidator.flushUrgentQueries(),
@@ -18,5 +20,5 @@ export function useQuerySubscriber(queryName: string): void {
       removeSubscriber();
       removeListener?.();
     };
-  }, [navigation, queryInvalidator, queryName]);
+  }, [navigation, queryInvalidator, queryKey]);
 }
