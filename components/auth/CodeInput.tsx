@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { AppTextInput } from '@/components/common/forms/AppTextInput';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/requests/auth';
+import { parseCodeInput } from './parseCodeInput';
 
 const styles = StyleSheet.create({
   // iOS offers neither paste nor autofill on a fully transparent input.
@@ -48,7 +49,7 @@ export function CodeInput({ label, code, isInvalid, onChangeCode }: CodeInputPro
       <AppTextInput
         aria-label={label}
         value={code}
-        onChangeText={(text) => onChangeCode(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={(text) => onChangeCode(parseCodeInput(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         inputMode="numeric"
