@@ -13,10 +13,12 @@ const REPLY_DEBOUNCE_MS = 5 * SECOND_MS;
 const startOnCustomerText = defineWriteHook(
   'messages',
   async ({ server, transaction }, { before, after }) => {
-    if (before || after?.direction !== 'in' || parseConsentKeyword(after.body) === 'help') return;
+    if (before || after?.direction !== 'in') return;
     const conversation = await transaction.get('conversations', after.conversation_id);
     if (!conversation?.needs_reply || isAssistantPaused(conversation, transaction.nowMs)) return;
     if (!conversation.ai_active) {
+      // HELP has a fixed answer. An active assistant still replies, as any text cancels its pending reply.
+      if (parseConsentKeyword(after.body) === 'help') return;
       if (!server.settings.assistant || !(await canAssistantText(transaction, conversation)))
         return;
       await transaction.update('conversations', conversation.id, {

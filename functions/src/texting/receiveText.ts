@@ -54,11 +54,13 @@ export async function receiveText(
   });
   const isBlocked = contact?.blocked ?? false;
   const isConsentChange = keyword === 'opt_out' || keyword === 'opt_in';
+  // A handover stays open until a member resolves it.
+  const needsReply = !isConsentChange || !!previous?.handover_reason;
   const conversation = await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
     last_inbound_message_id: id,
     unread_count: isBlocked ? 0 : (previous?.unread_count ?? 0) + 1,
-    needs_reply: isTextableNumber(number) && !isConsentChange && !isBlocked,
+    needs_reply: isTextableNumber(number) && needsReply && !isBlocked,
   });
   if (!isBlocked) await notifyInboundText(transaction, conversation);
   if (keyword) await applyConsentKeyword(transaction, conversation, keyword);

@@ -1,7 +1,7 @@
 import { createCompletion } from '@/dev/standIns/assistant';
 import { ASSISTANT_FEATURE } from '@/domain/assistant/assistantPolicy';
 import { handBackConversation } from '@/domain/commands/texting/conversationCommands';
-import { DAY_MS } from '@/domain/time';
+import { DAY_MS, SECOND_MS } from '@/domain/time';
 import { MAX_DAILY_REPLY_COUNT } from '@/functions/src/assistant/replyToCustomer';
 import { setUpTextingServer } from './textingServer';
 
@@ -132,6 +132,29 @@ test('an opt-out stops the assistant before it is called', async () => {
 
   expect(backend.standIns.assistant.prompts).toEqual([]);
   expect(await getConversation()).toMatchObject({ ai_active: false });
+});
+
+test('HELP does not start the assistant', async () => {
+  await exchangeText('HELP');
+
+  expect(backend.standIns.assistant.prompts).toEqual([]);
+});
+
+test('an emergency that is followed at once by HELP is handed over', async () => {
+  await sendCustomerText('I smell gas');
+  backend.advanceClock(SECOND_MS);
+
+  await exchangeText('Help!');
+
+  expect(await getConversation()).toMatchObject({ handover_reason: 'emergency' });
+});
+
+test('a handover still needs a reply after the customer opts out', async () => {
+  await exchangeText('Can I talk to a person?');
+
+  await exchangeText('STOP');
+
+  expect(await getConversation()).toMatchObject({ needs_reply: true });
 });
 
 test('the daily cap ends a loop with another robot', async () => {
