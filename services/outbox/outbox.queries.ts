@@ -20,7 +20,7 @@ export interface OutboxItem extends OutboxEntry {
   userText: string;
   isBlocked: boolean;
   /** The customer whom the entry concerns, if there is one. */
-  customer: Customer | null;
+  customer: Pick<Customer, 'name' | 'phone'> | null;
 }
 
 /** The user's unsent work, oldest first. */
@@ -38,7 +38,7 @@ export const outboxQuery = defineQuery({
         id: entry.client_id,
         userText: command.getUserText?.(entry.input) ?? '',
         isBlocked: isEntryBlocked(entry, index, entries),
-        customer: await findEntryCustomer(store, entry),
+        customer: (await findEntryCustomer(store, entry)) ?? getTextRecipient(entry),
       });
     }
     return items;
@@ -68,4 +68,10 @@ async function findEntryCustomer(store: StoreReader, entry: OutboxEntry): Promis
     if (customerId) return store.get('customers', customerId);
   }
   return null;
+}
+
+/** A failed text to a new number has no stored customer, because its patches are not applied. */
+function getTextRecipient(entry: OutboxEntry): OutboxItem['customer'] {
+  if (entry.name !== sendMessage.name) return null;
+  return { name: '', phone: sendMessage.input.parse(entry.input).number };
 }
