@@ -10,6 +10,7 @@ import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
 import {
   appendAttachment,
   attachmentDraftQuery,
+  mergeAttachments,
   updateAttachmentDraft,
 } from '@/services/media/attachmentDrafts';
 import { AttachmentStrip } from './AttachmentStrip';
@@ -90,6 +91,6 @@ export function useAttachments(
       else if (!picker.isPreparing) setIsSheetVisible(true);
     },
     clear: () => updateDraft(() => []),
-    restore: (restored) => updateDraft((current) => [...current, ...restored]),
+    restore: (restored) => updateDraft((current) => mergeAttachments(current, restored)),
   };
 }

@@ -20,6 +20,11 @@ export interface ThreadText extends Pick<
   outboxStatus: OutboxText['status'] | null;
 }
 
+/** Editing puts the attachments in a new text, and only their uploader can attach them. */
+export function canEditText(text: Pick<ThreadText, 'media' | 'user_id'>, userId: string): boolean {
+  return text.media.length === 0 || text.user_id === userId;
+}
+
 /** Adds the texts that failed in the outbox, which have no row in `messages`. */
 export function mergeOutboxTexts(
   messages: Message[],

@@ -36,6 +36,12 @@ export function appendAttachment(attachments: Attachment[], attachment: Attachme
   return [...attachments, attachment];
 }
 
+/** Adds each of `restored` that the draft lacks, even past the limit. */
+export function mergeAttachments(attachments: Attachment[], restored: Attachment[]): Attachment[] {
+  const draftIds = attachments.map(({ id }) => id);
+  return [...attachments, ...restored.filter(({ id }) => !draftIds.includes(id))];
+}
+
 export async function listDraftAttachments(store: StoreReader): Promise<Attachment[]> {
   const drafts = await store.queryData<Attachment[]>(
     'SELECT data FROM local_values WHERE key GLOB ?',

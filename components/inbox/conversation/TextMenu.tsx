@@ -10,7 +10,7 @@ import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Attachment } from '@/domain/collections/media';
 import { dismissFailedMessage } from '@/domain/commands/texting/dismissFailedMessage';
 import { translateErrorCode } from '@/i18n/lookups';
-import type { ThreadText } from '@/services/inbox/threadTexts';
+import { canEditText, type ThreadText } from '@/services/inbox/threadTexts';
 import { useDiscardText } from './useDiscardText';
 import { useRetryText } from './useRetryText';
 
@@ -25,7 +25,7 @@ interface TextMenuProps {
 
 export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
-  const { outbox } = useSession();
+  const { outbox, userId } = useSession();
   const { formatDayAndTime } = useFormatters();
   const isOnline = useIsOnline();
   const retryText = useRetryText();
@@ -37,7 +37,7 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
 
   /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
   async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
-    await onEdit(body, outboxStatus ? media : []);
+    await onEdit(body, media);
     if (outboxStatus) await outbox.discard(id).catch(showErrorToast);
     else await dismissText({ message_id: id });
   }
@@ -50,7 +50,7 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
       onPress: () => retryText(text),
     });
   }
-  if ((isFailed || canDiscard) && canSend) {
+  if ((isFailed || canDiscard) && canSend && canEditText(text, userId)) {
     const label = isFailed ? t('actions.editText') : t('common:actions.edit');
     actions.push({ label, icon: 'create', onPress: () => editText(text) });
   }

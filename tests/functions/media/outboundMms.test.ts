@@ -56,6 +56,21 @@ test('a 30 MB video reaches the customer as a link to a page that plays all of i
   expect(video.equals(await fetchBytes(await fetchVideoUrl(text)))).toBe(true);
 });
 
+test("an edited text delivers the earlier text's photo without a second upload", async () => {
+  await sendText('Befor', 'image/jpeg', [await createNoisePhoto(64, 48)]);
+  const [{ line_id, media }] = await backend.list('messages');
+
+  await backend.execute(backend.company.users.maya, sendMessage, {
+    line_id,
+    number: '+13035550142',
+    body: 'Before',
+    attachments: media,
+  });
+  await backend.runEffects();
+
+  expect(backend.standIns.carrier.messages[1].media_urls).toHaveLength(1);
+});
+
 test('a media URL answers HEAD with its content type and no sign-in', async () => {
   const text = await sendText('', 'image/jpeg', [await createNoisePhoto(64, 48)]);
 
