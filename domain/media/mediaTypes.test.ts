@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { getMediaType, getSafeFileName, parseMime } from './mediaTypes';
+import { getMediaType, getSafeFileName, isViewableMedia, parseMime } from './mediaTypes';
 
 const PROPERTY_OPTIONS = { seed: 20270108 };
 
@@ -54,4 +54,13 @@ test('a safe file name is one visible path segment of at most 255 bytes', () => 
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test.each([
+  [undefined, true],
+  ['copied', true],
+  ['pending', false],
+  ['failed', false],
+])('isViewableMedia for a photo with copy_status %s is %s', (copy_status, expectedResult) => {
+  expect(isViewableMedia({ type: 'image', copy_status })).toBe(expectedResult);
 });

@@ -1,4 +1,4 @@
-import type { Attachment } from '@/domain/collections/media';
+import type { Attachment, Media } from '@/domain/collections/media';
 
 /** The formats that the app shows or plays itself. */
 const PLAYABLE_EXTENSIONS_BY_MIME = new Map([
@@ -47,6 +47,11 @@ export function getMediaType(mime: string): Attachment['type'] {
 
 export function isPhotoOrVideo({ type }: Pick<Attachment, 'type'>): boolean {
   return type === 'image' || type === 'video';
+}
+
+/** False for a customer's photo or video that has not been copied from the carrier. */
+export function isViewableMedia(media: Pick<Media, 'type' | 'copy_status'>): boolean {
+  return isPhotoOrVideo(media) && (media.copy_status ?? 'copied') === 'copied';
 }
 
 /** Returns the lowercase extension for `mime`, or else that of `name`, without the dot. */
