@@ -79,8 +79,12 @@ test('a notification whose card has been deleted says so', async ({ company, ope
   addNotification(company.seed, { user_id: company.users.maya.id, target_id: 'deleted-card' });
   const phone = await openPhone(company.users.maya);
   await phone.restart('/notifications');
+  // The page checks on every frame, whereas a locator's polling can miss a three-second toast.
+  const toastText = phone.page
+    .waitForFunction(() => document.querySelector('[data-testid="toast"]')?.textContent)
+    .then((handle) => handle.jsonValue());
 
   await phone.tap(/^Luis tagged you/);
 
-  await expect(phone.page.getByTestId('toast')).toContainText('This card has been deleted.');
+  expect(await toastText).toContain('This card has been deleted.');
 });
