@@ -1,5 +1,6 @@
 import type { Message } from '@/domain/documents';
 import { createMedia } from '@/domain/media/attachments';
+import { compareMessages } from '@/domain/texting/compareMessages';
 import type { Account } from '@/services/auth/account';
 import type { OutboxText } from './outboxTexts';
 
@@ -31,7 +32,7 @@ export function mergeOutboxTexts(
   outboxTexts: OutboxText[],
   account: Account,
 ): ThreadText[] {
-  const storedTexts = messages.map((message): ThreadText => {
+  const storedTexts = [...messages].sort(compareMessages).map((message): ThreadText => {
     // After a lost acknowledgement, the server's copy arrives while the entry is still queued.
     const entry =
       message.version === 0 ? outboxTexts.find(({ client_id }) => client_id === message.id) : null;

@@ -17,7 +17,7 @@ const startOnCustomerText = defineWriteHook(
     const conversation = await transaction.get('conversations', after.conversation_id);
     if (!conversation?.needs_reply || isAssistantPaused(conversation, transaction.nowMs)) return;
     if (!conversation.ai_active) {
-      // HELP has a fixed answer. An active assistant still replies, as any text cancels its pending reply.
+      // HELP has a fixed answer. An active assistant must reply, because HELP cancels its pending reply.
       if (parseConsentKeyword(after.body) === 'help') return;
       if (!server.settings.assistant || !(await canAssistantText(transaction, conversation)))
         return;

@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 import type { Conversation, Message } from '@/domain/documents';
 import { idSchema } from '@/domain/fields';
+import { compareMessages } from '@/domain/texting/compareMessages';
 import { SECOND_MS } from '@/domain/time';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { getDocument, queryDocuments } from '@/functions/src/core/documentReads';
@@ -103,5 +104,5 @@ async function listRecentMessages(server: Server, conversation: Conversation): P
       .orderBy('created_at', 'desc')
       .limit(MAX_HISTORY_MESSAGE_COUNT),
   );
-  return messages.filter(({ status }) => status !== 'failed').reverse();
+  return messages.filter(({ status }) => status !== 'failed').sort(compareMessages);
 }
