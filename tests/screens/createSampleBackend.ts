@@ -20,9 +20,12 @@ const RESPONSES_BY_REQUEST_NAME = {
   suggestAddresses: [{ address: '100 Congress Ave, Austin, TX', lat: 30.26, lng: -97.74 }],
 };
 
-/** Returns a timezone in which it is mid-morning, so today has both past and upcoming visits. */
+/**
+ * Returns a timezone in which it is between 10:00 and 11:00. The first sample visit has then been
+ * over for at least 30 minutes, and the second has not started.
+ */
 function getMorningTimezone() {
-  const hoursBehindUtc = ((new Date().getUTCHours() + 3) % 24) - 12;
+  const hoursBehindUtc = ((new Date().getUTCHours() + 2) % 24) - 12;
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }
 

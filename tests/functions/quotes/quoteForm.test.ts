@@ -56,7 +56,8 @@ test('a request notifies every member', async () => {
   expect(titles).toEqual(Array(4).fill('Carla Jennings asked for a quote'));
 });
 
-test('the same request sent twice creates one lead', async () => {
+test('the same request sent twice on one day creates one lead', async () => {
+  backend.setClock(Date.parse('2027-03-10T12:00Z'));
   await postForm();
   await postForm();
 
