@@ -110,7 +110,7 @@ test('a to-do added offline survives a restart, and ticking it can be undone', a
   await phone.tap(/^New to-do/);
   await phone.page.getByLabel('What needs doing?').fill('Order the valve');
   await phone.tap('Add to-do');
-  await phone.getText('To-do added').waitFor();
+  await phone.page.getByLabel('What needs doing?').waitFor({ state: 'hidden' });
   await phone.restart();
   await phone.openTab('My tasks');
   const checkbox = phone.page.getByRole('checkbox', { name: 'Order the valve' });

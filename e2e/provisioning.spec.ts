@@ -100,11 +100,9 @@ test.describe.serial('organisation provisioning', () => {
   test('a quote request arrives through the link that the admin copies', async ({ browser }) => {
     await tapRow(admin, 'Share your quote form');
     await admin.tap('Copy link');
-    await admin.getText('Copied').waitFor();
-    const form = await openCustomerBrowser(
-      browser,
-      await admin.page.evaluate(() => navigator.clipboard.readText()),
-    );
+    const readClipboard = () => admin.page.evaluate(() => navigator.clipboard.readText());
+    await expect.poll(readClipboard).toContain(orgId);
+    const form = await openCustomerBrowser(browser, await readClipboard());
 
     await form.page.getByLabel('Your name').fill('Carla Jennings');
     await form.page.getByLabel('Phone').fill('303 555 0177');

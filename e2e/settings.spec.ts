@@ -58,12 +58,15 @@ test('removing a line purges it from that member’s phone', async ({ company, o
 test('"Sign out everywhere" erases a phone’s data on its next contact', async ({
   company,
   openPhone,
+  server,
 }) => {
   const { member, admin } = await openMemberAndAdminPhones(company, openPhone);
   await member.setOffline(true);
   await tapRow(admin, 'Sign out everywhere');
   await admin.tap('Sign out and erase');
-  await admin.getText('Luis is signed out everywhere').waitFor();
+  await expect
+    .poll(() => getDocument(server, 'users', company.users.luis.id))
+    .not.toMatchObject({ sessions_valid_after: 0 });
   await expectTextStored(member, true);
 
   await member.setOffline(false);
@@ -102,6 +105,8 @@ test('the assistant is turned on only after the admin permits sharing texts', as
   const phone = await openPhone(company.users.maya);
   await openAdminSettings(phone);
   await tapRow(phone, 'Main');
+  // The previous screen has one such switch for each line.
+  await expect(getSwitch(phone, 'AI assistant')).toHaveCount(1);
   await getSwitch(phone, 'AI assistant').click();
   await phone.tap('Not now');
   await expect(getSwitch(phone, 'AI assistant')).not.toBeChecked();
