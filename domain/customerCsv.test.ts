@@ -79,6 +79,8 @@ describe('files as people save them', () => {
     ['title rows', 'Customer\nJuniper, Inc.\n\nName;Phone\nDana Whitfield;303-555-0142'],
     ['empty rows', 'Name,Phone\n,\n \nDana Whitfield,303-555-0142\n,\n'],
     ['a repeated header', 'Name,Phone\nDana Whitfield,303-555-0142\nName,Phone'],
+    ['a "Customer #" column', 'Customer #,Name,Phone #\n1001,Dana Whitfield,303-555-0142'],
+    ['a phone type after "Phone"', 'Name,Phone (home)\nDana Whitfield,303-555-0142'],
     ['a Surname column', 'Name,Surname,Phone\nDana,Whitfield,303-555-0142'],
     ['invisible characters', 'Name,Phone\n\u200bDana\u00a0 Whitfield ,\u202a303-555-0142\u202c'],
     ['spaces before quotes', 'Phone, "Name"\n303-555-0142, "Dana Whitfield"'],
@@ -115,6 +117,40 @@ describe('files as people save them', () => {
       expect(customers).toEqual([{ ...DANA, additional_phones: ['+17205550188'] }]);
     },
   );
+
+  test.each([
+    ['Service Address,City,State,Zip', '18 Aspen Ct,Golden,CO,80401'],
+    ['Billing Address,City,State,Zip', '18 Aspen Ct,Golden,CO,80401'],
+    ['Street #,Street Name,City,State,Zip', '18,Aspen Ct,Golden,CO,80401'],
+    ['Address,City,State,Zip', '"18 Aspen Ct, Golden, CO 80401",Golden,CO,80401'],
+  ])('the columns %s with %s give one address', (headers, cells) => {
+    const { customers } = parseLines(
+      `Name,Phone,${headers}`,
+      `Dana Whitfield,303-555-0142,${cells}`,
+    );
+
+    expect(customers).toEqual([{ ...DANA, address: '18 Aspen Ct, Golden, CO 80401' }]);
+  });
+
+  test('each of two City columns belongs to the address before it', () => {
+    const { customers } = parseLines(
+      'Name,Address,City,Billing Address,City',
+      'Dana,18 Aspen Ct,Golden,PO Box 4,Denver',
+    );
+
+    expect(customers).toMatchObject([
+      { address: '18 Aspen Ct, Golden', additional_addresses: [{ address: 'PO Box 4, Denver' }] },
+    ]);
+  });
+
+  test.each([
+    ['Customer,Full name', 'Bell Inc,Dana Whitfield'],
+    ['Display Name,First Name,Last Name', 'Bell Inc,Dana,Whitfield'],
+  ])('the contact person in the columns %s is kept as another name', (headers, cells) => {
+    const { customers } = parseLines(`${headers},Phone`, `${cells},303-555-0142`);
+
+    expect(customers).toMatchObject([{ name: 'Bell Inc', aliases: ['Dana Whitfield'] }]);
+  });
 
   test('columns that have values and are not imported are listed', () => {
     expect(parseLines('Name,Phone,Balance,Tags', 'Dana,303-555-0142,12,').ignoredHeaders).toEqual([

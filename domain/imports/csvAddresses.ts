@@ -9,13 +9,11 @@ export type CellReader = (index: number | undefined) => string;
 export function readSite(readCell: CellReader, columns: AddressColumns, region: string): Site {
   const readPart = (part: AddressPart): string => readCell(columns[part]);
   const postalCode = restorePostalCode(readPart('postalCode'), region);
-  const parts = [
-    readPart('street'),
-    readPart('street2'),
-    readPart('poBox'),
-    readPart('city'),
-    `${readPart('region')} ${postalCode}`.trim(),
-  ];
+  const street = `${readPart('streetNumber')} ${readPart('street')}`.trim();
+  const city = readPart('city');
+  const parts = [street, readPart('street2'), readPart('poBox')];
+  const isFullAddress = postalCode !== '' && street.includes(city) && street.endsWith(postalCode);
+  if (!isFullAddress) parts.push(city, `${readPart('region')} ${postalCode}`.trim());
   const address = readPart('formatted') || parts.filter(Boolean).join(', ');
   return { address, lat: null, lng: null, site_notes: readPart('notes') };
 }

@@ -23,8 +23,10 @@ const HEADER_PATTERNS = {
   company: [/^(company|business|organi[sz]ation1?)(name)?$/],
   phone: [
     /^(main|mobile|cell|cellular)(phone|tel)?(numbers?|no|s)?\d*$/,
+    /^phone(mobile|cell)$/,
     /^(primary|customer|client|contact)?((tele)?phone|tel)(numbers?|no|s)?\d*(value)?$/,
     /^(contact|home|work|business|office|other|alt|alternate|secondary|companymain)(phone(number)?|number)s?\d*$/,
+    /^phone(home|work|business|office|other)$/,
   ],
   email: [
     /^(primary|main|customer|client|contact)?email(address(es)?|s)?\d*(value|address)?$/,
@@ -43,14 +45,17 @@ const ADDRESS_GROUP_PATTERN =
 
 const ADDRESS_PART_PATTERNS = {
   formatted: /^(formatted|fulladdress)$/,
-  street: /^((customer|client|job|site)?address|(address)?street|streetaddress)(line)?1?$/,
-  street2: /^((address|street|streetaddress)(line)?2|extendedaddress|unit|apt|suite)$/,
-  poBox: /^(address)?pobox$/,
+  streetNumber: /^(street|house)(number|no)$/,
+  street: /^((customer|client|job|site)?address|(address)?street|street(address|name))(line)?1?$/,
+  street2: /^((address|street|streetaddress)(line)?2|extendedaddress|(unit|apt|suite)(number)?)$/,
+  poBox: /^(address)?pobox(number)?$/,
   city: /^(address)?(city|town)$/,
   region: /^(address)?(state|region|province|stateprovince)$/,
   postalCode: /^(address)?(zip|postal|post|zippostal)(code)?$/,
   notes: /^sitenotes$/,
 };
+
+const CONTINUATION_PARTS: AddressPart[] = ['street2', 'city', 'region', 'postalCode', 'notes'];
 
 export function mapColumns(headers: string[]): CsvColumns {
   const keys = headers.map(getHeaderKey);
@@ -75,8 +80,11 @@ export function getMappedIndexes({ addresses, phoneLabels, ...roles }: CsvColumn
   return new Set(indexes.filter((index) => index >= 0));
 }
 
+/** "#" after a word reads as "number", so that "Customer #" is not taken for the "Customer" column. */
 export function getHeaderKey(header: string): string {
-  return normalizeSearchText(header).replace(/\((optional|required)\)|[^a-z0-9]/g, '');
+  return normalizeSearchText(header)
+    .replace(/([a-z])[ .]?#(?! ?\d)/, '$1number')
+    .replace(/\((optional|required)\)|[^a-z0-9]/g, '');
 }
 
 /** Returns -1 if the column has no label column, as "Phone 1 - Value" has in "Phone 1 - Label". */
@@ -85,19 +93,28 @@ function findLabelIndex(keys: string[], valueIndex: number): number {
   return keys.findIndex((key) => key === `${prefix}label` || key === `${prefix}type`);
 }
 
-/** Groups the columns by their prefix. A repeated header starts another address. */
+/**
+ * Groups the columns by their prefix. A repeated header starts another address. A "City" without a
+ * street of its own continues the address before it, as in "Service address, City, State, ZIP".
+ */
 function mapAddressColumns(keys: string[]): AddressColumns[] {
   const addressesByGroup = new Map<string, AddressColumns[]>();
   const parts = Object.keys(ADDRESS_PART_PATTERNS) as AddressPart[];
+  let previousAddress: AddressColumns | undefined;
   for (const [index, key] of keys.entries()) {
     const [, group = '', suffix = ''] = ADDRESS_GROUP_PATTERN.exec(key) ?? [];
     const partKey = group.startsWith('otheraddress') ? suffix || 'address' : suffix;
     const part = parts.find((candidate) => ADDRESS_PART_PATTERNS[candidate].test(partKey));
     if (!part) continue;
     const addresses = addressesByGroup.get(group) ?? [];
-    const incompleteAddress = addresses.find((address) => address[part] === undefined);
-    if (incompleteAddress) incompleteAddress[part] = index;
-    else addressesByGroup.set(group, [...addresses, { [part]: index }]);
+    const candidates = [...addresses];
+    if (previousAddress && group === '' && CONTINUATION_PARTS.includes(part))
+      candidates.push(previousAddress);
+    const incompleteAddress = candidates.find((candidate) => candidate[part] === undefined);
+    const address = incompleteAddress ?? {};
+    if (!incompleteAddress) addressesByGroup.set(group, [...addresses, address]);
+    address[part] = index;
+    previousAddress = address;
   }
   // Visits go to the first address, so a billing address comes last.
   return [...addressesByGroup]

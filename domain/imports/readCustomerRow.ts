@@ -41,14 +41,17 @@ export function readCustomerRow(
   const otherNames = [...columns.company, ...columns.aliases].flatMap((index) =>
     readCell(index).split('\n'),
   );
+  const name = readName(readCell, columns);
   const details = {
-    name: readName(readCell, columns),
+    name,
     email,
     phones: phones.values,
     sites: columns.addresses
       .map((address) => readSite(readCell, address, region))
       .filter((site) => site.address !== ''),
-    aliases: [...otherNames, ...otherEmails].filter(Boolean),
+    aliases: [...readContactNames(readCell, columns, name), ...otherNames, ...otherEmails].filter(
+      Boolean,
+    ),
   };
 
   function findSkipIssue(): ImportIssue | null {
@@ -78,18 +81,32 @@ export function readCustomerRow(
   };
 }
 
+/** Joins the first value that each of `indexLists` has. */
+function joinValues(readCell: CellReader, ...indexLists: number[][]): string {
+  const values = indexLists.map((indexes) => indexes.map(readCell).find(Boolean));
+  return values.filter(Boolean).join(' ');
+}
+
 function readName(readCell: CellReader, columns: CsvColumns): string {
-  const readFirstValue = (indexes: number[]): string => indexes.map(readCell).find(Boolean) ?? '';
-  const joinValues = (...indexLists: number[][]): string =>
-    indexLists.map(readFirstValue).filter(Boolean).join(' ');
+  const readFirstValue = (indexes: number[]): string => joinValues(readCell, indexes);
   const { displayName, firstName, middleName, lastName, company, hierarchicalName } = columns;
 
   const name = readFirstValue(displayName);
-  if (name === '') return joinValues(firstName, middleName, lastName) || readFirstValue(company);
+  if (name === '')
+    return joinValues(readCell, firstName, middleName, lastName) || readFirstValue(company);
   if (name === readFirstValue(hierarchicalName)) return name.replace(/:(?=\S)/g, ' – ');
   // Beside "Surname" and with no "First name", the "Name" column holds the first name.
   const isFirstName = firstName.length === 0 && !name.includes(readFirstValue(lastName));
-  return isFirstName ? joinValues(displayName, lastName) : name;
+  return isFirstName ? joinValues(readCell, displayName, lastName) : name;
+}
+
+/** Returns the row's names that `name` does not cover, such as a company's contact person. */
+function readContactNames(readCell: CellReader, columns: CsvColumns, name: string): string[] {
+  const names = [
+    ...columns.displayName.map(readCell),
+    joinValues(readCell, columns.firstName, columns.lastName),
+  ];
+  return names.filter((text) => text.split(/[\s:]/).some((word) => !name.includes(word)));
 }
 
 /** Puts the name and each address on one line, and removes repeated addresses and names. */
@@ -113,6 +130,6 @@ function normalizeDetails({
     email,
     phones,
     sites: distinctSites,
-    aliases: aliases.filter((alias) => alias !== name),
+    aliases: [...new Set(aliases)].filter((alias) => alias !== name),
   };
 }
