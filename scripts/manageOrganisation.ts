@@ -11,7 +11,9 @@ async function runScript(args: string[]): Promise<string> {
   const { projectId, settingsPath, runCommand } = parseCommandLine(args);
   const settings = parseSettings(parseJson(await readFile(settingsPath, 'utf8'), settingsPath));
   // The Admin SDK reads its credentials, or FIRESTORE_EMULATOR_HOST, from the environment.
-  return runCommand(createServer(createDependencies(initializeApp({ projectId }), settings)));
+  const app = initializeApp({ projectId });
+  // The script sends no pushes, and creating the APNs sender requires a real signing key.
+  return runCommand(createServer(createDependencies(app, { ...settings, apns: undefined })));
 }
 
 runScript(process.argv.slice(2)).then(console.log, (error: Error) => {

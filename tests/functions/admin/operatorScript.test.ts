@@ -1,5 +1,6 @@
 import { buildTestCompany } from '@/dev/seed/company';
 import { getServerTime } from '@/domain/requests/sync';
+import { runOperatorScript } from '@/e2e/support/runOperatorScript';
 import { headObject, putObject } from '@/functions/src/storage/objectStorage';
 import { parseCommandLine } from '@/scripts/organisation/commandLine';
 import { FUNCTIONS_TEST_PROJECT_ID, setUpTestServer } from '@/tests/support/testServer';
@@ -24,6 +25,15 @@ async function runCommand(name: string, options = {}) {
 function deleteCompany(confirm = testServer.company.organisation.name) {
   return runCommand('delete', { org: testServer.company.organisation.id, confirm });
 }
+
+test('the script runs with settings.example.json, which has no real APNs key', async () => {
+  const output = await runOperatorScript('list', {
+    project: FUNCTIONS_TEST_PROJECT_ID,
+    settings: 'settings.example.json',
+  });
+
+  expect(output).toContain(testServer.company.organisation.id);
+});
 
 test('create stores the canonical timezone, country and currency', async () => {
   const [, orgId] = (await runCommand('create', CREATE_OPTIONS)).match(/Organisation id: (\S+)/);
