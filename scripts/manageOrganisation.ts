@@ -11,9 +11,7 @@ async function runScript(args: string[]): Promise<string> {
   const { projectId, settingsPath, runCommand } = parseCommandLine(args);
   const settings = parseSettings(parseJson(await readFile(settingsPath, 'utf8'), settingsPath));
   // The Admin SDK reads its credentials, or FIRESTORE_EMULATOR_HOST, from the environment.
-  const app = initializeApp({ projectId });
-  // The script sends no pushes, and creating the APNs sender requires a real signing key.
-  return runCommand(createServer(createDependencies(app, { ...settings, apns: undefined })));
+  return runCommand(createServer(createDependencies(initializeApp({ projectId }), settings)));
 }
 
 runScript(process.argv.slice(2)).then(console.log, (error: Error) => {

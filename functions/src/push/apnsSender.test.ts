@@ -120,3 +120,13 @@ test('fault: after APNs drops the connection mid-request, the next push is sent'
 
   expect(await sender.send(ring)).toEqual({ status: 'sent' });
 });
+
+test('a key without its PEM header fails the push with an error that does not quote it', async () => {
+  const [, keyLine] = SETTINGS.key.split('\n');
+  const endpoint = { address: LOOPBACK_HOST, createConnection: production.createConnection };
+  const brokenSender = createApnsSender({ ...SETTINGS, key: keyLine }, { production: endpoint });
+
+  await expect(brokenSender.send(ring)).rejects.toMatchObject({
+    message: expect.not.stringContaining(keyLine),
+  });
+});

@@ -13,18 +13,21 @@ const APPLE_ENDPOINTS: ApnsEndpoints = {
   production: { production: true },
 };
 
-/** Keeps one connection per environment, which opens with its first push. */
+/** Creates each environment's connection with its first push, so an invalid key fails only pushes. */
 export function createApnsSender(
-  { bundleId, ...signingKey }: NonNullable<Settings['apns']>,
+  { bundleId, key, keyId, teamId }: NonNullable<Settings['apns']>,
   endpoints = APPLE_ENDPOINTS,
 ): PushSender {
-  const providers = {
-    sandbox: new Provider({ ...endpoints.sandbox, token: signingKey }),
-    production: new Provider({ ...endpoints.production, token: signingKey }),
-  };
+  const providers: Partial<Record<ApnsEnvironment, Provider>> = {};
+  // The library takes a string without a PEM header for a file path, which its error then quotes.
+  const token = { key: Buffer.from(key), keyId, teamId };
   return {
     async send(push) {
-      const provider = providers[push.device.apns_environment ?? 'production'];
+      const environment = push.device.apns_environment ?? 'production';
+      const provider = (providers[environment] ??= new Provider({
+        ...endpoints[environment],
+        token,
+      }));
       const { failed } = await provider.send(createNotification(push, bundleId), push.token);
       const [failure] = failed;
       if (!failure) return { status: 'sent' };
