@@ -11,7 +11,7 @@ import {
   deleteTemporaryFiles,
   openDirectory,
 } from './fileDirectories';
-import { listDeniedPermissions, pickDocument, pickFiles } from './pickers';
+import { listDeniedPermissions, pickFiles, readPickedDocument } from './pickers';
 
 export function createMediaDevices(): MediaDevices {
   return {
@@ -53,10 +53,11 @@ export function createMediaDevices(): MediaDevices {
       await file.write(text);
       await shareAsync(file.uri, { mimeType: mime });
     },
-    async readDocument(options) {
-      const picked = await pickDocument(options);
-      return picked && { name: picked.name, bytes: await new File(picked.uri).bytes() };
-    },
+    readDocument: (options) =>
+      readPickedDocument(options, {
+        readBytes: (uri) => new File(uri).bytes(),
+        deleteCopy: deletePickerCopy,
+      }),
   };
 }
 

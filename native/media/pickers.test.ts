@@ -1,6 +1,8 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { getCameraPermissionsAsync } from 'expo-image-picker';
-import { listDeniedPermissions } from './pickers';
+import { listDeniedPermissions, readPickedDocument } from './pickers';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getCameraPermissionsAsync: jest.fn(),
   getMediaLibraryPermissionsAsync: async () => ({ granted: true, canAskAgain: true }),
@@ -22,4 +24,19 @@ test('an expired one-time permission is not listed as denied', async () => {
   denyCamera({ canAskAgain: true });
 
   expect(await listDeniedPermissions()).toEqual([]);
+});
+
+test.each([
+  ['read', 10],
+  ['refused for its size', 11],
+])('the picker’s copy of a document that is %s is deleted', async (_outcome, size) => {
+  const uri = 'file:///cache/customers.csv';
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ assets: [{ name: 'customers.csv', uri, size }] });
+  const copies = { readBytes: jest.fn(), deleteCopy: jest.fn() };
+
+  await readPickedDocument({ mimeTypes: [], maxSizeBytes: 10 }, copies).catch(() => {});
+
+  expect(copies.deleteCopy).toHaveBeenCalledWith(uri);
 });

@@ -56,20 +56,27 @@ export async function pickFiles(source: PickerSource, maxCount: number): Promise
   return (assets ?? []).map((asset) => createPickedFile(asset, ''));
 }
 
-/** Resolves with null if the user cancels. */
-export async function pickDocument({
-  mimeTypes,
-  maxSizeBytes,
-}: Parameters<MediaDevices['readDocument']>[0]): Promise<{ name: string; uri: string } | null> {
+interface PickerCopies {
+  readBytes(uri: string): Promise<Uint8Array>;
+  deleteCopy(uri: string): void;
+}
+
+/** Resolves with null if the user cancels. The picker's copy is deleted, as it would outlast a sign-out. */
+export async function readPickedDocument(
+  { mimeTypes, maxSizeBytes }: Parameters<MediaDevices['readDocument']>[0],
+  { readBytes, deleteCopy }: PickerCopies,
+): ReturnType<MediaDevices['readDocument']> {
   const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
-  const asset = assets?.[0] ?? null;
-  if (asset?.size && asset.size > maxSizeBytes) {
-    throw new DomainError(
-      'file_too_large',
-      `size ${asset.size} exceeds maxSizeBytes ${maxSizeBytes}`,
-    );
+  if (!assets?.[0]) return null;
+  const { name, uri, size = 0 } = assets[0];
+  try {
+    if (size > maxSizeBytes) {
+      throw new DomainError('file_too_large', `size ${size} exceeds maxSizeBytes ${maxSizeBytes}`);
+    }
+    return { name, bytes: await readBytes(uri) };
+  } finally {
+    deleteCopy(uri);
   }
-  return asset;
 }
 
 function createPickedFile(asset: ImagePicker.ImagePickerAsset, name: string): PickedFile {

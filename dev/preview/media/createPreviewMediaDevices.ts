@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/domain/time';
 import { encodeJpeg } from '@/native/media/encodeJpeg';
-import { pickDocument, pickFiles } from '@/native/media/pickers';
+import { pickFiles, readPickedDocument } from '@/native/media/pickers';
 import type { JpegFile, MediaDevices } from '@/services/media/mediaDevices';
 import { openDirectory, readBlob } from './previewDirectories';
 import { downloadFile, uploadFile } from './previewTransfers';
@@ -33,12 +33,11 @@ export function createPreviewMediaDevices(): MediaDevices {
     shareFile: saveToDownloads,
     shareText: ({ name, mime, text }) =>
       saveToDownloads({ name, uri: URL.createObjectURL(new Blob([text], { type: mime })) }),
-    async readDocument(options) {
-      const picked = await pickDocument(options);
-      if (!picked) return null;
-      const content = await readBlob(picked.uri);
-      return { name: picked.name, bytes: new Uint8Array(await content.arrayBuffer()) };
-    },
+    readDocument: (options) =>
+      readPickedDocument(options, {
+        readBytes: async (uri) => new Uint8Array(await (await readBlob(uri)).arrayBuffer()),
+        deleteCopy: (uri) => URL.revokeObjectURL(uri),
+      }),
   };
 }
 
