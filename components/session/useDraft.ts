@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { useIsScreenFocused } from '@/components/common/layout/useIsScreenFocused';
 import { useLocalValue } from './useLocalValue';
 
 /** A composer's text, stored under `key` so that it survives leaving the screen and a restart. */
@@ -6,6 +7,15 @@ export function useDraft(key: string): [string, (text: string) => void] {
   const [storedText, storeText] = useLocalValue<string>(`draft:${key}`);
   // A controlled input needs its new value in the same render, before SQLite has it.
   const [edit, setEdit] = useState<{ key: string; text: string } | null>(null);
+
+  // The same thread can be open again above this screen, and edit or send the draft there.
+  const isFocused = useIsScreenFocused();
+  const [previousStoredText, setPreviousStoredText] = useState(storedText);
+  if (storedText !== previousStoredText) {
+    setPreviousStoredText(storedText);
+    if (!isFocused) setEdit(null);
+  }
+
   const setText = useCallback(
     (text: string) => {
       setEdit({ key, text });

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { launchApp, type TestApp } from './launchApp';
@@ -18,6 +19,10 @@ function pressSystemBack() {
   return act(() => addBackListener.mock.calls.findLast(([, listener]) => listener()));
 }
 
+function listDraftInputs(text: string) {
+  return screen.queryAllByDisplayValue(text, { includeHiddenElements: true });
+}
+
 function getKeyboardOffset() {
   return screen.container.queryAll(({ props }) => 'bottomOffset' in props)[0].props.bottomOffset;
 }
@@ -29,6 +34,18 @@ test('the system back button asks before it discards typed text', async () => {
   await pressSystemBack();
 
   expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
+test('a draft that is sent from a second screen of its conversation leaves the first', async () => {
+  const params = { lineId: app.lines.service.id, number: app.customers.dana.phone };
+  await app.renderRoutes({ name: 'Conversation', params });
+  await typeText('Text Dana', 'See you at nine')();
+  app.navigation.dispatch(StackActions.push('Conversation', params));
+  await waitFor(() => expect(listDraftInputs('See you at nine')).toHaveLength(2));
+
+  await pressControl('Send');
+
+  await waitFor(() => expect(listDraftInputs('See you at nine')).toHaveLength(0));
 });
 
 test('a permission revoked in Settings shows on return to the foreground', async () => {
