@@ -3,19 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BoardScreen } from '@/components/board/BoardScreen';
 import { FloatingBar } from '@/components/common/layout/FloatingBar';
-import { TabBar } from '@/components/common/layout/TabBar';
 import { createTabBarIcon } from '@/components/common/layout/createTabBarIcon';
 import { ErrorBoundary } from '@/components/common/states/ErrorBoundary';
 import { CreateButton } from '@/components/home/CreateButton';
 import { HomeScreen } from '@/components/home/HomeScreen';
 import { InboxScreen } from '@/components/inbox/InboxScreen';
-import { useInboxBadgeCount } from '@/components/inbox/useInboxBadgeCount';
 import type { TabRoutes } from '@/components/navigation/routes';
 import { OutboxPill } from '@/components/outbox/OutboxPill';
 import { ScheduleScreen } from '@/components/schedule/ScheduleScreen';
 import { TasksScreen } from '@/components/tasks/TasksScreen';
-import { useOverdueTaskCount } from '@/components/tasks/useMyTasks';
-import { useTabPrefetch } from './useTabPrefetch';
+import { MainTabBar } from './MainTabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -29,13 +26,10 @@ const TAB_ICONS = {
 
 export function MainTabs(): ReactElement {
   const { t } = useTranslation('home');
-  const inboxBadgeCount = useInboxBadgeCount();
-  const overdueTaskCount = useOverdueTaskCount();
-  const prefetchTab = useTabPrefetch();
   return (
     <>
       <Tab.Navigator
-        tabBar={(props) => <TabBar {...props} onTabPressIn={prefetchTab} />}
+        tabBar={(props) => <MainTabBar {...props} />}
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
         screenOptions={({ route }) => ({
           headerShown: false,
@@ -44,18 +38,10 @@ export function MainTabs(): ReactElement {
         })}
       >
         <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen
-          name="Inbox"
-          component={InboxScreen}
-          options={{ tabBarBadge: inboxBadgeCount }}
-        />
+        <Tab.Screen name="Inbox" component={InboxScreen} />
         <Tab.Screen name="Schedule" component={ScheduleScreen} />
         <Tab.Screen name="Board" component={BoardScreen} />
-        <Tab.Screen
-          name="Tasks"
-          component={TasksScreen}
-          options={{ tabBarBadge: overdueTaskCount }}
-        />
+        <Tab.Screen name="Tasks" component={TasksScreen} />
       </Tab.Navigator>
       <FloatingBar>
         <OutboxPill />

@@ -6,14 +6,16 @@ import { TabBarItem } from './TabBarItem';
 import { useTabBarHeight } from './useTabBarHeight';
 
 interface TabBarProps extends BottomTabBarProps {
-  onTabPressIn?: (routeName: string) => void;
+  badgeCountByRouteName: Record<string, number>;
+  onTabPressIn: (routeName: string) => void;
 }
 
-/** Reads the `title`, `tabBarIcon` and numeric `tabBarBadge` options of each tab screen. */
+/** Reads the `title` and `tabBarIcon` options of each tab screen. */
 export function TabBar({
   state,
   descriptors,
   navigation,
+  badgeCountByRouteName,
   onTabPressIn,
 }: TabBarProps): ReactElement {
   const height = useTabBarHeight();
@@ -31,9 +33,9 @@ export function TabBar({
             key={route.key}
             label={options.title ?? route.name}
             renderIcon={options.tabBarIcon}
-            badgeCount={Number(options.tabBarBadge ?? 0)}
+            badgeCount={badgeCountByRouteName[route.name] ?? 0}
             isFocused={isFocused}
-            onPressIn={() => onTabPressIn?.(route.name)}
+            onPressIn={() => onTabPressIn(route.name)}
             onPress={() => {
               const event = navigation.emit({
                 type: 'tabPress',
