@@ -40,8 +40,8 @@ export const cards = defineCollection({
     ['stage_id', 'stage_entered_at'],
     ['stage_id', 'owner_id', 'value_cents'],
     ['customer_id'],
-    ['created_at'],
   ],
+  searchOrderField: 'created_at',
   getSearchValues: (card) => [card.title, card.description],
 });
 
@@ -56,7 +56,8 @@ export const notes = defineCollection({
     mentions: z.array(idSchema).default([]),
     parent_id: allowNull(idSchema),
   }),
-  indexes: [['card_id', 'created_at'], ['created_at']],
+  indexes: [['card_id', 'created_at']],
+  searchOrderField: 'created_at',
   getSearchValues: (note) => [note.body],
 });
 

@@ -37,6 +37,8 @@ export interface CollectionDefinition<Fields extends z.ZodObject = z.ZodObject> 
   indexes?: string[][];
   /** Indexes `search_text`, for a list that is searched and ordered by it. */
   hasSearchIndex?: boolean;
+  /** Indexes this field with `search_text`, so a search scans in its order and reads no other row. */
+  searchOrderField?: string;
   /** Returns the values that fill the table's normalized `search_text` column. */
   getSearchValues?(document: z.output<Fields>): (string | null)[];
 }

@@ -66,7 +66,8 @@ export const messages = defineCollection({
     /** How many times the server has posted the text to the carrier. */
     attempt_count: z.int().default(0),
   }),
-  indexes: [['conversation_id', 'created_at'], ['created_at']],
+  indexes: [['conversation_id', 'created_at']],
+  searchOrderField: 'created_at',
   getSearchValues: (message) => [message.body],
 });
 

@@ -31,5 +31,6 @@ export const visits = defineCollection({
     review_requested_at: allowNull(instantSchema),
   }),
   indexes: [['start'], ['assignee_id', 'status', 'start'], ['customer_id', 'start'], ['card_id']],
+  searchOrderField: 'start',
   getSearchValues: (visit) => [visit.title, visit.address, visit.outcome_note, visit.cancel_reason],
 });

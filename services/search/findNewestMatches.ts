@@ -1,28 +1,17 @@
-import type { DocumentOf } from '@/domain/documents';
+import { getCollection, type DocumentOf } from '@/domain/documents';
 import { NUMBER_SEPARATORS, type SearchTerm } from '@/domain/searchMatches';
 import type { QueryContext } from '@/services/store/defineQuery';
 import { buildSearchCondition, type SqlFragment } from '@/services/store/sqlFragments';
 
-/** Each of these fields has an index of its own. */
-const ORDER_FIELDS = {
-  messages: 'created_at',
-  cards: 'created_at',
-  notes: 'created_at',
-  visits: 'start',
-};
-
-const MAX_SORTED_ROW_COUNT = 500;
+type SearchedCollection = 'messages' | 'cards' | 'notes' | 'visits';
 
 const TEXT_WITHOUT_SEPARATORS = NUMBER_SEPARATORS.reduce(
   (sql, separator) => `replace(${sql}, '${separator}', '')`,
   'search_text',
 );
 
-/**
- * A table scan finds a rare term fastest, and its few matches are then sorted. Sorting every match
- * of a common term is slow, so that scan stops early and the rows are read in index order instead.
- */
-export async function findNewestMatches<Name extends keyof typeof ORDER_FIELDS>(
+/** Scans the collection's search index from the newest row, until `limit` rows have matched. */
+export function findNewestMatches<Name extends SearchedCollection>(
   { store, userId }: QueryContext,
   collection: Name,
   terms: SearchTerm[],
@@ -32,19 +21,13 @@ export async function findNewestMatches<Name extends keyof typeof ORDER_FIELDS>(
   if (collection === 'messages') conditions.push(createLineCondition(userId));
   const where = `WHERE ${conditions.map(({ sql }) => `(${sql})`).join(' AND ')}`;
   const parameters = conditions.flatMap((condition) => condition.parameters);
-  const order = `ORDER BY data ->> '${ORDER_FIELDS[collection]}' DESC LIMIT ?`;
-
-  const matches = await store.query<{ rowid: number }>(
-    `SELECT rowid FROM ${collection} NOT INDEXED ${where} LIMIT ?`,
-    [...parameters, MAX_SORTED_ROW_COUNT + 1],
+  const { searchOrderField } = getCollection(collection);
+  return store.list(
+    collection,
+    `INDEXED BY ${collection}_by_${searchOrderField}_search_text ${where}
+     ORDER BY data ->> '${searchOrderField}' DESC LIMIT ?`,
+    [...parameters, limit],
   );
-  if (matches.length > MAX_SORTED_ROW_COUNT)
-    return store.list(collection, `${where} ${order}`, [...parameters, limit]);
-  const rowIds = JSON.stringify(matches.map(({ rowid }) => rowid));
-  return store.list(collection, `WHERE rowid IN (SELECT value FROM json_each(?)) ${order}`, [
-    rowIds,
-    limit,
-  ]);
 }
 
 function createTermCondition({ spellings, digits }: SearchTerm): SqlFragment {

@@ -77,17 +77,19 @@ async function rebuildAllRows(store: StoreWriter): Promise<void> {
 }
 
 function getTableStatements(name: CollectionName): string[] {
-  const indexStatements = (getCollection(name).indexes ?? []).map((fields) => {
-    const expressions = fields.map((field) => `data ->> '${field}'`).join(', ');
-    return `CREATE INDEX IF NOT EXISTS ${name}_by_${fields.join('_')} ON ${name} (${expressions});`;
-  });
-  if (getCollection(name).hasSearchIndex) {
-    indexStatements.push(
-      `CREATE INDEX IF NOT EXISTS ${name}_by_search_text ON ${name} (search_text);`,
-    );
-  }
+  const { indexes = [], hasSearchIndex, searchOrderField } = getCollection(name);
+  const fieldLists = [...indexes];
+  if (hasSearchIndex) fieldLists.push(['search_text']);
+  if (searchOrderField) fieldLists.push([searchOrderField, 'search_text']);
   return [
     `CREATE TABLE IF NOT EXISTS ${name} (id TEXT PRIMARY KEY, search_text TEXT NOT NULL, data TEXT NOT NULL);`,
-    ...indexStatements,
+    ...fieldLists.map((fields) => getIndexStatement(name, fields)),
   ];
+}
+
+function getIndexStatement(name: CollectionName, fields: string[]): string {
+  const expressions = fields.map((field) =>
+    field === 'search_text' ? field : `data ->> '${field}'`,
+  );
+  return `CREATE INDEX IF NOT EXISTS ${name}_by_${fields.join('_')} ON ${name} (${expressions.join(', ')});`;
 }
