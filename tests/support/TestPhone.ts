@@ -23,11 +23,11 @@ export class TestPhone {
   store!: LocalStore;
   outbox!: Outbox;
   sync!: SyncEngine;
-  readonly files = new TestDatabaseFiles();
 
   constructor(
     readonly company: Company,
     userId: string,
+    readonly files = new TestDatabaseFiles(),
   ) {
     this.backend = new InMemoryBackend(company.organisation.id);
     this.account = { userId, orgId: company.organisation.id };
