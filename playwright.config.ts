@@ -4,6 +4,9 @@ import { CHROMIUM_ARGUMENTS, findChromiumPath } from './dev/runner/chromium';
 
 const { previewUrl, ports } = readDevAddresses();
 
+/** A test's page closes before optimized code repays its compilation. */
+const NO_OPTIMIZING_COMPILERS = '--js-flags=--no-maglev --no-turbofan --liftoff-only';
+
 export default defineConfig({
   testDir: 'e2e',
   tsconfig: 'tsconfig.json',
@@ -20,7 +23,10 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: CHROMIUM_ARGUMENTS },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [...CHROMIUM_ARGUMENTS, NO_OPTIMIZING_COMPILERS],
+    },
   },
   webServer: {
     command: 'tsx dev/runner/servePreviewBuild.ts',

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import express from 'express';
 import { readDevAddresses } from '@/dev/addresses';
@@ -13,6 +14,9 @@ void runMain(async () => {
     'export',
     '--platform',
     'web',
+    // By default, Metro uses only one of two cores.
+    '--max-workers',
+    String(availableParallelism()),
     '--output-dir',
     OUTPUT_DIRECTORY,
     'dev',
