@@ -4,7 +4,7 @@ import { DEV_PROJECT_ID, readDevAddresses } from '@/dev/addresses';
 import { COLLECTION_NAMES, getCollection } from '@/domain/documents';
 import indexFile from '@/firestore.indexes.json';
 import { createFirestoreSource } from '@/services/firebase/firestoreSource';
-import { FUNCTIONS_TEST_PROJECT_ID } from '@/tests/support/testServer';
+import { WORKER_PROJECT_IDS } from '@/tests/support/testServer';
 
 const { host, ports } = readDevAddresses();
 
@@ -50,7 +50,7 @@ test('firestore.indexes.json has every index that the executed queries need', as
   await executeSyncQueries();
 
   const requiredIndexes = (
-    await Promise.all([DEV_PROJECT_ID, FUNCTIONS_TEST_PROJECT_ID].map(fetchRequiredIndexes))
+    await Promise.all([DEV_PROJECT_ID, ...WORKER_PROJECT_IDS].map(fetchRequiredIndexes))
   ).flat();
 
   const declaredIndexes = indexFile.indexes.map((index) =>

@@ -16,8 +16,13 @@ import { drainDueEffects, runScheduledJobs } from '@/functions/src/core/schedule
 import type { Server } from '@/functions/src/core/server';
 import { createServer } from '@/functions/src/createServer';
 
-/** The Functions emulator has no triggers for this project, so effects run when a test says so. */
-export const FUNCTIONS_TEST_PROJECT_ID = 'demo-porchline-functions';
+/**
+ * One for each Jest worker of `test:functions`. The Functions emulator has no triggers for these
+ * projects, so effects run when a test says so.
+ */
+export const WORKER_PROJECT_IDS = ['demo-porchline-functions-1', 'demo-porchline-functions-2'];
+export const FUNCTIONS_TEST_PROJECT_ID =
+  WORKER_PROJECT_IDS[Number(process.env.JEST_WORKER_ID ?? 1) - 1];
 
 /** The real server in this process, on the Firestore emulator, with its own stand-ins and clock. */
 export class TestServer {
