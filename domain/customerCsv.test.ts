@@ -118,6 +118,15 @@ describe('files as people save them', () => {
     },
   );
 
+  test('separate Suite and Unit columns belong to one address', () => {
+    const { customers } = parseLines(
+      'Name,Phone,Address,Suite,Unit,City',
+      'Dana Whitfield,303-555-0142,18 Aspen Ct,Suite 2,Unit B,Golden',
+    );
+
+    expect(customers).toEqual([{ ...DANA, address: '18 Aspen Ct, Suite 2, Unit B, Golden' }]);
+  });
+
   test.each([
     ['Service Address,City,State,Zip', '18 Aspen Ct,Golden,CO,80401'],
     ['Billing Address,City,State,Zip', '18 Aspen Ct,Golden,CO,80401'],

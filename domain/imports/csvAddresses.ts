@@ -11,7 +11,13 @@ export function readSite(readCell: CellReader, columns: AddressColumns, region: 
   const postalCode = restorePostalCode(readPart('postalCode'), region);
   const street = `${readPart('streetNumber')} ${readPart('street')}`.trim();
   const city = readPart('city');
-  const parts = [street, readPart('street2'), readPart('poBox')];
+  const parts = [
+    street,
+    readPart('street2'),
+    readPart('suite'),
+    readPart('unit'),
+    readPart('poBox'),
+  ];
   const isFullAddress = postalCode !== '' && street.includes(city) && street.endsWith(postalCode);
   if (!isFullAddress) parts.push(city, `${readPart('region')} ${postalCode}`.trim());
   const address = readPart('formatted') || parts.filter(Boolean).join(', ');

@@ -47,7 +47,9 @@ const ADDRESS_PART_PATTERNS = {
   formatted: /^(formatted|fulladdress)$/,
   streetNumber: /^(street|house)(number|no)$/,
   street: /^((customer|client|job|site)?address|(address)?street|street(address|name))(line)?1?$/,
-  street2: /^((address|street|streetaddress)(line)?2|extendedaddress|(unit|apt|suite)(number)?)$/,
+  street2: /^((address|street|streetaddress)(line)?2|extendedaddress)$/,
+  suite: /^suite(number)?$/,
+  unit: /^(unit|apt)(number)?$/,
   poBox: /^(address)?pobox(number)?$/,
   city: /^(address)?(city|town)$/,
   region: /^(address)?(state|region|province|stateprovince)$/,
@@ -55,7 +57,15 @@ const ADDRESS_PART_PATTERNS = {
   notes: /^sitenotes$/,
 };
 
-const CONTINUATION_PARTS: AddressPart[] = ['street2', 'city', 'region', 'postalCode', 'notes'];
+const CONTINUATION_PARTS: AddressPart[] = [
+  'street2',
+  'suite',
+  'unit',
+  'city',
+  'region',
+  'postalCode',
+  'notes',
+];
 
 export function mapColumns(headers: string[]): CsvColumns {
   const keys = headers.map(getHeaderKey);
