@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/common/overlays/toast';
-import { useSession } from '@/components/session/contexts';
+import { useServices, useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { markNotificationsRead } from '@/domain/commands/notifications/markNotificationsRead';
 import type { AlertData } from '@/domain/push/alertPush';
@@ -14,11 +14,13 @@ export function useOpenNotification(): (notification: AlertData) => Promise<void
   const { t } = useTranslation('notifications');
   const navigation = useNavigation();
   const session = useSession();
+  const { networkType } = useServices().devices;
 
   return useCallback(
     async (notification) => {
       try {
-        const target = await waitForTarget(session, notification);
+        const isOnline = networkType.get() !== null;
+        const target = await waitForTarget(session, notification, { isOnline });
         if (target) navigation.dispatch(createTargetAction(notification, target));
         else showToast({ message: t(`missingTarget.${notification.target_type}`) });
         await session.outbox.enqueue(markNotificationsRead, {
@@ -29,6 +31,6 @@ export function useOpenNotification(): (notification: AlertData) => Promise<void
         showErrorToast(error);
       }
     },
-    [navigation, session, t],
+    [navigation, networkType, session, t],
   );
 }

@@ -82,14 +82,20 @@ describe('waitForTarget', () => {
       transaction.create('team_chats', 'crew', { member_ids: [phone.account.userId] }),
     );
 
-    const target = waitForTarget(phone, chatAlert);
+    const target = waitForTarget(phone, chatAlert, { isOnline: true });
     await phone.sync.start();
 
     expect(await target).toMatchObject({ id: 'crew' });
   });
 
+  test('rejects without waiting while the phone is offline', async () => {
+    await expect(waitForTarget(phone, chatAlert, { isOnline: false })).rejects.toThrow(
+      'isOnline is false',
+    );
+  });
+
   test('resolves with null once a sync has not found the target', async () => {
-    const target = waitForTarget(phone, chatAlert);
+    const target = waitForTarget(phone, chatAlert, { isOnline: true });
     await phone.sync.start();
 
     expect(await target).toBeNull();

@@ -20,11 +20,13 @@ const TARGET_COLLECTIONS: Record<AlertData['target_type'], CollectionName> = {
 
 /**
  * A push can arrive before its target has been synced. Resolves with the target as soon as it is
- * stored, and with null only once it is known to be gone. Rejects if neither happens in time.
+ * stored, and with null only once it is known to be gone. Rejects if neither happens in time,
+ * and without waiting unless `isOnline`.
  */
 export function waitForTarget(
   { store, sync }: Pick<Session, 'store' | 'sync'>,
   { target_type, target_id }: Pick<AlertData, 'target_type' | 'target_id'>,
+  { isOnline }: { isOnline: boolean },
 ): Promise<StoredDocument | null> {
   const collection = TARGET_COLLECTIONS[target_type];
   const cleanups: (() => void)[] = [];
@@ -37,6 +39,10 @@ export function waitForTarget(
           const target = await reader.get(collection, target_id);
           if (target || isCurrent || (await getTombstone(reader, collection, target_id))) {
             resolve(target);
+          } else if (!isOnline) {
+            throw new UnreachableError(
+              `${collection}/${target_id} is not stored, and isOnline is false`,
+            );
           }
         })
         .catch(reject);
