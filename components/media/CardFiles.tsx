@@ -26,6 +26,7 @@ export function CardFiles({ cardId }: { cardId: string }): ReactElement {
   const openViewer = useOpenViewer();
   const queueFile = useCommand(addFile);
   const picker = useFilePicker({
+    targetId: `card:${cardId}`,
     saveAttachment: (attachment) => queueFile({ attachment, card_id: cardId }),
   });
   const [selectedFile, setSelectedFile] = useState<FileItem | null>(null);

@@ -24,6 +24,7 @@ export function VisitPhotos({ visitId }: { visitId: string }): ReactElement {
   const openViewer = useOpenViewer();
   const queueFile = useCommand(addFile);
   const picker = useFilePicker({
+    targetId: `visit:${visitId}`,
     hasDocuments: false,
     saveAttachment: (attachment) => queueFile({ attachment, visit_id: visitId }),
   });

@@ -42,6 +42,7 @@ export function useAttachments(
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const remainingCount = MAX_ATTACHMENT_COUNT - attachments.length;
   const picker = useFilePicker({
+    targetId: `draft:${draftKey}`,
     maxCount: remainingCount,
     saveAttachment: addAttachment,
   });

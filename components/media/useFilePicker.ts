@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/common/Icon';
 import { useServices, useSession } from '@/components/session/contexts';
@@ -9,7 +9,8 @@ import { DomainError } from '@/domain/errors';
 import { getMediaType } from '@/domain/media/mediaTypes';
 import { observeValue } from '@/services/common/ObservableValue';
 import { logError } from '@/services/common/logError';
-import type { MediaPermission, PickerSource } from '@/services/media/mediaDevices';
+import type { MediaPermission, PickedFile, PickerSource } from '@/services/media/mediaDevices';
+import { recoverPickedFiles, setPickerTarget } from '@/services/media/pickerTargets';
 
 /** Android's photo picker refuses a higher limit. */
 const MAX_SELECTION_COUNT = 100;
@@ -29,6 +30,8 @@ const SOURCE_OPTIONS: SourceOption[] = [
 ];
 
 interface FilePickerOptions {
+  /** Identifies the draft, visit or card that gets the files. */
+  targetId: string;
   /** The number of files that can still be added. */
   maxCount?: number;
   hasDocuments?: boolean;
@@ -47,6 +50,7 @@ export interface FilePicker {
 }
 
 export function useFilePicker({
+  targetId,
   maxCount = Infinity,
   hasDocuments = true,
   saveAttachment,
@@ -65,13 +69,19 @@ export function useFilePicker({
     [devices, refreshPermissions],
   );
 
-  async function importFiles(source: PickerSource): Promise<void> {
-    const files = await devices.media.pickFiles(source, Math.min(maxCount, MAX_SELECTION_COUNT));
+  async function openPicker(source: PickerSource): Promise<PickedFile[]> {
+    await setPickerTarget(session.store, devices.media, targetId);
+    return devices.media.pickFiles(source, Math.min(maxCount, MAX_SELECTION_COUNT));
+  }
+
+  async function importFiles(files: PickedFile[]): Promise<void> {
+    if (files.length === 0) return;
     setIsPreparing(true);
     for (const file of files.slice(0, maxCount)) {
       const name = file.name || t(`types.${getMediaType(file.mime)}`);
       await session.media.importFile({ ...file, name }, saveAttachment).catch(showErrorToast);
     }
+    setIsPreparing(false);
     if (files.length > maxCount) {
       throw new DomainError(
         'too_many_attachments',
@@ -79,6 +89,16 @@ export function useFilePicker({
       );
     }
   }
+
+  const importRecoveredFiles = useEffectEvent((files: PickedFile[]) =>
+    importFiles(files).catch(showErrorToast),
+  );
+  useEffect(() => {
+    recoverPickedFiles(session.store, devices.media, targetId).then(
+      (files) => importRecoveredFiles(files),
+      logError,
+    );
+  }, [devices, session, targetId]);
 
   const noticeKey = deniedPermissions.length > 1 ? 'both' : deniedPermissions[0];
   return {
@@ -88,8 +108,7 @@ export function useFilePicker({
     permissionNotice: noticeKey ? t(`permissions.${noticeKey}`) : null,
     isPreparing,
     async pickFiles(source) {
-      await importFiles(source).catch(showErrorToast);
-      setIsPreparing(false);
+      await openPicker(source).then(importFiles).catch(showErrorToast);
       refreshPermissions();
     },
     openSettings: () => devices.media.openAppSettings().catch(showErrorToast),

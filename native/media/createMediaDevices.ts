@@ -11,13 +11,19 @@ import {
   deleteTemporaryFiles,
   openDirectory,
 } from './fileDirectories';
-import { listDeniedPermissions, pickFiles, readPickedDocument } from './pickers';
+import {
+  listDeniedPermissions,
+  pickFiles,
+  readPickedDocument,
+  takeInterruptedFiles,
+} from './pickers';
 
 export function createMediaDevices(): MediaDevices {
   return {
     listDeniedPermissions,
     openAppSettings: () => Linking.openSettings(),
     pickFiles,
+    takeInterruptedFiles,
     resizePhoto: (uri) => encodeJpeg(uri).finally(() => deletePickerCopy(uri)),
     createPoster,
     openDirectory,

@@ -56,6 +56,12 @@ export async function pickFiles(source: PickerSource, maxCount: number): Promise
   return (assets ?? []).map((asset) => createPickedFile(asset, ''));
 }
 
+export async function takeInterruptedFiles(): Promise<PickedFile[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return (assets ?? []).map((asset) => createPickedFile(asset, ''));
+}
+
 interface PickerCopies {
   readBytes(uri: string): Promise<Uint8Array>;
   deleteCopy(uri: string): void;

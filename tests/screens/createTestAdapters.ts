@@ -18,6 +18,8 @@ export function createTestAdapters() {
       localNotifier: { schedule: async () => {}, cancel: async () => {} },
       media: Object.assign(new InMemoryMediaDevices(), {
         listDeniedPermissions: jest.fn().mockResolvedValue([]),
+        pickFiles: jest.fn().mockResolvedValue([]),
+        takeInterruptedFiles: jest.fn().mockResolvedValue([]),
         readDocument: async () => ({ name: 'customers.csv', bytes: Buffer.from(CUSTOMERS_CSV) }),
       }),
       push: createPushDevices(),

@@ -1,5 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { launchApp, type TestApp } from './launchApp';
 import { RING_ID } from '@/tests/support/calls/callFixtures';
@@ -46,6 +46,41 @@ test('a draft that is sent from a second screen of its conversation leaves the f
   await pressControl('Send');
 
   await waitFor(() => expect(listDraftInputs('See you at nine')).toHaveLength(0));
+});
+
+describe('a photo that is taken after Android has stopped the app', () => {
+  const openConversation = ({ phone }) =>
+    app.renderRoutes({
+      name: 'Conversation',
+      params: { lineId: app.lines.service.id, number: phone },
+    });
+
+  beforeEach(async () => {
+    const { media } = app.devices;
+    await openConversation(app.customers.dana);
+    await pressControl(/^Attach/);
+    await pressControl(/Take a photo/);
+    await waitFor(() => expect(media.pickFiles).toHaveBeenCalled());
+    await cleanup();
+    const photo = { uri: media.createTemporaryFile('photo'), name: '', mime: 'image/jpeg' };
+    media.takeInterruptedFiles.mockResolvedValueOnce([photo]);
+  });
+
+  test('is attached when its conversation opens again', async () => {
+    await openConversation(app.customers.dana);
+
+    expect(await screen.findByRole('button', { name: /^Remove Photo/ })).toBeOnTheScreen();
+  });
+
+  test('is not taken by another conversation that opens first', async () => {
+    await openConversation(app.customers.harold);
+    await screen.findByLabelText('Text Harold');
+    await cleanup();
+
+    await openConversation(app.customers.dana);
+
+    expect(await screen.findByRole('button', { name: /^Remove Photo/ })).toBeOnTheScreen();
+  });
 });
 
 test('a permission revoked in Settings shows on return to the foreground', async () => {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@/domain/time';
 import { encodeJpeg } from '@/native/media/encodeJpeg';
-import { pickFiles, readPickedDocument } from '@/native/media/pickers';
+import { pickFiles, readPickedDocument, takeInterruptedFiles } from '@/native/media/pickers';
 import type { JpegFile, MediaDevices } from '@/services/media/mediaDevices';
 import { openDirectory, readBlob } from './previewDirectories';
 import { downloadFile, uploadFile } from './previewTransfers';
@@ -21,6 +21,7 @@ export function createPreviewMediaDevices(): MediaDevices {
         durationMs: durationS && Number.isFinite(durationS) ? durationS * SECOND_MS : null,
       }));
     },
+    takeInterruptedFiles,
     resizePhoto: encodeJpeg,
     createPoster,
     openDirectory,
