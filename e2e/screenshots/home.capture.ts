@@ -37,8 +37,11 @@ test('Home for a member with no line and no data', async ({ company, openPhone }
 
 test('Home and My tasks before the first sync has finished', async ({ company, openPhone }) => {
   const phone = await openPhone(null);
+  // The first pages load, but the request that starts listening for later changes gets no response.
+  await phone.page.route('**/Listen/channel*', async (route) => {
+    if (!route.request().postData()?.includes('GREATER_THAN')) await route.continue();
+  });
   await phone.submitSignIn(company.users.maya.email);
-  await phone.setDatabaseFault('stalled');
   await captureScreen(phone, 'home-loading');
   await phone.openTab('My tasks');
   await captureScreen(phone, 'tasks-loading');
