@@ -1,9 +1,13 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { useCallback, useSyncExternalStore } from 'react';
 import { MINUTE_MS, getDay } from '@/domain/time';
 import { useServices, useWorkspace } from './contexts';
 
 /** Every timezone's midnight falls on a quarter of an hour. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+/** Shared by all components, because each list row needs the day and `Intl` is slow on Hermes. */
+const getMemoizedDay = lruMemoize(getDay);
 
 /** Returns the time rounded down to `intervalMs`, and renders again whenever that value changes. */
 export function useNow(intervalMs = MINUTE_MS): number {
@@ -37,6 +41,5 @@ export function useNow(intervalMs = MINUTE_MS): number {
 /** Returns the current `YYYY-MM-DD` day in the organisation's timezone. */
 export function useToday(): string {
   const { timezone } = useWorkspace().organisation;
-  const nowMs = useNow(QUARTER_HOUR_MS);
-  return useMemo(() => getDay(nowMs, timezone), [nowMs, timezone]);
+  return getMemoizedDay(useNow(QUARTER_HOUR_MS), timezone);
 }

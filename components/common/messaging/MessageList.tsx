@@ -18,6 +18,8 @@ const ANCHORED_TO_NEWEST = {
   autoscrollToBottomThreshold: 0.25,
   animateAutoScrollToBottom: false,
 };
+/** A thread opens at its end, where the list draws twice this distance of older rows. */
+const DRAW_DISTANCE = 150;
 const ABOVE_ITEM = { viewOffset: -96 };
 const CONTENT_STYLE = { paddingBottom: 6 };
 
@@ -104,6 +106,7 @@ export function MessageList<Item>({
         initialScrollIndex={shouldOpenAtHeader ? undefined : scrollIndex}
         initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
+        drawDistance={DRAW_DISTANCE}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsFarFromNewest(isOverOnePageFromEnd(nativeEvent))}

@@ -10,6 +10,8 @@ export type TextSegment = TextRange &
   ({ type: 'plain' | 'mention' } | { type: 'link'; url: string });
 
 const SUPPORTED_URL_PATTERN = /^(https?|mailto):/i;
+/** Every link has a dot or a colon inside it. Most texts have none, and skip the slower parser. */
+const POSSIBLE_LINK_PATTERN = /[.:]\S/;
 
 /** Splits `text` into consecutive segments. Of two overlapping ranges, the earlier one is kept. */
 export function splitTextSegments(
@@ -21,7 +23,10 @@ export function splitTextSegments(
     start,
     end,
   }));
-  const links = findLinks(text, { defaultProtocol: 'https' })
+  const matches = POSSIBLE_LINK_PATTERN.test(text)
+    ? findLinks(text, { defaultProtocol: 'https' })
+    : [];
+  const links = matches
     .filter(({ href }) => SUPPORTED_URL_PATTERN.test(href))
     .map(({ start, end, href }): TextSegment => ({ type: 'link', start, end, url: href }));
 
