@@ -17,8 +17,11 @@ const startOnCustomerText = defineWriteHook(
     const conversation = await transaction.get('conversations', after.conversation_id);
     if (!conversation?.needs_reply || isAssistantPaused(conversation, transaction.nowMs)) return;
     if (!conversation.ai_active) {
+      const keyword = parseConsentKeyword(after.body);
       // HELP has a fixed answer. An active assistant must reply, because HELP cancels its pending reply.
-      if (parseConsentKeyword(after.body) === 'help') return;
+      if (keyword === 'help') return;
+      // Starting would clear the handover, which a keyword does not resolve.
+      if (keyword && conversation.handover_reason) return;
       if (!server.settings.assistant || !(await canAssistantText(transaction, conversation)))
         return;
       await transaction.update('conversations', conversation.id, {

@@ -148,6 +148,16 @@ test('an emergency that is followed at once by HELP is handed over', async () =>
   expect(await getConversation()).toMatchObject({ handover_reason: 'emergency' });
 });
 
+test('START a day after a handover leaves the handover open', async () => {
+  await exchangeText('I smell gas');
+  await exchangeText('STOP');
+  backend.advanceClock(DAY_MS);
+
+  await exchangeText('START');
+
+  expect(await getConversation()).toMatchObject({ ai_active: false, handover_reason: 'emergency' });
+});
+
 test('a handover still needs a reply after the customer opts out', async () => {
   await exchangeText('Can I talk to a person?');
 
