@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/common/IconButton';
 import { NotificationsButton } from '@/components/notifications/NotificationsButton';
 
 /** Search and Notifications, for a tab's header. */
-export function HeaderActions(): ReactElement {
+export const HeaderActions = memo(function HeaderActions(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -19,4 +19,4 @@ export function HeaderActions(): ReactElement {
       <NotificationsButton />
     </>
   );
-}
+});

@@ -28,9 +28,11 @@ export const myTasksQuery = defineQuery({
     ...unhandledReviewsQuery.tables,
   ],
   async run(context, { nowMs, timezone }: TasksArgument): Promise<Task[]> {
-    const visits = await visitsNeedingOutcomeQuery.run(context, { nowMs });
-    const todos = await myTodosQuery.run(context);
-    const reviews = await unhandledReviewsQuery.run(context);
+    const [visits, todos, reviews] = await Promise.all([
+      visitsNeedingOutcomeQuery.run(context, { nowMs }),
+      myTodosQuery.run(context),
+      unhandledReviewsQuery.run(context),
+    ]);
     return [
       ...visits.map((visit) => createVisitTask(visit, timezone)),
       ...todos.map(createTodoTask),

@@ -71,18 +71,20 @@ async function listTodoItems(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<TodoItem[]> {
-  const todos = await store.list('todos', clauses, parameters);
-  const customers = await store.getMany(
-    'customers',
-    todos.map((todo) => todo.customer_id),
+  const rows = await store.query<{
+    data: string;
+    customer: string | null;
+    cardTitle: string | null;
+  }>(
+    `SELECT data,
+       (SELECT data FROM customers WHERE id = todos.data ->> 'customer_id') AS customer,
+       (SELECT data ->> 'title' FROM cards WHERE id = todos.data ->> 'card_id') AS cardTitle
+     FROM todos ${clauses}`,
+    parameters,
   );
-  const cards = await store.getMany(
-    'cards',
-    todos.map((todo) => todo.card_id),
-  );
-  return todos.map((todo) => ({
-    ...todo,
-    customer: customers.get(todo.customer_id ?? '') ?? null,
-    cardTitle: cards.get(todo.card_id ?? '')?.title ?? null,
+  return rows.map(({ data, customer, cardTitle }) => ({
+    ...JSON.parse(data),
+    customer: customer === null ? null : JSON.parse(customer),
+    cardTitle,
   }));
 }
