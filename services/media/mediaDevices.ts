@@ -39,7 +39,10 @@ export interface MediaDevices {
   openAppSettings(): Promise<void>;
   /** Resolves with no files if the user cancels or denies the permission. May exceed `maxCount`. */
   pickFiles(source: PickerSource, maxCount: number): Promise<PickedFile[]>;
-  /** Resolves, once, with the files that were picked after Android stopped the app behind the picker. */
+  /**
+   * Resolves, once, with the files that were picked after Android destroyed the app's activity. They
+   * are lost if Android killed the process without calling `onDestroy`.
+   */
   takeInterruptedFiles(): Promise<PickedFile[]>;
   /** Encodes a reduced JPEG copy, which has none of the original's metadata. */
   resizePhoto(uri: string): Promise<JpegFile>;

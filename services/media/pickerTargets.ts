@@ -3,7 +3,7 @@ import type { MediaDevices, PickedFile } from './mediaDevices';
 
 const TARGET_KEY = 'picker_target';
 
-/** Call it before a picker opens, because Android may stop the app to free memory for the camera. */
+/** Call it before a picker opens, because Android may destroy the activity behind the camera. */
 export async function setPickerTarget(
   store: LocalStore,
   devices: MediaDevices,
@@ -14,7 +14,7 @@ export async function setPickerTarget(
   await store.write((writer) => writer.setLocalValue(TARGET_KEY, targetId));
 }
 
-/** Resolves with the files that were picked for `targetId` while the app was stopped. */
+/** Resolves with the files that were picked for `targetId` after the activity was destroyed. */
 export async function recoverPickedFiles(
   store: LocalStore,
   devices: MediaDevices,

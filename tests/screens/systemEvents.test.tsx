@@ -48,7 +48,7 @@ test('a draft that is sent from a second screen of its conversation leaves the f
   await waitFor(() => expect(listDraftInputs('See you at nine')).toHaveLength(0));
 });
 
-describe('a photo that is taken after Android has stopped the app', () => {
+describe('a photo that is taken after Android has destroyed the activity', () => {
   const openConversation = ({ phone }) =>
     app.renderRoutes({
       name: 'Conversation',
