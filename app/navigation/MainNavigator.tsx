@@ -6,6 +6,7 @@ import { ErrorBoundary } from '@/components/common/states/ErrorBoundary';
 import { useNavigationTheme } from '@/components/common/theme/useNavigationTheme';
 import type { RootRoutes } from '@/components/navigation/routes';
 import { NotificationRouter } from '@/components/notifications/NotificationRouter';
+import { useAppStore } from '@/components/session/state/reduxStore';
 import { MainTabs } from './MainTabs';
 import { linking } from './linking';
 import { STACK_SCREENS } from './screens';
@@ -16,11 +17,16 @@ const Stack = createStackNavigator<RootRoutes>();
 export function MainNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const stackOptions = useStackOptions();
+  const { queryInvalidator } = useAppStore();
   const [isNavigationReady, setIsNavigationReady] = useState(false);
   return (
     <NavigationContainer theme={theme} linking={linking} onReady={() => setIsNavigationReady(true)}>
       <CallLayout isNavigationReady={isNavigationReady}>
-        <Stack.Navigator screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}>
+        <Stack.Navigator
+          // Swiping back reveals the tab before it gains focus.
+          screenListeners={{ gestureStart: () => queryInvalidator.flushAllQueries() }}
+          screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
+        >
           <Stack.Screen name="Tabs" component={MainTabs} options={stackOptions} />
           {STACK_SCREENS.map(({ name, component, options }) => (
             <Stack.Screen

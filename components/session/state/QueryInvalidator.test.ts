@@ -46,7 +46,7 @@ test('a deferred query is invalidated when its tab is shown', () => {
   invalidator.markStale(['inbox']);
 
   tab.isHidden = false;
-  invalidator.flushUrgentQueries();
+  invalidator.flushNonDeferrableQueries();
 
   expect(invalidatedKeys).toEqual(['inbox']);
 });

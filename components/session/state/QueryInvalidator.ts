@@ -21,27 +21,31 @@ export class QueryInvalidator {
 
   addSubscriber(subscriber: QuerySubscriber): Unsubscribe {
     this.subscribers.add(subscriber);
-    this.flushUrgentQueries();
+    this.flushNonDeferrableQueries();
     return () => void this.subscribers.delete(subscriber);
   }
 
   markStale(queryKeys: string[]): void {
     for (const key of queryKeys) this.staleKeys.add(key);
-    this.flushUrgentQueries();
+    this.flushNonDeferrableQueries();
     clearTimeout(this.idleTimer);
     if (this.staleKeys.size === 0) return;
-    this.idleTimer = setTimeout(() => this.flushQueries([...this.staleKeys]), IDLE_INTERVAL_MS);
+    this.idleTimer = setTimeout(() => this.flushAllQueries(), IDLE_INTERVAL_MS);
+  }
+
+  flushAllQueries(): void {
+    this.flushQueries([...this.staleKeys]);
   }
 
   /** Call it whenever a tab is shown. */
-  flushUrgentQueries(): void {
-    this.flushQueries([...this.staleKeys].filter((key) => this.isUrgent(key)));
+  flushNonDeferrableQueries(): void {
+    this.flushQueries([...this.staleKeys].filter((key) => !this.isDeferrable(key)));
   }
 
   /** Invalidating a query without subscribers only removes its cached result. */
-  private isUrgent(queryKey: string): boolean {
+  private isDeferrable(queryKey: string): boolean {
     const subscribers = [...this.subscribers].filter((entry) => entry.queryKey === queryKey);
-    return subscribers.length === 0 || subscribers.some((entry) => !entry.isHidden());
+    return subscribers.length > 0 && subscribers.every((entry) => entry.isHidden());
   }
 
   private flushQueries(queryKeys: string[]): void {

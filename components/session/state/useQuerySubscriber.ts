@@ -14,7 +14,7 @@ export function useQuerySubscriber(queryKey: string | null): void {
       isHidden: () => navigation?.getState().type === 'tab' && !navigation.isFocused(),
     });
     const removeListener = navigation?.addListener('focus', () =>
-      queryInvalidator.flushUrgentQueries(),
+      queryInvalidator.flushNonDeferrableQueries(),
     );
     return () => {
       removeSubscriber();
