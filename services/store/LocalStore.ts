@@ -5,11 +5,11 @@ import { StoreWriter, type TableName } from './StoreWriter';
 import { migrateDatabase } from './migrations';
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
 
-type BatchedWork = (writer: StoreWriter) => Promise<void>;
+type BatchOperation = (writer: StoreWriter) => Promise<void>;
 
 interface WriteBatch {
-  works: BatchedWork[];
-  commit: Promise<void>;
+  operations: BatchOperation[];
+  commitPromise: Promise<void>;
 }
 
 /** One user's SQLite database. Access is serialized, so a read never sees an open transaction. */
@@ -57,12 +57,12 @@ export class LocalStore {
 
   /**
    * Like `write`, but shares its transaction with the calls that arrive before the commit, which
-   * saves a disk flush and a round of queries for each. If one `work` throws, all of them fail.
+   * saves a disk flush and a round of queries for each. If one of them throws, all fail.
    */
-  writeInBatch(work: BatchedWork): Promise<void> {
+  writeInBatch(operation: BatchOperation): Promise<void> {
     this.openBatch ??= this.startBatch();
-    this.openBatch.works.push(work);
-    return this.openBatch.commit;
+    this.openBatch.operations.push(operation);
+    return this.openBatch.commitPromise;
   }
 
   close(): Promise<void> {
@@ -70,15 +70,15 @@ export class LocalStore {
   }
 
   private startBatch(): WriteBatch {
-    const works: BatchedWork[] = [];
+    const operations: BatchOperation[] = [];
     const closeBatch = (): void => {
-      if (this.openBatch?.works === works) this.openBatch = null;
+      if (this.openBatch?.operations === operations) this.openBatch = null;
     };
-    const commit = this.write(async (writer) => {
-      // The loop also reaches the works that are added while it runs.
-      for (const work of works) await work(writer);
+    const commitPromise = this.write(async (writer) => {
+      // The loop also reaches the operations that are added while it runs.
+      for (const operation of operations) await operation(writer);
       closeBatch();
     }).finally(closeBatch);
-    return { works, commit };
+    return { operations, commitPromise };
   }
 }

@@ -35,6 +35,8 @@ export class TestServer {
   private signedInAtMs = 0;
 
   async start() {
+    if (!FUNCTIONS_TEST_PROJECT_ID)
+      throw new Error(`--maxWorkers must be at most ${WORKER_PROJECT_IDS.length}`);
     const addresses = readDevAddresses();
     // Cloud Functions parses bodies in the same way before the `http` Function runs.
     const parserOptions = {

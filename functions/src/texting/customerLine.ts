@@ -21,11 +21,14 @@ export async function findCustomerLine(
   const conversations = await transaction.find('conversations', filters);
   const calls = await transaction.find('calls', filters);
   const [latest] = [
-    ...conversations.map((conversation) => ({ ...conversation, at: conversation.last_message_at })),
-    ...calls.map((call) => ({ ...call, at: call.started_at })),
+    ...conversations.map((conversation) => ({
+      ...conversation,
+      contactedAtMs: conversation.last_message_at,
+    })),
+    ...calls.map((call) => ({ ...call, contactedAtMs: call.started_at })),
   ]
     .filter(({ number }) => number !== null && numbers.includes(number))
-    .sort((left, right) => right.at - left.at);
+    .sort((left, right) => right.contactedAtMs - left.contactedAtMs);
   const lines = (await transaction.find('phone_lines', {})).sort(
     (left, right) => left.created_at - right.created_at || left.label.localeCompare(right.label),
   );
