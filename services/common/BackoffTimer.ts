@@ -20,10 +20,14 @@ export class BackoffTimer {
     this.delayMs = Math.min(this.delayMs * 2, this.maxDelayMs);
   }
 
-  /** Cancels the scheduled call and restores the initial delay. */
-  reset(): void {
+  cancel(): void {
     if (this.timer) clearTimeout(this.timer);
     this.timer = null;
+  }
+
+  /** Cancels the scheduled call and restores the initial delay. */
+  reset(): void {
+    this.cancel();
     this.delayMs = INITIAL_DELAY_MS;
   }
 }

@@ -13,10 +13,13 @@ jest.doMock('firebase/firestore', () => ({
 
 let observer;
 beforeEach(async () => {
+  jest.useFakeTimers();
   const { createFirestoreSource } = await import('./firestoreSource');
   observer = { onDocuments: jest.fn(), onError: jest.fn() };
   createFirestoreSource({}).watchChanges(SCOPE, 0, observer);
 });
+
+afterEach(() => jest.useRealTimers());
 
 /** Emits a snapshot of one document in which only the metadata has changed. */
 function emitSnapshot(metadata: { fromCache: boolean }) {
@@ -41,6 +44,24 @@ test('cached documents are reported once the server confirms them', () => {
 test('fault: a live listener that falls back to the cache reports a lost connection', () => {
   emitSnapshot({ fromCache: false });
   emitSnapshot({ fromCache: true });
+  jest.runAllTimers();
 
   expect(observer.onError).toHaveBeenCalledWith(expect.any(UnreachableError));
+});
+
+test('a brief fallback to the cache is not a lost connection', () => {
+  emitSnapshot({ fromCache: false });
+  emitSnapshot({ fromCache: true });
+  emitSnapshot({ fromCache: false });
+  jest.runAllTimers();
+
+  expect(observer.onError).not.toHaveBeenCalled();
+});
+
+test('documents that arrive during a fallback are reported after it', () => {
+  emitSnapshot({ fromCache: false });
+  emitSnapshot({ fromCache: true });
+  emitSnapshot({ fromCache: false });
+
+  expect(observer.onDocuments).toHaveBeenNthCalledWith(2, [{ ...METADATA, id: 'dana' }]);
 });

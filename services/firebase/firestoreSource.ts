@@ -22,8 +22,19 @@ import {
 import { getCollection } from '@/domain/documents';
 import { UnreachableError } from '@/services/api/apiClient';
 import { logError } from '@/services/common/logError';
-import type { PageRequest, RemoteSource, SyncScope } from '@/services/sync/remoteSource';
+import type {
+  PageRequest,
+  RemoteSource,
+  SnapshotObserver,
+  SyncScope,
+} from '@/services/sync/remoteSource';
 import { hasFirebaseCode } from './firebaseErrors';
+
+/**
+ * The SDK reports a lost connection only by falling back to its cache. It also does that for a
+ * moment when the server resets a query.
+ */
+const CACHE_FALLBACK_TIMEOUT_MS = 2000;
 
 const storedDocumentSchema = metadataSchema.loose();
 
@@ -46,31 +57,12 @@ export function createFirestoreSource(firestore: Firestore): RemoteSource {
       }
     },
 
-    watchChanges(scope, sinceMs, { onDocuments, onError }) {
+    watchChanges(scope, sinceMs, observer) {
       const changesQuery = query(
         createScopeQuery(firestore, scope),
         where('updated_at', '>', sinceMs),
       );
-      let isLive = false;
-      return onSnapshot(
-        changesQuery,
-        { includeMetadataChanges: true },
-        {
-          error: onError,
-          next(snapshot) {
-            if (snapshot.metadata.fromCache) {
-              // The SDK reports a lost connection only by falling back to its cache.
-              if (isLive)
-                onError(new UnreachableError(`The ${scope.collection} listener is offline`));
-              return;
-            }
-            // docChanges() omits the changes that came with a skipped cached snapshot.
-            const changed = isLive ? snapshot.docChanges().map(({ doc }) => doc) : snapshot.docs;
-            isLive = true;
-            onDocuments(parseSnapshots(changed));
-          },
-        },
-      );
+      return watchConfirmedChanges(changesQuery, observer);
     },
 
     watchAll(scope, { onDocuments, onError }) {
@@ -91,6 +83,42 @@ export function createFirestoreSource(firestore: Firestore): RemoteSource {
       await disableNetwork(firestore);
       await enableNetwork(firestore);
     },
+  };
+}
+
+function watchConfirmedChanges(
+  changesQuery: Query,
+  { onDocuments, onError }: SnapshotObserver,
+): () => void {
+  let isLive = false;
+  let offlineTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function reportOffline(): void {
+    onError(new UnreachableError(`No confirmed snapshot for ${CACHE_FALLBACK_TIMEOUT_MS} ms`));
+  }
+
+  const unsubscribe = onSnapshot(
+    changesQuery,
+    { includeMetadataChanges: true },
+    {
+      error: onError,
+      next(snapshot) {
+        if (snapshot.metadata.fromCache) {
+          if (isLive) offlineTimer = setTimeout(reportOffline, CACHE_FALLBACK_TIMEOUT_MS);
+          isLive = false;
+          return;
+        }
+        clearTimeout(offlineTimer);
+        // docChanges() omits the changes that came with a skipped cached snapshot.
+        const changed = isLive ? snapshot.docChanges().map(({ doc }) => doc) : snapshot.docs;
+        isLive = true;
+        onDocuments(parseSnapshots(changed));
+      },
+    },
+  );
+  return () => {
+    clearTimeout(offlineTimer);
+    unsubscribe();
   };
 }
 

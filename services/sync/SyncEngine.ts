@@ -61,6 +61,8 @@ export class SyncEngine {
   async reconnect(): Promise<void> {
     const { api, remote, store, clock } = this.dependencies;
     if (this.isStopped) return;
+    // A retry that is still scheduled would replace the new connection while it starts.
+    this.retryTimer.cancel();
     this.disconnect();
     this.status.markConnecting();
     const generation = this.generation;
