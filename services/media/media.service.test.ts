@@ -216,6 +216,15 @@ describe('the cache', () => {
     expect(downloadFile).toHaveBeenCalledTimes(1);
   });
 
+  test('the media of a stored text is kept', async () => {
+    const loadPhoto = await receivePhoto();
+    await loadPhoto();
+
+    await service.deleteUnreferencedFiles();
+
+    expect(devices.listContents('cache')).toHaveLength(1);
+  });
+
   test('the media of a lost line is deleted', async () => {
     const loadPhoto = await receivePhoto();
     await loadPhoto();

@@ -77,11 +77,15 @@ export class MediaService {
   /** Removes the files that no stored document, draft or outbox entry refers to. */
   deleteUnreferencedFiles(): Promise<void> {
     return this.fileChanges.run(async () => {
-      const referencedMedia = await this.dependencies.store.read(async (store) => [
-        ...this.listOwnObjects(await listUnsentAttachments(store)),
-        ...includePosters(await listStoredMedia(store)),
+      const { store } = this.dependencies;
+      // An attachment that is sent during the scan is in the first list, and one that is edited in the second.
+      const unsentBeforeScan = await store.read(listUnsentAttachments);
+      const storedMedia = await listStoredMedia(store);
+      const unsentAfterScan = await store.read(listUnsentAttachments);
+      await this.retainOnlyMedia([
+        ...this.listOwnObjects([...unsentBeforeScan, ...unsentAfterScan]),
+        ...includePosters(storedMedia),
       ]);
-      await this.retainOnlyMedia(referencedMedia);
     });
   }
 
