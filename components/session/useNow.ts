@@ -11,6 +11,17 @@ const getMemoizedDay = lruMemoize(getDay);
 
 /** Returns the time rounded down to `intervalMs`, and renders again whenever that value changes. */
 export function useNow(intervalMs = MINUTE_MS): number {
+  return useClockValue(intervalMs, (nowMs) => nowMs);
+}
+
+/** Returns the current `YYYY-MM-DD` day in the organisation's timezone. */
+export function useToday(): string {
+  const { timezone } = useWorkspace().organisation;
+  return useClockValue(QUARTER_HOUR_MS, (nowMs) => getMemoizedDay(nowMs, timezone));
+}
+
+/** Renders again when the result of `getValue`, given the time rounded down to `intervalMs`, changes. */
+function useClockValue<Value>(intervalMs: number, getValue: (nowMs: number) => Value): Value {
   const { clock, devices } = useServices();
   const subscribeToTicks = useCallback(
     (notify: () => void) => {
@@ -32,14 +43,7 @@ export function useNow(intervalMs = MINUTE_MS): number {
     },
     [clock, devices, intervalMs],
   );
-  return useSyncExternalStore(
-    subscribeToTicks,
-    () => Math.floor(clock.getNowMs() / intervalMs) * intervalMs,
+  return useSyncExternalStore(subscribeToTicks, () =>
+    getValue(Math.floor(clock.getNowMs() / intervalMs) * intervalMs),
   );
-}
-
-/** Returns the current `YYYY-MM-DD` day in the organisation's timezone. */
-export function useToday(): string {
-  const { timezone } = useWorkspace().organisation;
-  return getMemoizedDay(useNow(QUARTER_HOUR_MS), timezone);
 }
