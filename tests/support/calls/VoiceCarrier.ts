@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { postWebhook } from '@/dev/standIns/carrier/postWebhook';
 import { parseVerbs, type Verb } from '@/dev/standIns/voice/verbs';
+import { encodeWav } from '@/domain/calls/wav';
 import type { User } from '@/domain/documents';
 import type { TestServer } from '@/tests/support/testServer';
 
 export const CALLER_NUMBER = '+15125550142';
+export const RECORDING_SID = 'RE1';
+// One second of silence, then one of sound.
+const SAMPLES = new Float32Array(16_000).map((_sample, index) => (index < 8000 ? 0 : 0.5));
+export const RECORDING_WAV = Buffer.from(encodeWav({ samples: SAMPLES, sampleRate: 8000 }));
 
 /** Posts a carrier's voice webhooks one at a time, for one call to the Service line. */
 export class VoiceCarrier {
@@ -33,6 +38,20 @@ export class VoiceCarrier {
     });
     expect(response.status).toBe(200);
     return parseVerbs(await response.text());
+  }
+
+  getRecordings() {
+    return this.backend.standIns.voice.exchange.recordingsBySid;
+  }
+
+  async reportRecording() {
+    const [, record] = await this.postWebhook('/voice/incoming');
+    await this.postWebhook(record.attributes.recordingStatusCallback, {
+      RecordingSid: RECORDING_SID,
+      RecordingUrl: this.backend.standIns.voice.exchange.getRecordingUrl(RECORDING_SID),
+      RecordingDuration: '2',
+    });
+    await this.backend.runEffects();
   }
 
   /** Returns the first verb of the response. */
