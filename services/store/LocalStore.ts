@@ -1,4 +1,5 @@
 import { Emitter } from '@/services/common/Emitter';
+import { ReadWriteQueue } from '@/services/common/ReadWriteQueue';
 import { SerialQueue } from '@/services/common/SerialQueue';
 import { StoreReader } from './StoreReader';
 import { StoreWriter, type TableName } from './StoreWriter';
@@ -12,11 +13,11 @@ interface WriteBatch {
   commitPromise: Promise<void>;
 }
 
-/** One user's SQLite database. Access is serialized, so a read never sees an open transaction. */
+/** One user's SQLite database. A transaction runs alone, so a read never sees part of one. */
 export class LocalStore {
   /** Emits the tables that a committed transaction changed. */
   readonly changes = new Emitter<TableName[]>();
-  private readonly queue = new SerialQueue();
+  private readonly queue = new ReadWriteQueue();
   private readonly backgroundQueue = new SerialQueue();
   private openBatch: WriteBatch | null = null;
 
@@ -33,13 +34,13 @@ export class LocalStore {
   }
 
   read<Result>(work: (reader: StoreReader) => Promise<Result>): Promise<Result> {
-    return this.queue.run(() => work(new StoreReader(this.database)));
+    return this.queue.runRead(() => work(new StoreReader(this.database)));
   }
 
   /** Runs `work` in one transaction. */
   async write<Result>(work: (writer: StoreWriter) => Promise<Result>): Promise<Result> {
     const writer = new StoreWriter(this.database);
-    const result = await this.queue.run(() =>
+    const result = await this.queue.runWrite(() =>
       runInTransaction(this.database, async () => {
         const workResult = await work(writer);
         await writer.rebuildInvalidRows();
@@ -66,7 +67,7 @@ export class LocalStore {
   }
 
   close(): Promise<void> {
-    return this.queue.run(() => this.database.close());
+    return this.queue.runWrite(() => this.database.close());
   }
 
   private startBatch(): WriteBatch {

@@ -1,6 +1,6 @@
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. Callers serialize access; see `LocalStore`. */
+/** One SQLite connection. Callers keep other work out of a transaction; see `LocalStore`. */
 export interface SqlDatabase {
   /** Runs statements that have no parameters and no result. */
   execute(script: string): Promise<void>;
