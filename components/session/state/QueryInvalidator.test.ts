@@ -71,3 +71,14 @@ test('a burst of writes invalidates a deferred query once', () => {
 
   expect(invalidatedKeys).toEqual(['inbox']);
 });
+
+test('an idle store invalidates deferred queries one at a time', () => {
+  mountScreen('inbox', { isHidden: true });
+  mountScreen('board', { isHidden: true });
+  invalidator.markStale(['inbox', 'board']);
+
+  jest.advanceTimersByTime(IDLE_INTERVAL_MS);
+  expect(invalidatedKeys).toEqual(['inbox']);
+  jest.advanceTimersToNextTimer();
+  expect(invalidatedKeys).toEqual(['inbox', 'board']);
+});

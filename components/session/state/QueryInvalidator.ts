@@ -2,6 +2,8 @@ import type { Unsubscribe } from '@/services/common/Emitter';
 
 /** How long the store must go without a write before the queries of hidden tabs run again. */
 export const IDLE_INTERVAL_MS = 3000;
+/** They then run one at a time, so that a tap waits for at most one of them and its render. */
+const IDLE_STEP_MS = 100;
 
 interface QuerySubscriber {
   queryKey: string;
@@ -28,9 +30,7 @@ export class QueryInvalidator {
   markStale(queryKeys: string[]): void {
     for (const key of queryKeys) this.staleKeys.add(key);
     this.flushNonDeferrableQueries();
-    clearTimeout(this.idleTimer);
-    if (this.staleKeys.size === 0) return;
-    this.idleTimer = setTimeout(() => this.flushAllQueries(), IDLE_INTERVAL_MS);
+    this.scheduleIdleFlush(IDLE_INTERVAL_MS);
   }
 
   flushAllQueries(): void {
@@ -40,6 +40,15 @@ export class QueryInvalidator {
   /** Call it whenever a tab is shown. */
   flushNonDeferrableQueries(): void {
     this.flushQueries([...this.staleKeys].filter((key) => !this.isDeferrable(key)));
+  }
+
+  private scheduleIdleFlush(delayMs: number): void {
+    clearTimeout(this.idleTimer);
+    if (this.staleKeys.size === 0) return;
+    this.idleTimer = setTimeout(() => {
+      this.flushQueries([...this.staleKeys].slice(0, 1));
+      this.scheduleIdleFlush(IDLE_STEP_MS);
+    }, delayMs);
   }
 
   /** Invalidating a query without subscribers only removes its cached result. */

@@ -1,17 +1,19 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { useAppStore } from './reduxStore';
 
 /** Tells the `QueryInvalidator` which screen uses a query. */
 export function useQuerySubscriber(queryKey: string | null): void {
   const navigation = use(NavigationContext);
+  // A covered stack screen stays current, as the forms above it start from its cached results.
+  const isInTabs =
+    use(NavigationRouteContext)?.name === 'Tabs' || navigation?.getState()?.type === 'tab';
   const { queryInvalidator } = useAppStore();
   useEffect(() => {
     if (queryKey === null) return undefined;
     const removeSubscriber = queryInvalidator.addSubscriber({
       queryKey,
-      // A covered stack screen stays current, as the forms above it start from its cached results.
-      isHidden: () => navigation?.getState().type === 'tab' && !navigation.isFocused(),
+      isHidden: () => isInTabs && !navigation?.isFocused(),
     });
     const removeListener = navigation?.addListener('focus', () =>
       queryInvalidator.flushNonDeferrableQueries(),
@@ -20,5 +22,5 @@ export function useQuerySubscriber(queryKey: string | null): void {
       removeSubscriber();
       removeListener?.();
     };
-  }, [navigation, queryInvalidator, queryKey]);
+  }, [isInTabs, navigation, queryInvalidator, queryKey]);
 }
