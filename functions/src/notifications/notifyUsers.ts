@@ -44,9 +44,16 @@ export async function notifyLineMembers(
   lineId: string,
   content: NotificationContent,
 ): Promise<void> {
-  const assignments = await transaction.find('line_assignments', { line_id: lineId });
-  const userIds = assignments.map((assignment) => assignment.user_id);
+  const userIds = await listLineMemberIds(transaction, lineId);
   await notifyUsers(transaction, userIds, { ...content, line_id: lineId });
+}
+
+export async function listLineMemberIds(
+  transaction: ServerTransaction,
+  lineId: string,
+): Promise<string[]> {
+  const assignments = await transaction.find('line_assignments', { line_id: lineId });
+  return assignments.map((assignment) => assignment.user_id);
 }
 
 /** A hash, because the id is also the APNs collapse id, which is limited to 64 bytes. */

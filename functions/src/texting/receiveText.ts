@@ -29,17 +29,17 @@ export async function receiveText(
   const [storedMessage, { country }] = await Promise.all([
     transaction.readStored({ collection: 'messages', id }),
     transaction.require('organisations', transaction.orgId),
-    // Prefetched, which saves the assistant's write hook a round trip.
+    // Prefetched, which saves round trips. `from` is nearly always normalized already.
     transaction.get('phone_lines', line.id),
+    transaction.get('conversations', getConversationId(line.id, from)),
+    findPhoneContact(transaction, from),
   ]);
   if (storedMessage) return;
 
   const number = normalizePhoneNumber(from, country) ?? from;
   const conversationId = getConversationId(line.id, number);
-  const [contact, previous] = await Promise.all([
-    findPhoneContact(transaction, number),
-    transaction.get('conversations', conversationId),
-  ]);
+  const contact = await findPhoneContact(transaction, number);
+  const previous = await transaction.get('conversations', conversationId);
   const keyword = getEffectiveKeyword(body, contact);
 
   const message = await transaction.create('messages', id, {

@@ -1,10 +1,9 @@
 import type { Conversation, UserNotification } from '@/domain/documents';
-import { isAssignedToLine } from '@/domain/permissions';
 import { formatPhoneNumber } from '@/domain/phone';
 import { summarizeMessage, type MessageSummary } from '@/domain/texting/saveConversation';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { defineWriteHook } from '@/functions/src/core/writeHooks';
-import { notifyLineMembers, notifyUsers } from '@/functions/src/notifications/notifyUsers';
+import { listLineMemberIds, notifyUsers } from '@/functions/src/notifications/notifyUsers';
 
 interface ConversationNotification extends Pick<UserNotification, 'kind' | 'body'> {
   formatTitle(customerName: string): string;
@@ -18,8 +17,12 @@ export async function notifyAboutConversation(
   { kind, body, formatTitle, userId }: ConversationNotification,
 ): Promise<void> {
   const { country } = await transaction.require('organisations', transaction.orgId);
-  const customer = await transaction.get('customers', customer_id);
-  const notification = {
+  const [customer, memberIds] = await Promise.all([
+    transaction.get('customers', customer_id),
+    listLineMemberIds(transaction, line_id),
+  ]);
+  const recipientIds = userId && memberIds.includes(userId) ? [userId] : memberIds;
+  await notifyUsers(transaction, recipientIds, {
     kind,
     target_type: 'conversation',
     target_id: id,
@@ -27,12 +30,7 @@ export async function notifyAboutConversation(
     title: formatTitle(customer?.name || formatPhoneNumber(number, country)),
     body,
     key: `${kind}_${id}`,
-  } as const;
-  if (userId && (await isAssignedToLine(transaction, line_id, userId))) {
-    await notifyUsers(transaction, [userId], notification);
-  } else {
-    await notifyLineMembers(transaction, line_id, notification);
-  }
+  });
 }
 
 export function notifyInboundText(
