@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { MINUTE_MS } from '@/domain/time';
 import type { Environment } from '@/environment/environment';
-import { databaseFiles } from '@/native/databaseFiles';
 import { watchForegroundState } from '@/native/foregroundState';
 import { watchNetworkType } from '@/native/networkType';
 import type { Adapters } from '@/services/adapters';
 import { createPreviewCallDevices } from './calls/createPreviewCallDevices';
 import { addDatabaseFaults } from './databaseFaults';
 import { createPreviewMediaDevices } from './media/createPreviewMediaDevices';
+import { previewDatabaseFiles } from './previewDatabaseFiles';
 import { createPreviewPushDevices } from './push/createPreviewPushDevices';
 import { createPreviewViews } from './views/createPreviewViews';
 
@@ -17,7 +17,7 @@ const BACKGROUND_TASK_INTERVAL_MS = 15 * MINUTE_MS;
 export function createPreviewAdapters(environment: Environment): Adapters {
   return {
     devices: {
-      databases: addDatabaseFaults(databaseFiles),
+      databases: addDatabaseFaults(previewDatabaseFiles),
       secureStorage: {
         getItem: async (key) => localStorage.getItem(key),
         setItem: async (key, value) => localStorage.setItem(key, value),
