@@ -1,12 +1,33 @@
+import { useMemo } from 'react';
 import { useLocalQuery, type LocalQueryState } from '@/components/session/useLocalQuery';
 import { useWorkspace } from '@/components/session/contexts';
 import { useNow, useToday } from '@/components/session/useNow';
-import { myTasksQuery, overdueTaskCountQuery, type Task } from '@/services/todos/tasks.queries';
+import {
+  overdueTaskCountQuery,
+  reviewTasksQuery,
+  todoTasksQuery,
+  visitTasksQuery,
+  type Task,
+} from '@/services/todos/tasks.queries';
 
-/** Runs again each minute, so a visit appears when it ends, with no write and no refresh. */
-export function useMyTasks(): LocalQueryState<Task[]> {
+/** Everything that needs the user. Each kind has its own query, so a change reads only that kind again. */
+export function useMyTasks(): Omit<LocalQueryState<Task[]>, 'currentData'> {
   const { timezone } = useWorkspace().organisation;
-  return useLocalQuery(myTasksQuery, { nowMs: useNow(), timezone });
+  // Runs again each minute, so a visit appears when it ends, with no write and no refresh.
+  const visits = useLocalQuery(visitTasksQuery, { nowMs: useNow(), timezone });
+  const todos = useLocalQuery(todoTasksQuery);
+  const reviews = useLocalQuery(reviewTasksQuery, timezone);
+  const queries = [visits, todos, reviews];
+  const data = useMemo(
+    () =>
+      visits.data && todos.data && reviews.data && [...visits.data, ...todos.data, ...reviews.data],
+    [visits.data, todos.data, reviews.data],
+  );
+  return {
+    data,
+    isError: queries.some((query) => query.isError),
+    refetch: () => queries.forEach((query) => query.refetch()),
+  };
 }
 
 export function useOverdueTaskCount(): number {

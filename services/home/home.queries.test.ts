@@ -1,7 +1,12 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { isOverdue } from '@/domain/todos/dueGroups';
-import { myTasksQuery, overdueTaskCountQuery } from '@/services/todos/tasks.queries';
+import {
+  overdueTaskCountQuery,
+  reviewTasksQuery,
+  todoTasksQuery,
+  visitTasksQuery,
+} from '@/services/todos/tasks.queries';
 import { seedCard } from '@/tests/support/boardFixtures';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { homeSummaryQuery } from './home.queries';
@@ -31,6 +36,14 @@ function addVisit(start: number, fields = {}) {
 
 function addLead(enteredAtMs: number) {
   seedCard(company, { title: 'Leak', stage_entered_at: enteredAtMs });
+}
+
+async function listTasks(phone) {
+  return [
+    ...(await phone.runQuery(visitTasksQuery, ARGUMENT)),
+    ...(await phone.runQuery(todoTasksQuery)),
+    ...(await phone.runQuery(reviewTasksQuery, ARGUMENT.timezone)),
+  ];
 }
 
 test('a visit starts to need an outcome when its end passes, with no write', async () => {
@@ -71,7 +84,7 @@ test('a visit that crosses midnight is due on the day that it ends', async () =>
   addVisit(Date.parse('2027-01-11T23:30-05:00'));
   const phone = await createTestPhone(company);
 
-  expect(await phone.runQuery(myTasksQuery, ARGUMENT)).toMatchObject([{ due: '2027-01-12' }]);
+  expect(await phone.runQuery(visitTasksQuery, ARGUMENT)).toMatchObject([{ due: '2027-01-12' }]);
 });
 
 test('the overdue count equals the number of overdue tasks in the list', async () => {
@@ -95,7 +108,7 @@ test('the overdue count equals the number of overdue tasks in the list', async (
   }
   const phone = await createTestPhone(company);
 
-  const tasks = await phone.runQuery(myTasksQuery, ARGUMENT);
+  const tasks = await listTasks(phone);
   const count = await phone.runQuery(overdueTaskCountQuery, { today, timezone: ARGUMENT.timezone });
 
   expect([count, tasks.filter((task) => isOverdue(task, today)).length]).toEqual([3, 3]);
@@ -105,7 +118,7 @@ test("the summary and the tasks scan no table that grows with the organisation's
   const phone = await createTestPhone(company);
   const querySpy = jest.spyOn(phone.database, 'query');
   await phone.runQuery(homeSummaryQuery, ARGUMENT);
-  await phone.runQuery(myTasksQuery, ARGUMENT);
+  await listTasks(phone);
 
   const planSteps = [];
   for (const [sql, parameters] of [...querySpy.mock.calls]) {

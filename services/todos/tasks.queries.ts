@@ -19,34 +19,38 @@ export interface TasksArgument {
   timezone: string;
 }
 
-/** Everything that needs the user. A visit is due on the day it ends, a review on the day it arrives. */
-export const myTasksQuery = defineQuery({
-  name: 'myTasks',
-  tables: [
-    ...visitsNeedingOutcomeQuery.tables,
-    ...myTodosQuery.tables,
-    ...unhandledReviewsQuery.tables,
-  ],
+/** A visit is due on the day it ends. */
+export const visitTasksQuery = defineQuery({
+  name: 'visitTasks',
+  tables: visitsNeedingOutcomeQuery.tables,
   async run(context, { nowMs, timezone }: TasksArgument): Promise<Task[]> {
-    const [visits, todos, reviews] = await Promise.all([
-      visitsNeedingOutcomeQuery.run(context, { nowMs }),
-      myTodosQuery.run(context),
-      unhandledReviewsQuery.run(context),
-    ]);
-    return [
-      ...visits.map((visit) => createVisitTask(visit, timezone)),
-      ...todos.map(createTodoTask),
-      ...reviews.map((review): Task => ({
-        kind: 'reviews',
-        id: `review:${review.id}`,
-        due: getDay(review.created_at, timezone),
-        review,
-      })),
-    ];
+    const visits = await visitsNeedingOutcomeQuery.run(context, { nowMs });
+    return visits.map((visit) => createVisitTask(visit, timezone));
   },
 });
 
-/** Counts the overdue results of `myTasksQuery` without loading them, as it runs behind every screen. */
+export const todoTasksQuery = defineQuery({
+  name: 'todoTasks',
+  tables: myTodosQuery.tables,
+  run: async (context): Promise<Task[]> => (await myTodosQuery.run(context)).map(createTodoTask),
+});
+
+/** A review is due on the day it arrives. */
+export const reviewTasksQuery = defineQuery({
+  name: 'reviewTasks',
+  tables: unhandledReviewsQuery.tables,
+  async run(context, timezone: string): Promise<Task[]> {
+    const reviews = await unhandledReviewsQuery.run(context);
+    return reviews.map((review) => ({
+      kind: 'reviews',
+      id: `review:${review.id}`,
+      due: getDay(review.created_at, timezone),
+      review,
+    }));
+  },
+});
+
+/** Counts the overdue tasks of all three kinds without loading them, as it runs behind every screen. */
 export const overdueTaskCountQuery = defineQuery({
   name: 'overdueTaskCount',
   tables: ['visits', 'todos', 'reviews'],
