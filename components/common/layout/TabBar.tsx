@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { SHADOWS } from '@/constants/layout';
-import { TabBarItem } from './TabBarItem';
+import { TabBarItem, type TabRoute } from './TabBarItem';
 import { useTabBarHeight } from './useTabBarHeight';
 
 interface TabBarProps extends BottomTabBarProps {
   badgeCountByRouteName: Record<string, number>;
-  onTabPressIn: (routeName: string) => void;
 }
 
 /** Reads the `title` and `tabBarIcon` options of each tab screen. */
@@ -16,9 +15,19 @@ export function TabBar({
   descriptors,
   navigation,
   badgeCountByRouteName,
-  onTabPressIn,
 }: TabBarProps): ReactElement {
   const height = useTabBarHeight();
+  const selectTab = useCallback(
+    (route: TabRoute, isFocused: boolean) => {
+      const event = navigation.emit({
+        type: 'tabPress',
+        target: route.key,
+        canPreventDefault: true,
+      });
+      if (!isFocused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
+    },
+    [navigation],
+  );
   return (
     <View
       role="tablist"
@@ -27,24 +36,16 @@ export function TabBar({
     >
       {state.routes.map((route, index) => {
         const options = descriptors[route.key]?.options ?? {};
-        const isFocused = index === state.index;
         return (
           <TabBarItem
             key={route.key}
+            route={route}
             label={options.title ?? route.name}
             renderIcon={options.tabBarIcon}
             badgeCount={badgeCountByRouteName[route.name] ?? 0}
-            isFocused={isFocused}
-            onPressIn={() => onTabPressIn(route.name)}
-            onPress={() => {
-              const event = navigation.emit({
-                type: 'tabPress',
-                target: route.key,
-                canPreventDefault: true,
-              });
-              if (!isFocused && !event.defaultPrevented)
-                navigation.navigate(route.name, route.params);
-            }}
+            isFocused={index === state.index}
+
+            onPress={selectTab}
           />
         );
       })}

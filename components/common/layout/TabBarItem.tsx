@@ -1,5 +1,5 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Gradient } from '@/components/common/Gradient';
@@ -11,21 +11,23 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 
 const ICON_SIZE = 24;
 
+export type TabRoute = BottomTabBarProps['state']['routes'][number];
+
 interface TabBarItemProps {
+  route: TabRoute;
   label: string;
   renderIcon: BottomTabNavigationOptions['tabBarIcon'];
   badgeCount: number;
   isFocused: boolean;
-  onPressIn: () => void;
-  onPress: () => void;
+  onPress: (route: TabRoute, isFocused: boolean) => void;
 }
 
-export function TabBarItem({
+export const TabBarItem = memo(function TabBarItem({
+  route,
   label,
   renderIcon,
   badgeCount,
   isFocused,
-  onPressIn,
   onPress,
 }: TabBarItemProps): ReactElement {
   const colors = useColors();
@@ -35,8 +37,8 @@ export function TabBarItem({
       role="tab"
       aria-label={formatLabelWithCount(label, badgeCount)}
       isSelected={isFocused}
-      onPressIn={onPressIn}
-      onPress={onPress}
+
+      onPress={() => onPress(route, isFocused)}
       className="flex-1 items-center gap-px pt-[7px]"
     >
       <View className="h-[38px] w-[38px] items-center justify-center">
@@ -60,4 +62,4 @@ export function TabBarItem({
       )}
     </SelectionPressable>
   );
-}
+});

@@ -9,7 +9,10 @@ import { authSlice, connectivitySlice } from './slices';
 
 const reducer = combineSlices(authSlice, connectivitySlice, localQueryApi);
 
-type AppStore = Store & { queryInvalidator: QueryInvalidator };
+type AppStore = Store & {
+  queryInvalidator: QueryInvalidator;
+  waitForQueries: () => Promise<unknown>;
+};
 
 export const useAppStore = useStore.withTypes<AppStore>();
 export const useAppSelector = useSelector.withTypes<ReturnType<typeof reducer>>();
@@ -46,5 +49,9 @@ export function createReduxStore(services: AppServices): AppStore {
   });
   observeValue(services.auth.state, (state) => dispatch(authSlice.actions.setAuthState(state)));
   observeValue(services.devices.networkType, (type) => dispatch(setOnline(type !== null)));
-  return { ...store, queryInvalidator };
+  return {
+    ...store,
+    queryInvalidator,
+    waitForQueries: () => Promise.all(dispatch(localQueryApi.util.getRunningQueriesThunk())),
+  };
 }
