@@ -17,6 +17,8 @@ import { BoardSkeleton } from './BoardSkeleton';
 import { BoardView } from './BoardView';
 import { NoBoardsState } from './NoBoardsState';
 
+const NO_FILTER: CardFilter = {};
+
 export function BoardScreen({
   navigation,
   route: { params },
@@ -25,8 +27,12 @@ export function BoardScreen({
   const isLoaded = useIsLoaded();
   const [limitByStageId, setLimitByStageId] = useState<Record<string, number>>({});
   // New route parameters clear the filter, so the board matches the count on the link that opened it.
-  const [selection, setSelection] = useState({ params, filter: {} });
-  const filter: CardFilter = selection.params === params ? selection.filter : {};
+  const [selection, setSelection] = useState({ params, filter: NO_FILTER });
+  const filter = selection.params === params ? selection.filter : NO_FILTER;
+  const setFilter = useCallback(
+    (newFilter: CardFilter) => setSelection({ params, filter: newFilter }),
+    [params],
+  );
   const {
     data: content,
     isError,
@@ -48,7 +54,7 @@ export function BoardScreen({
         content={content}
         initialStageId={params?.stageId}
         filter={filter}
-        onFilterChange={(newFilter) => setSelection({ params, filter: newFilter })}
+        onFilterChange={setFilter}
         onBoardChange={(boardId) => navigation.setParams({ boardId, stageId: undefined })}
         onLoadMore={loadMoreCards}
       />

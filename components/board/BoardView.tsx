@@ -1,15 +1,14 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { IconButton } from '@/components/common/IconButton';
 import { SearchField } from '@/components/common/forms/SearchField';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import type { BoardContent, StageColumn } from '@/services/board/board.queries';
 import type { CardFilter } from '@/services/board/cardRows';
+import { BoardFilterButtons } from './BoardFilterButtons';
 import { BoardTitle } from './BoardTitle';
-import { OwnerFilterPill } from './OwnerFilterPill';
 import { StageTabs } from './StageTabs';
 import { BoardColumns } from './columns/BoardColumns';
 import { getColumnLayout } from './drag/columnLayout';
@@ -39,7 +38,6 @@ export function BoardView({
   const layout = useMemo(() => getColumnLayout(width, columns.length), [columns.length, width]);
   const initialIndex = columns.findIndex(({ id }) => id === initialStageId);
   const scroll = useColumnScroll(layout, Math.max(initialIndex, 0));
-  const isSearching = filter.text !== undefined;
   const isFiltered = Boolean(filter.text?.trim() || filter.ownerId);
 
   return (
@@ -47,28 +45,15 @@ export function BoardView({
       <GradientHeader
         variant="large"
         titleContent={<BoardTitle content={content} onBoardChange={onBoardChange} />}
-        actions={
-          <>
-            <OwnerFilterPill
-              ownerId={filter.ownerId ?? null}
-              onChange={(ownerId) => onFilterChange({ ...filter, ownerId })}
-            />
-            <IconButton
-              icon={isSearching ? 'close' : 'search'}
-              label={t(isSearching ? 'filter.closeSearch' : 'filter.search')}
-              tone="header"
-              onPress={() => onFilterChange({ ...filter, text: isSearching ? undefined : '' })}
-            />
-          </>
-        }
+        actions={<BoardFilterButtons filter={filter} onChange={onFilterChange} />}
       >
         <SyncBadge isOnHeader />
-        {isSearching && (
+        {filter.text !== undefined && (
           <SearchField
             isOnHeader
             autoFocus
             placeholder={t('filter.search')}
-            value={filter.text ?? ''}
+            value={filter.text}
             onChangeText={(text) => onFilterChange({ ...filter, text })}
           />
         )}

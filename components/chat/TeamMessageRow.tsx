@@ -8,7 +8,7 @@ import { useSession, useWorkspace } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { getFullName } from '@/components/session/memberNames';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useIsOnline } from '@/components/session/useSyncStatus';
+import { useIsWaitingForSignal } from '@/components/session/useSyncStatus';
 import { findMentionRanges } from '@/domain/mentions';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadMessage } from '@/services/chat/thread.queries';
@@ -32,7 +32,7 @@ export const TeamMessageRow = memo(function TeamMessageRow({
   const { t } = useTranslation(['chat', 'common']);
   const workspace = useWorkspace();
   const { outbox } = useSession();
-  const isOnline = useIsOnline();
+  const isWaitingForSignal = useIsWaitingForSignal(message.status === 'queued');
   const { formatTime } = useFormatters();
   const { id, author_id: authorId, body, status, errorCode, readerCount } = message;
   const mentionRanges = useMemo(
@@ -43,9 +43,9 @@ export const TeamMessageRow = memo(function TeamMessageRow({
 
   function getStatusProps(): MessageFooterProps {
     if (status === 'queued') {
-      return isOnline
-        ? { status: 'sending' }
-        : { status, statusLabel: t('thread.waitingForSignal') };
+      return isWaitingForSignal
+        ? { status, statusLabel: t('thread.waitingForSignal') }
+        : { status: 'sending' };
     }
     if (readerCount === 0) return { status };
     const statusLabel =

@@ -4,16 +4,15 @@ import { View } from 'react-native';
 import { CallList } from '@/components/calls/CallList';
 import { ChatList } from '@/components/chat/ChatList';
 import { IconButton } from '@/components/common/IconButton';
-import { SegmentedControl } from '@/components/common/controls/SegmentedControl';
 import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
 import type { TabScreenProps } from '@/components/navigation/routes';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
 import { useIsStale } from '@/components/session/useSyncStatus';
+import { InboxSegments } from './InboxSegments';
 import { LineFilter } from './LineFilter';
 import { ConversationList } from './texts/ConversationList';
-import { SEGMENTS, useSegmentCounts } from './useSegmentCounts';
 
 export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation(['inbox', 'common']);
@@ -21,7 +20,6 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
   const isStale = useIsStale();
   const { segment = 'texts', callFilter, lineId: selectedLineId } = route.params ?? {};
   const lineId = myLines.find(({ id }) => id === selectedLineId)?.id ?? null;
-  const counts = useSegmentCounts(lineId);
 
   return (
     <Screen>
@@ -50,12 +48,8 @@ export function InboxScreen({ navigation, route }: TabScreenProps<'Inbox'>): Rea
             <SyncBadge isOnHeader />
           </View>
         )}
-        <SegmentedControl
-          options={SEGMENTS.map((value) => ({
-            value,
-            label: t(`segments.${value}`),
-            count: counts[value] || undefined,
-          }))}
+        <InboxSegments
+          lineId={lineId}
           value={segment}
           onChange={(value) => navigation.setParams({ segment: value, callFilter: undefined })}
         />

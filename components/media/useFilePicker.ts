@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import type { IconName } from '@/components/common/Icon';
 import { useServices, useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
@@ -62,7 +63,13 @@ export function useFilePicker({
   const [isPreparing, setIsPreparing] = useState(false);
 
   const refreshPermissions = useCallback(() => {
-    devices.media.listDeniedPermissions().then(setDeniedPermissions, logError);
+    devices.media
+      .listDeniedPermissions()
+      .then(
+        (denied) =>
+          setDeniedPermissions((current) => (shallowEqual(current, denied) ? current : denied)),
+        logError,
+      );
   }, [devices]);
   useEffect(
     () => observeValue(devices.isForeground, refreshPermissions),

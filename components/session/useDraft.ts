@@ -4,7 +4,7 @@ import { useLocalValue } from './useLocalValue';
 
 /** A composer's text, stored under `key` so that it survives leaving the screen and a restart. */
 export function useDraft(key: string): [string, (text: string) => void] {
-  const [storedText, storeText] = useLocalValue<string>(`draft:${key}`);
+  const [storedText, storeText] = useLocalValue<string>(getDraftValueKey(key));
   // A controlled input needs its new value in the same render, before SQLite has it.
   const [edit, setEdit] = useState<{ key: string; text: string } | null>(null);
 
@@ -24,4 +24,8 @@ export function useDraft(key: string): [string, (text: string) => void] {
     [key, storeText],
   );
   return [edit?.key === key ? edit.text : (storedText ?? ''), setText];
+}
+
+export function getDraftValueKey(key: string): string {
+  return `draft:${key}`;
 }

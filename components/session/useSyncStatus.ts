@@ -6,6 +6,11 @@ export function useIsOnline(): boolean {
   return useAppSelector(({ connectivity }) => connectivity.isOnline);
 }
 
+/** For list rows: only a row with `isQueued` renders again when the connection changes. */
+export function useIsWaitingForSignal(isQueued: boolean): boolean {
+  return useAppSelector(({ connectivity }) => isQueued && !connectivity.isOnline);
+}
+
 /** True while the stored data may be behind the server's. */
 export function useIsStale(): boolean {
   return useAppSelector(

@@ -1,12 +1,12 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { LazyMount } from '@/components/common/LazyMount';
 import { useIsDark } from '@/components/common/theme/useIsDark';
 import { ColumnCardList, type ColumnCardListProps } from './ColumnCardList';
 import { ColumnHeader } from './ColumnHeader';
 
 interface BoardColumnProps extends ColumnCardListProps {
   width: number;
-  /** The cards mount when this is first true, and then stay mounted. */
   isNearViewport: boolean;
 }
 
@@ -16,9 +16,6 @@ export const BoardColumn = memo(function BoardColumn({
   ...listProps
 }: BoardColumnProps): ReactElement {
   const { column, isDropTarget } = listProps;
-  const [hasMountedCards, setHasMountedCards] = useState(isNearViewport);
-  if (isNearViewport && !hasMountedCards) setHasMountedCards(true);
-
   const idleClassName = useIsDark() ? 'border border-border' : 'bg-surface-muted';
   const frameClassName = isDropTarget ? 'border-2 border-accent bg-accent-subtle' : idleClassName;
   return (
@@ -30,7 +27,9 @@ export const BoardColumn = memo(function BoardColumn({
     >
       <View className={`absolute inset-0 rounded-header ${frameClassName}`} />
       <ColumnHeader column={column} />
-      {hasMountedCards && <ColumnCardList {...listProps} />}
+      <LazyMount isNeeded={isNearViewport}>
+        <ColumnCardList {...listProps} />
+      </LazyMount>
     </View>
   );
 });

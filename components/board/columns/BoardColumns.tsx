@@ -29,6 +29,7 @@ export function BoardColumns({
   const tabBarHeight = useTabBarHeight();
   const moveCard = useMoveCard();
   const [cardToMove, setCardToMove] = useState<CardRow | null>(null);
+  const closeMoveSheet = useCallback(() => setCardToMove(null), []);
 
   const dropCard = useCallback(
     (cardId: string, fromIndex: number, toIndex: number) => {
@@ -91,7 +92,7 @@ export function BoardColumns({
           position={cardPosition}
         />
       )}
-      <MoveCardSheet card={cardToMove} stages={stages} onClose={() => setCardToMove(null)} />
+      <MoveCardSheet card={cardToMove} stages={stages} onClose={closeMoveSheet} />
     </Animated.View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getStageAppearance } from '@/components/board/stageAppearance';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
@@ -12,7 +12,11 @@ interface MoveCardSheetProps {
   onClose: () => void;
 }
 
-export function MoveCardSheet({ card, stages, onClose }: MoveCardSheetProps): ReactElement {
+export const MoveCardSheet = memo(function MoveCardSheet({
+  card,
+  stages,
+  onClose,
+}: MoveCardSheetProps): ReactElement {
   const { t } = useTranslation('board');
   const moveCard = useMoveCard();
   return (
@@ -32,4 +36,4 @@ export function MoveCardSheet({ card, stages, onClose }: MoveCardSheetProps): Re
       }}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends OptionValue>({
   );
 }
 
-function Segment({
+const Segment = memo(function Segment({
   label,
   count = 0,
   isSelected,
@@ -54,4 +54,4 @@ function Segment({
       <CountBadge count={count} background={isSelected ? 'gradientStart' : 'onPrimarySubtle'} />
     </View>
   );
-}
+});

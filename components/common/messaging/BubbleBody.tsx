@@ -61,6 +61,7 @@ export function BubbleBody({
           mentionRanges={mentionRanges}
           color={isOnPrimary ? 'onPrimary' : 'textPrimary'}
           linkColor={isOnPrimary ? 'onPrimary' : 'accent'}
+          onLinkLongPress={longPressProps?.onLongPress}
         />
       )}
     </Pressable>

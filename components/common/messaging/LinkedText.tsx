@@ -10,12 +10,15 @@ interface LinkedTextProps extends Omit<AppTextProps, 'children'> {
   mentionRanges?: readonly TextRange[];
   /** Colour of links and mentions. */
   linkColor?: ColorName;
+  /** A link takes the touch from the enclosing control, and would treat a long press as a tap. */
+  onLinkLongPress?: () => void;
 }
 
 export function LinkedText({
   text,
   mentionRanges,
   linkColor = 'accent',
+  onLinkLongPress,
   ...textProps
 }: LinkedTextProps): ReactElement {
   const segments = useMemo(
@@ -42,6 +45,7 @@ export function LinkedText({
             color={linkColor}
             className="underline"
             onPress={() => openLink(segment.url)}
+            onLongPress={onLinkLongPress}
           >
             {segmentText}
           </TextSpan>

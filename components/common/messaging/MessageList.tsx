@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
+  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -11,17 +12,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Spinner } from '@/components/common/indicators/Spinner';
-import { SHADOWS } from '@/constants/layout';
+import { SCREEN_PADDING, SHADOWS } from '@/constants/layout';
 import { DaySeparator } from './DaySeparator';
 
 const ANCHORED_TO_NEWEST = {
   autoscrollToBottomThreshold: 0.25,
   animateAutoScrollToBottom: false,
 };
-/** A thread opens at its end, where the list draws twice this distance of older rows. */
 const DRAW_DISTANCE = 150;
+/** While a thread opens, only its visible rows are drawn. */
+const DRAW_AHEAD_DELAY_MS = 300;
 const ABOVE_ITEM = { viewOffset: -96 };
-const CONTENT_STYLE = { paddingBottom: 6 };
+const CONTENT_STYLE = { paddingHorizontal: SCREEN_PADDING, paddingBottom: 6 };
 
 export interface MessageListHandle {
   scrollToNewest: () => void;
@@ -63,6 +65,11 @@ export function MessageList<Item>({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isFarFromNewest, setIsFarFromNewest] = useState(false);
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_AHEAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function scrollToNewest(): void {
     listRef.current?.scrollToEnd({ animated: false });
@@ -73,10 +80,10 @@ export function MessageList<Item>({
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const nextDayLabel = getDayLabel(items[index + 1] ?? item);
     return (
-      <View className="px-4">
+      <>
         {renderItem(item, index)}
         {nextDayLabel !== getDayLabel(item) && <DaySeparator label={nextDayLabel} />}
-      </View>
+      </>
     );
   }
 
@@ -106,12 +113,12 @@ export function MessageList<Item>({
         initialScrollIndex={shouldOpenAtHeader ? undefined : scrollIndex}
         initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsFarFromNewest(isOverOnePageFromEnd(nativeEvent))}
         ListHeaderComponent={
-          <View className="px-4 pt-1">
+          <View className="pt-1">
             {header}
             <DaySeparator label={getDayLabel(oldestItem)} />
           </View>

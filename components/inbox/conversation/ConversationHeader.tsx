@@ -1,35 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStartCall } from '@/components/calls/useStartCall';
 import { IconButton } from '@/components/common/IconButton';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
-import { ActionSheet } from '@/components/common/overlays/ActionSheet';
 import { useFormatters } from '@/components/session/useFormatters';
-import type { PhoneLine } from '@/domain/documents';
+import type { Customer } from '@/domain/documents';
 import { isTextableNumber } from '@/domain/texting/sendRestriction';
-import type { ConversationDetails } from '@/services/inbox/thread.queries';
 import { ConversationTitle } from './ConversationTitle';
-import { useConversationActions } from './useConversationActions';
 
 interface ConversationHeaderProps {
-  details: ConversationDetails;
-  line: PhoneLine;
+  customer: Customer | null;
+  number: string;
+  lineId: string;
+  onOpenMenu: () => void;
 }
 
 export const ConversationHeader = memo(function ConversationHeader({
-  details,
-  line,
+  customer,
+  number,
+  lineId,
+  onOpenMenu,
 }: ConversationHeaderProps): ReactElement {
-  const { customer, number } = details;
   const { t } = useTranslation(['inbox', 'common']);
   const navigation = useNavigation();
   const startCall = useStartCall();
   const isNarrow = useIsNarrowWindow();
-  const menuActions = useConversationActions(details, line);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const formattedNumber = useFormatters().formatPhone(number);
   const name = customer?.name || formattedNumber;
 
@@ -49,7 +47,7 @@ export const ConversationHeader = memo(function ConversationHeader({
             icon="call"
             tone="accent"
             label={t('actions.call', { name })}
-            onPress={() => startCall({ number, lineId: line.id, customerId: customer?.id })}
+            onPress={() => startCall({ number, lineId, customerId: customer?.id })}
           />
         )}
       </View>
@@ -58,24 +56,16 @@ export const ConversationHeader = memo(function ConversationHeader({
           icon="ellipsis-horizontal"
           variant="text"
           label={t('common:actions.more')}
-          onPress={() => setIsMenuVisible(true)}
+          onPress={onOpenMenu}
         />
       )}
     </View>
   );
   return (
-    <>
-      <PlainHeader
-        variant="back"
-        titleContent={<ConversationTitle customer={customer} formattedNumber={formattedNumber} />}
-        actions={actions}
-      />
-      <ActionSheet
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-        title={name}
-        actions={menuActions}
-      />
-    </>
+    <PlainHeader
+      variant="back"
+      titleContent={<ConversationTitle customer={customer} formattedNumber={formattedNumber} />}
+      actions={actions}
+    />
   );
 });

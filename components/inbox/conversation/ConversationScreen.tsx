@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlainHeader } from '@/components/common/layout/PlainHeader';
 import { Screen } from '@/components/common/layout/Screen';
@@ -37,6 +37,14 @@ function ConversationLoader({ navigation, route }: ScreenProps<'Conversation'>):
     (limit) => ({ lineId, number, limit, anchorMessageId: messageId }),
     pagedList,
   );
+  const clearSuggestion = useCallback(
+    () => navigation.setParams({ suggestedText: undefined }),
+    [navigation],
+  );
+  const selectLine = useCallback(
+    (id: string) => navigation.setParams({ lineId: id, messageId: undefined }),
+    [navigation],
+  );
 
   if (line && details.data && thread.data) {
     return (
@@ -47,8 +55,8 @@ function ConversationLoader({ navigation, route }: ScreenProps<'Conversation'>):
         paging={thread}
         messageId={messageId}
         suggestedText={suggestedText}
-        onSuggestionUsed={() => navigation.setParams({ suggestedText: undefined })}
-        onLineChange={(id) => navigation.setParams({ lineId: id, messageId: undefined })}
+        onSuggestionUsed={clearSuggestion}
+        onLineChange={selectLine}
       />
     );
   }

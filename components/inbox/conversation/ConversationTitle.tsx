@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Avatar } from '@/components/common/Avatar';
+import { LazyMount } from '@/components/common/LazyMount';
 import { PressableScale } from '@/components/common/PressableScale';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
@@ -60,11 +61,13 @@ export function ConversationTitle({
         </View>
       </PressableScale>
       {customer && (
-        <NameCustomerSheet
-          customer={customer}
-          isVisible={isNaming}
-          onClose={() => setIsNaming(false)}
-        />
+        <LazyMount isNeeded={isNaming}>
+          <NameCustomerSheet
+            customer={customer}
+            isVisible={isNaming}
+            onClose={() => setIsNaming(false)}
+          />
+        </LazyMount>
       )}
     </>
   );

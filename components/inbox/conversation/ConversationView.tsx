@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CallEventRow } from '@/components/calls/CallEventRow';
+import { LazyMount } from '@/components/common/LazyMount';
 import { Screen } from '@/components/common/layout/Screen';
 import { MessageList, type MessageListHandle } from '@/components/common/messaging/MessageList';
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
@@ -10,16 +11,21 @@ import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
 import { useIsLoaded } from '@/components/session/useSyncStatus';
 import { getFirstName } from '@/domain/names';
-import type { ThreadItem } from '@/services/inbox/thread.queries';
+import type { ConversationDetails, ThreadItem } from '@/services/inbox/thread.queries';
 import { AssistantBanner } from './AssistantBanner';
 import { ConversationHeader } from './ConversationHeader';
+import { ConversationMenu } from './ConversationMenu';
 import { OlderTextsNotice } from './OlderTextsNotice';
 import { TextBubble } from './TextBubble';
 import { TextComposer, type TextComposerHandle, type TextComposerProps } from './TextComposer';
 import { TextMenu } from './TextMenu';
 import { useMarkRead } from './useMarkRead';
 
-interface ConversationViewProps extends Omit<TextComposerProps, 'onSent' | 'ref'> {
+interface ConversationViewProps extends Pick<
+  TextComposerProps,
+  'line' | 'suggestedText' | 'onSuggestionUsed' | 'onLineChange'
+> {
+  details: ConversationDetails;
   items: ThreadItem[];
   paging: Paging;
   /** The text at which the conversation opens. */
@@ -27,29 +33,34 @@ interface ConversationViewProps extends Omit<TextComposerProps, 'onSent' | 'ref'
 }
 
 export function ConversationView({
+  details,
   items,
   paging,
   messageId,
   ...composerProps
 }: ConversationViewProps): ReactElement {
-  const { details, line } = composerProps;
+  const { conversation, customer, number, restriction } = details;
+  const { line } = composerProps;
   const { t } = useTranslation('inbox');
   const { formatDayLabel, formatPhone } = useFormatters();
   const isLoaded = useIsLoaded();
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<TextComposerHandle>(null);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [menuTextId, setMenuTextId] = useState<string | null>(null);
   const menuItem = items.find(({ id }) => id === menuTextId);
-  const customerFirstName = getFirstName(details.customer?.name ?? '');
-  const canSend = details.restriction === null;
-  useMarkRead(details.conversation);
+  const customerName = customer?.name ?? '';
+  const canSend = restriction === null;
+  const openMenu = useCallback(() => setIsMenuVisible(true), []);
+  const scrollToNewest = useCallback(() => listRef.current?.scrollToNewest(), []);
+  useMarkRead(conversation);
 
   function renderItem(item: ThreadItem): ReactElement {
     if (item.kind === 'call') return <CallEventRow call={item.call} />;
     return (
       <TextBubble
         text={item}
-        customerFirstName={customerFirstName}
+        customerFirstName={getFirstName(customerName)}
         isHighlighted={item.id === messageId}
         canSend={canSend}
         onOpenMenu={setMenuTextId}
@@ -75,14 +86,24 @@ export function ConversationView({
 
   return (
     <Screen>
-      <ConversationHeader details={details} line={line} />
-      {details.conversation && <AssistantBanner conversation={details.conversation} />}
+      <ConversationHeader
+        customer={customer}
+        number={number}
+        lineId={line.id}
+        onOpenMenu={openMenu}
+      />
+      {conversation && <AssistantBanner conversation={conversation} />}
       <ThreadLayout
         composer={
           <TextComposer
             {...composerProps}
             ref={composerRef}
-            onSent={() => listRef.current?.scrollToNewest()}
+            number={number}
+            customerName={customerName}
+            restriction={restriction}
+            isFirstText={!conversation}
+            isAssistantActive={conversation?.ai_active ?? false}
+            onSent={scrollToNewest}
           />
         }
       >
@@ -102,12 +123,22 @@ export function ConversationView({
           emptyState={renderEmptyState()}
         />
       </ThreadLayout>
-      <TextMenu
-        text={menuItem?.kind === 'text' ? menuItem : null}
-        canSend={canSend}
-        onEdit={async (body, attachments) => composerRef.current?.addToDraft(body, attachments)}
-        onClose={() => setMenuTextId(null)}
-      />
+      <LazyMount isNeeded={isMenuVisible}>
+        <ConversationMenu
+          details={details}
+          line={line}
+          isVisible={isMenuVisible}
+          onClose={() => setIsMenuVisible(false)}
+        />
+      </LazyMount>
+      <LazyMount isNeeded={menuTextId !== null}>
+        <TextMenu
+          text={menuItem?.kind === 'text' ? menuItem : null}
+          canSend={canSend}
+          onEdit={async (body, attachments) => composerRef.current?.addToDraft(body, attachments)}
+          onClose={() => setMenuTextId(null)}
+        />
+      </LazyMount>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DropdownPill } from '@/components/common/controls/DropdownPill';
 import { OptionSheet } from '@/components/common/overlays/OptionSheet';
@@ -12,7 +12,10 @@ interface LinePickerProps {
   onChange: (lineId: string) => void;
 }
 
-export function LinePicker({ line, onChange }: LinePickerProps): ReactElement {
+export const LinePicker = memo(function LinePicker({
+  line,
+  onChange,
+}: LinePickerProps): ReactElement {
   const { t } = useTranslation('inbox');
   const options = useLineOptions();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -35,4 +38,4 @@ export function LinePicker({ line, onChange }: LinePickerProps): ReactElement {
       />
     </>
   );
-}
+});

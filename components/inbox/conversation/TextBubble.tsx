@@ -6,7 +6,7 @@ import { describeSender } from '@/components/inbox/messageText';
 import { MediaGrid } from '@/components/media/MediaGrid';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
-import { useIsOnline } from '@/components/session/useSyncStatus';
+import { useIsWaitingForSignal } from '@/components/session/useSyncStatus';
 import { translateErrorCode } from '@/i18n/lookups';
 import type { ThreadText } from '@/services/inbox/threadTexts';
 import { ConfirmTextPrompt } from './ConfirmTextPrompt';
@@ -31,12 +31,11 @@ export const TextBubble = memo(function TextBubble({
   const { t } = useTranslation('inbox');
   const workspace = useWorkspace();
   const { formatTime } = useFormatters();
-  const isOnline = useIsOnline();
   const retryText = useRetryText();
   const variant = getVariant(text);
   const status = variant === 'dismissed' ? variant : text.status;
   const isFailed = status === 'failed';
-  const isWaitingForSignal = text.outboxStatus !== null && !isOnline;
+  const isWaitingForSignal = useIsWaitingForSignal(text.outboxStatus !== null);
   const needsConfirmation = text.outboxStatus === 'needs_confirmation';
   const openMenu = (): void => onOpenMenu(text.id);
 
@@ -58,11 +57,13 @@ export const TextBubble = memo(function TextBubble({
         statusLabel={getStatusLabel()}
         errorMessage={isFailed ? translateErrorCode(text.error_code ?? 'unknown') : undefined}
         attachments={
-          <MediaGrid
-            media={text.media}
-            parent={{ collection: 'messages', id: text.id }}
-            onLongPress={text.body || isFailed || isWaitingForSignal ? openMenu : undefined}
-          />
+          text.media.length > 0 && (
+            <MediaGrid
+              media={text.media}
+              parent={{ collection: 'messages', id: text.id }}
+              onLongPress={text.body || isFailed || isWaitingForSignal ? openMenu : undefined}
+            />
+          )
         }
         isHighlighted={isHighlighted}
         onRetry={isFailed && canSend ? () => retryText(text) : undefined}

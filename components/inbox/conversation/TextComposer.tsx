@@ -1,4 +1,4 @@
-import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { memo, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
@@ -10,13 +10,15 @@ import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Attachment } from '@/domain/collections/media';
+import { getConversationId } from '@/domain/collections/texting';
+import { takeOverConversation } from '@/domain/commands/texting/conversationCommands';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import type { PhoneLine } from '@/domain/documents';
 import { MAX_ATTACHMENT_COUNT } from '@/domain/media/attachments';
 import { getFirstName } from '@/domain/names';
 import { MESSAGE_MAX_LENGTH } from '@/domain/texting/queueOutboundMessage';
+import type { SendRestriction } from '@/domain/texting/sendRestriction';
 import { translateErrorCode } from '@/i18n/lookups';
-import type { ConversationDetails } from '@/services/inbox/thread.queries';
 import { LinePicker } from './LinePicker';
 import { SavedReplyPicker } from './SavedReplyPicker';
 
@@ -25,8 +27,12 @@ export interface TextComposerHandle {
 }
 
 export interface TextComposerProps {
-  details: ConversationDetails;
   line: PhoneLine;
+  number: string;
+  customerName: string;
+  restriction: SendRestriction | null;
+  isFirstText: boolean;
+  isAssistantActive: boolean;
   /** Shown after the draft, and stored only once the user edits it. */
   suggestedText?: string;
   onSuggestionUsed: () => void;
@@ -35,9 +41,13 @@ export interface TextComposerProps {
   ref: Ref<TextComposerHandle>;
 }
 
-export function TextComposer({
-  details: { conversation, customer, number, restriction },
+export const TextComposer = memo(function TextComposer({
   line,
+  number,
+  customerName,
+  restriction,
+  isFirstText,
+  isAssistantActive,
   suggestedText,
   onSuggestionUsed,
   onLineChange,
@@ -47,13 +57,12 @@ export function TextComposer({
   const { t } = useTranslation('inbox');
   const { formatPhone } = useFormatters();
   const queueMessage = useCommand(sendMessage);
-  // The key leaves out the line, so that a draft follows the line picker.
-  const draftKey = `text:${number}`;
+  const takeOver = useCommand(takeOverConversation);
+  const draftKey = getTextDraftKey(number);
   const [draft, setDraft] = useDraft(draftKey);
   const media = useAttachments(draftKey);
   const [usedSuggestion, setUsedSuggestion] = useState<string>();
   const body = joinLines(draft, suggestedText === usedSuggestion ? '' : suggestedText);
-  const customerName = customer?.name ?? '';
 
   function setBody(text: string): void {
     setDraft(text);
@@ -70,6 +79,10 @@ export function TextComposer({
   const sendText = useExclusiveAction(async () => {
     if (media.attachments.length > MAX_ATTACHMENT_COUNT) {
       return showToast({ tone: 'danger', message: translateErrorCode('too_many_attachments') });
+    }
+    // The server gets the text only after its upload, and the assistant must stop before that.
+    if (isAssistantActive && media.hasAttachments) {
+      void takeOver({ conversation_id: getConversationId(line.id, number) });
     }
     const input = { line_id: line.id, number, body, attachments: media.attachments };
     const queueing = queueMessage(input);
@@ -94,7 +107,7 @@ export function TextComposer({
       })}
       maxLength={MESSAGE_MAX_LENGTH}
       disabledReason={restriction ? translateErrorCode(restriction) : undefined}
-      autoFocus={!conversation}
+      autoFocus={isFirstText}
       onAttach={media.onAttach}
       hasAttachments={media.hasAttachments}
       isSending={media.isPreparing}
@@ -110,6 +123,11 @@ export function TextComposer({
       )}
     </Composer>
   );
+});
+
+/** Leaves out the line, so that a draft follows the line picker. */
+export function getTextDraftKey(number: string): string {
+  return `text:${number}`;
 }
 
 function joinLines(firstLine: string, secondLine = ''): string {

@@ -1,7 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ChipGroup } from '@/components/common/controls/ChipGroup';
 import { SectionedList } from '@/components/common/lists/SectionedList';
 import { ErrorState } from '@/components/common/states/ErrorState';
 import { ListSkeleton } from '@/components/common/states/ListSkeleton';
@@ -14,12 +12,12 @@ import {
   type ConversationFilter,
   type ConversationListItem,
 } from '@/services/inbox/inbox.queries';
+import { ConversationFilterChips } from './ConversationFilterChips';
 import { ConversationRow } from './ConversationRow';
 import { ConversationRowMenu } from './ConversationRowMenu';
 import { EmptyConversationList } from './EmptyConversationList';
 
 export function ConversationList({ lineId }: { lineId: string | null }): ReactElement {
-  const { t } = useTranslation('inbox');
   const isLoaded = useIsLoaded();
   const refresh = useRefresh();
   const [filter, setFilter] = useState<ConversationFilter>('all');
@@ -30,8 +28,6 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
     filter,
     limit,
   });
-  const unread = useLocalQuery(conversationCountQuery, { filter: 'unread', lineId });
-  const needsReply = useLocalQuery(conversationCountQuery, { filter: 'needsReply', lineId });
   const blocked = useLocalQuery(conversationCountQuery, { filter: 'blocked', lineId });
   const sections = useMemo(() => [{ key: 'conversations', items: data ?? [] }], [data]);
   const renderItem = useCallback(
@@ -54,18 +50,9 @@ export function ConversationList({ lineId }: { lineId: string | null }): ReactEl
   const hasBlockedFilter = filter === 'blocked' || !!blocked.data;
   const isInboxEmpty = filter === 'all' && data?.length === 0 && isLoaded && !hasBlockedFilter;
   const filterChips = (
-    <ChipGroup<ConversationFilter>
-      variant="outlined"
-      options={[
-        { value: 'all', label: t('filters.all') },
-        { value: 'unread', label: t('filters.unread'), count: unread.data || undefined },
-        {
-          value: 'needsReply',
-          label: t('filters.needsReply'),
-          count: needsReply.data || undefined,
-        },
-        ...(hasBlockedFilter ? [{ value: 'blocked', label: t('filters.blocked') } as const] : []),
-      ]}
+    <ConversationFilterChips
+      lineId={lineId}
+      hasBlockedFilter={hasBlockedFilter}
       value={filter}
       onChange={setFilter}
     />

@@ -2,13 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Avatar } from '@/components/common/Avatar';
 import { INBOX_AVATAR_SIZE, InboxRow } from '@/components/inbox/InboxRow';
+import { useConversationPrefetch } from '@/components/inbox/conversation/useConversationPrefetch';
 import { formatPreview } from '@/components/inbox/messageText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
-import { PAGE_SIZE } from '@/components/session/usePagedQuery';
-import { useQueryPrefetch } from '@/components/session/useQueryPrefetch';
 import type { ConversationListItem } from '@/services/inbox/inbox.queries';
-import { conversationDetailsQuery, threadQuery } from '@/services/inbox/thread.queries';
 import { ConversationStatus } from './ConversationStatus';
 
 interface ConversationRowProps {
@@ -25,12 +23,7 @@ export const ConversationRow = memo(function ConversationRow({
   const { formatListTime, formatPhone } = useFormatters();
   const { line_id: lineId, number } = item;
   const line = workspace.myLines.find(({ id }) => id === lineId);
-  const prefetchQuery = useQueryPrefetch();
-
-  function prefetchConversation(): void {
-    prefetchQuery(conversationDetailsQuery, { lineId, number });
-    prefetchQuery(threadQuery, { lineId, number, limit: PAGE_SIZE });
-  }
+  const prefetchConversation = useConversationPrefetch();
 
   return (
     <InboxRow
@@ -42,7 +35,7 @@ export const ConversationRow = memo(function ConversationRow({
       badge={<ConversationStatus item={item} />}
       preview={formatPreview(item.last_message, workspace)}
       isUnread={item.unread_count > 0}
-      onPressIn={prefetchConversation}
+      onPressIn={() => prefetchConversation({ lineId, number })}
       onPress={() => navigation.navigate('Conversation', { lineId, number })}
       onLongPress={() => onLongPress(item)}
     />
