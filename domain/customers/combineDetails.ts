@@ -55,7 +55,7 @@ function hasEqualSite(sites: Site[], { address, site_notes }: Site): boolean {
 /** Returns one site per address, with the notes of all its entries. */
 function combineSites(sites: Site[]): Site[] {
   return sites
-    .filter((site) => findSite(sites, site.address) === site)
+    .filter((site, index) => !findSite(sites.slice(0, index), site.address))
     .map((site) => {
       const entries = sites.filter(({ address }) => isSameText(address, site.address));
       const { lat, lng } = entries.find((entry) => entry.lat !== null) ?? site;

@@ -75,6 +75,14 @@ test('concurrent additions to site notes are both kept', async () => {
   expect(customer.site_notes).toBe('Gate code 4471\nPark behind\nDog');
 });
 
+test('an edit does not duplicate a site whose notes a teammate changed', async () => {
+  await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 9000' }] });
+
+  const customer = await editCustomer({ name: 'Dana W', sites: [SITE] });
+
+  expect(customer.additional_addresses).toEqual([]);
+});
+
 test("an edit does not restore what a teammate's edit removed", async () => {
   await editCustomer({ phones: [], sites: [] });
 
