@@ -1,5 +1,6 @@
 import type { Site } from '@/domain/collections/customers';
 import { findSite, isSameText, type CustomerDetails } from './customerDetails';
+import type { AddressChange } from './customerInput';
 
 /** Adds `other` to `base` and drops nothing: a second name or e-mail address becomes an alias. */
 export function combineDetails(base: CustomerDetails, other: CustomerDetails): CustomerDetails {
@@ -45,6 +46,25 @@ export function applyDetailsEdit(
     sites: current.sites.filter((site) => !hasEqualSite(expected.sites, site)),
     aliases: current.aliases.filter((alias) => !expected.aliases.includes(alias)),
   });
+}
+
+/** Gives each changed site its new location, and keeps its notes. */
+export function applyAddressChanges(
+  details: CustomerDetails,
+  changes: AddressChange[],
+): CustomerDetails {
+  const sites = details.sites.map((site) => ({
+    ...site,
+    ...findAddressChange(changes, site.address)?.location,
+  }));
+  return { ...details, sites: combineSites(sites) };
+}
+
+export function findAddressChange(
+  changes: AddressChange[],
+  previousAddress: string,
+): AddressChange | undefined {
+  return changes.find((change) => isSameText(change.previous_address, previousAddress));
 }
 
 /** Ignores coordinates, which the server fills in. */

@@ -4,6 +4,7 @@ import {
   BLANK_SITE,
   createCustomerFormSchema,
   getCustomerFormValues,
+  listAddressChanges,
   parseNameOrPhone,
 } from './customerForm';
 
@@ -59,4 +60,24 @@ test('parseNameOrPhone keeps any text whole in one field', () => {
     }),
     { seed: 1 },
   );
+});
+
+describe('listAddressChanges', () => {
+  const location = { address: '88 Heron Cove, Austin, TX', lat: 30.3, lng: -97.7 };
+  const sites = [{ address: '88 heron cove', lat: null, lng: null, site_notes: '' }];
+  const [savedSite] = getCustomerFormValues({ ...EMPTY_DETAILS, sites }, 'US').sites;
+
+  test('pairs an edited address with its previous one', () => {
+    expect(listAddressChanges([{ ...savedSite, location }])).toEqual([
+      { previous_address: '88 heron cove', location },
+    ]);
+  });
+
+  test.each([
+    ['an unchanged', savedSite],
+    ['an added', { ...BLANK_SITE, location }],
+    ['a cleared', { ...savedSite, location: BLANK_SITE.location }],
+  ])('omits %s address', (_description, site) => {
+    expect(listAddressChanges([site])).toEqual([]);
+  });
 });

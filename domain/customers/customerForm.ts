@@ -10,20 +10,31 @@ import {
 import { isPhoneNumberFragment, formatPhoneNumber, normalizePhoneNumber } from '@/domain/phone';
 import { combineDetails } from './combineDetails';
 import { EMPTY_DETAILS, type CustomerDetails } from './customerDetails';
-import { SITE_NOTES_MAX_LENGTH } from './customerInput';
+import { SITE_NOTES_MAX_LENGTH, type AddressChange } from './customerInput';
 
 export type QuickCustomerValues = { name: string; phone: string };
+
+type SiteFormValues = {
+  location: Omit<Site, 'site_notes'>;
+  site_notes: string;
+  /** The address when the form opened. Null for a site that was added in the form. */
+  previous_address: string | null;
+};
 
 export type CustomerFormValues = {
   name: string;
   email: string;
   phones: { number: string }[];
-  sites: { location: Omit<Site, 'site_notes'>; site_notes: string }[];
+  sites: SiteFormValues[];
   aliases: string[];
 };
 
 export const BLANK_PHONE = { number: '' };
-export const BLANK_SITE = { location: { address: '', lat: null, lng: null }, site_notes: '' };
+export const BLANK_SITE: SiteFormValues = {
+  location: { address: '', lat: null, lng: null },
+  site_notes: '',
+  previous_address: null,
+};
 
 const MISSING_IDENTITY_ISSUE = { path: ['name'], message: 'name_or_phone_required' };
 
@@ -37,6 +48,7 @@ const siteField = z
       })
       .refine(({ address }) => address.length <= ADDRESS_MAX_LENGTH, 'too_long'),
     site_notes: createTextField(SITE_NOTES_MAX_LENGTH),
+    previous_address: z.string().nullable(),
   })
   .refine(({ location, site_notes }) => location.address !== '' || site_notes === '', {
     path: ['location'],
@@ -97,7 +109,11 @@ export function getCustomerFormValues(
   region: string,
 ): CustomerFormValues {
   const phones = details.phones.map((number) => ({ number: formatPhoneNumber(number, region) }));
-  const sites = details.sites.map(({ site_notes, ...location }) => ({ location, site_notes }));
+  const sites = details.sites.map(({ site_notes, ...location }) => ({
+    location,
+    site_notes,
+    previous_address: location.address,
+  }));
   return {
     name: details.name,
     email: details.email ?? '',
@@ -105,4 +121,13 @@ export function getCustomerFormValues(
     sites: sites.length > 0 ? sites : [BLANK_SITE],
     aliases: details.aliases,
   };
+}
+
+/** Returns the addresses that were edited. A cleared address counts as a removed site. */
+export function listAddressChanges(sites: SiteFormValues[]): AddressChange[] {
+  return sites.flatMap(({ location, previous_address }) => {
+    const address = location.address.trim();
+    if (previous_address === null || address === '' || address === previous_address) return [];
+    return { previous_address, location };
+  });
 }

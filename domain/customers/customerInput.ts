@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { ADDRESS_MAX_LENGTH, NAME_MAX_LENGTH, allowNull } from '@/domain/fields';
+import { locationSchema } from '@/domain/visits/locations';
 import type { CustomerDetails } from './customerDetails';
 
 export const SITE_NOTES_MAX_LENGTH = 4000;
@@ -18,6 +19,14 @@ export const siteInputSchema = z.object({
   lng: allowNull(z.number().min(-180).max(180)),
   site_notes: z.string().trim().max(SITE_NOTES_MAX_LENGTH).default(''),
 });
+
+/** A site whose address the user edited, as opposed to one site removed and another added. */
+export const addressChangeSchema = z.object({
+  previous_address: z.string(),
+  location: locationSchema,
+});
+
+export type AddressChange = z.output<typeof addressChangeSchema>;
 
 /** Returns every typed value, one per line. */
 export function formatDetailsText(details: Partial<CustomerDetails>): string {

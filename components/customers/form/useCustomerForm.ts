@@ -14,6 +14,7 @@ import { getCustomerFields, type CustomerDetails } from '@/domain/customers/cust
 import {
   createCustomerFormSchema,
   getCustomerFormValues,
+  listAddressChanges,
   type CustomerFormValues,
 } from '@/domain/customers/customerForm';
 import { formatPhoneNumber } from '@/domain/phone';
@@ -45,7 +46,7 @@ export function useCustomerForm({
   const { country } = useWorkspace().organisation;
   const createCustomer = useCreateCustomer();
   const saveChanges = useCommand(updateCustomer);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, getValues, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       createCustomerFormSchema(country, customerId ? initialDetails.phones : []),
     ),
@@ -74,7 +75,12 @@ export function useCustomerForm({
       if (!(await confirmNumber(number))) return;
     }
     if (customerId) {
-      const input = { ...details, customer_id: customerId, expected: initialDetails };
+      const input = {
+        ...details,
+        customer_id: customerId,
+        expected: initialDetails,
+        address_changes: listAddressChanges(getValues('sites')),
+      };
       if (await saveChanges(input)) closeForm(StackActions.pop());
     } else {
       const customer = await createCustomer(getCustomerFields(details));

@@ -1,4 +1,5 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
+import { addVisit } from '@/dev/seed/sampleVisits';
 import { customerByNumberQuery, phoneContactsQuery } from '@/services/customers/customers.queries';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { setNumbersBlocked } from './setNumbersBlocked';
@@ -9,10 +10,10 @@ const SECOND_NUMBER = '+17205558899';
 const THIRD_NUMBER = '+15125550167';
 const SITE = { address: '2214 Larkmoor Ln', site_notes: 'Gate code 4471' };
 
-let phone;
+let company, dana, phone;
 beforeEach(async () => {
-  const company = buildTestCompany();
-  addCustomer(company.seed, { id: 'dana', name: 'Dana', phone: NUMBER, ...SITE });
+  company = buildTestCompany();
+  dana = addCustomer(company.seed, { id: 'dana', name: 'Dana', phone: NUMBER, ...SITE });
   phone = await createTestPhone(company);
 });
 
@@ -100,5 +101,75 @@ test('an invalid number is refused', async () => {
 test('a customer must keep a name or a number', async () => {
   await expect(editCustomer({ name: '', phones: [] })).rejects.toMatchObject({
     code: 'name_or_phone_required',
+  });
+});
+
+describe('an address change', () => {
+  const LOCATION = { address: '2214 Larkmoor Ln, Austin, TX', lat: 30.2561, lng: -97.7632 };
+  const CORRECTION = {
+    sites: [{ ...SITE, ...LOCATION }],
+    address_changes: [{ previous_address: SITE.address, location: LOCATION }],
+  };
+
+  function addTeammateVisit(fields = {}) {
+    addVisit(company.seed, dana, company.users.luis, { start: Date.now(), ...fields });
+    return phone.storeSeed();
+  }
+
+  test('reaches every scheduled visit at the previous address', async () => {
+    await addTeammateVisit();
+    await addTeammateVisit({ address: '2214 larkmoor ln' });
+
+    await editCustomer(CORRECTION);
+    await phone.outbox.flush();
+
+    expect(phone.backend.list('visits')).toMatchObject([LOCATION, LOCATION]);
+  });
+
+  test("is logged in the visit's history with the member who made it", async () => {
+    await addTeammateVisit();
+
+    await editCustomer(CORRECTION);
+
+    expect(await phone.list('history_events')).toMatchObject([
+      { kind: 'visit_edited', actor_id: company.users.maya.id },
+    ]);
+  });
+
+  test.each([
+    ['a completed visit', { address: SITE.address, status: 'completed', outcome: 'won' }],
+    ['a visit at another address', { address: '9 Elm St' }],
+  ])('does not change %s', async (_description, fields) => {
+    await addTeammateVisit(fields);
+
+    await editCustomer(CORRECTION);
+
+    expect(await phone.list('visits')).toMatchObject([fields]);
+  });
+
+  test('is not inferred from a removed and an added site', async () => {
+    await addTeammateVisit();
+
+    await editCustomer({ sites: CORRECTION.sites });
+
+    expect(await phone.list('visits')).toMatchObject([{ address: SITE.address }]);
+  });
+
+  test("is ignored unless the new address is one of the customer's", async () => {
+    await addTeammateVisit();
+
+    await editCustomer({ address_changes: CORRECTION.address_changes });
+
+    expect(await phone.list('visits')).toMatchObject([{ address: SITE.address }]);
+  });
+
+  test('keeps the site notes that a teammate added at the previous address', async () => {
+    await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 4471\nDog' }] });
+
+    expect(await editCustomer(CORRECTION)).toMatchObject({
+      ...LOCATION,
+      site_notes: 'Gate code 4471\nDog',
+      additional_addresses: [],
+    });
   });
 });

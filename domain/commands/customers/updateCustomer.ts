@@ -1,14 +1,16 @@
 import { z } from 'zod';
 import { siteSchema } from '@/domain/collections/customers';
 import { defineCommand } from '@/domain/commands/defineCommand';
-import { applyDetailsEdit } from '@/domain/customers/combineDetails';
+import { applyAddressChanges, applyDetailsEdit } from '@/domain/customers/combineDetails';
 import {
   EMPTY_DETAILS,
+  findSite,
   getCustomerDetails,
   type CustomerDetails,
 } from '@/domain/customers/customerDetails';
 import {
   CUSTOMER_LIST_MAX_LENGTH,
+  addressChangeSchema,
   customerNameSchema,
   formatDetailsText,
   siteInputSchema,
@@ -18,6 +20,7 @@ import { findCustomersByNumbers, resolveCustomer } from '@/domain/customers/cust
 import { mergeDuplicates, saveCustomerDetails } from '@/domain/customers/customerWrites';
 import { DomainError, parseInput } from '@/domain/errors';
 import { emailSchema, idSchema, phoneNumberSchema } from '@/domain/fields';
+import { updateVisitAddresses } from '@/domain/visits/visitSite';
 
 const ALIAS_MAX_LENGTH = 254;
 
@@ -45,15 +48,26 @@ export const updateCustomer = defineCommand({
     customer_id: idSchema,
     /** The values that the user saw. A change without one replaces the current value. */
     expected: expectedSchema.default({}),
+    address_changes: z.array(addressChangeSchema).max(CUSTOMER_LIST_MAX_LENGTH).default([]),
   }),
   getUserText: formatDetailsText,
-  async run({ transaction }, input) {
+  async run(context, input) {
+    const { transaction } = context;
     const customer = await resolveCustomer(transaction, input.customer_id);
     const current = getCustomerDetails(customer);
     const wasRedirected = customer.id !== input.customer_id;
     // After a redirect the user has seen none of `current`, so none of it may be replaced.
     const expected = overrideDetails(wasRedirected ? EMPTY_DETAILS : current, input.expected);
-    const details = applyDetailsEdit(current, expected, overrideDetails(expected, input));
+    const edited = overrideDetails(expected, input);
+    const addressChanges = input.address_changes.filter(
+      ({ previous_address, location }) =>
+        findSite(current.sites, previous_address) && findSite(edited.sites, location.address),
+    );
+    const details = applyDetailsEdit(
+      applyAddressChanges(current, addressChanges),
+      applyAddressChanges(expected, addressChanges),
+      edited,
+    );
     if (details.name === '' && details.phones.length === 0) {
       throw new DomainError('name_or_phone_required', 'name and phones are both empty');
     }
@@ -64,6 +78,7 @@ export const updateCustomer = defineCommand({
     );
     const duplicates = await findCustomersByNumbers(transaction, addedNumbers);
     const updated = await saveCustomerDetails(transaction, customer, details);
+    await updateVisitAddresses(context, updated, addressChanges);
     await mergeDuplicates(transaction, updated, duplicates);
   },
 });
