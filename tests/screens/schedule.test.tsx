@@ -28,3 +28,18 @@ test('an address that is corrected from a visit’s site notes reaches the visit
   await waitFor(() => expect(getServerVisit().address).toBe('100 Congress Ave, Austin, TX'));
   expect(await screen.findByText('Use the side gate. Friendly dog.')).toBeOnTheScreen();
 });
+
+test('Reschedule keeps a teammate’s changes that sync while it is open', async () => {
+  const { start } = getServerVisit();
+  const changes = { assignee_id: app.users.grace.id, duration_min: 45 };
+  await app.renderRoutes({ name: 'Outbox' }, { name: 'Reschedule', params: { visitId } });
+  await screen.findByText('Suggested times');
+  await pressControl(/[AP]M$/);
+  await app.backend.runTransaction((transaction) => transaction.update('visits', visitId, changes));
+  await screen.findByDisplayValue('45');
+
+  await pressControl('Save new time');
+
+  await waitFor(() => expect(getServerVisit().start).not.toBe(start));
+  expect(getServerVisit()).toMatchObject(changes);
+});

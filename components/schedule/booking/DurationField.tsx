@@ -15,7 +15,8 @@ interface DurationFieldProps {
 
 export function DurationField({ text, isValid, onChange }: DurationFieldProps): ReactElement {
   const { t } = useTranslation('schedule');
-  const [isCustom, setIsCustom] = useState(!PRESETS_MIN.includes(Number(text)));
+  const [isCustom, setIsCustom] = useState(false);
+  if (!isCustom && !PRESETS_MIN.includes(Number(text))) setIsCustom(true);
 
   function selectPreset(minutes: number | null): void {
     setIsCustom(minutes === null);

@@ -21,7 +21,7 @@ import { visitsInRangeQuery, type VisitWithCustomer } from '@/services/schedule/
 
 const FALLBACK_START_MINUTE = 9 * 60;
 
-interface InitialSlot {
+interface SlotDefaults {
   /** The visit that is being moved, which does not count as busy time. */
   visitId?: string;
   assigneeId: string;
@@ -45,26 +45,34 @@ export interface VisitSlotState {
   setAssigneeId(assigneeId: string): void;
 }
 
-/** Holds when a visit is and who goes. Until the user picks a time, it is the first free one. */
-export function useVisitSlot(initial: InitialSlot, site: Coordinates | null): VisitSlotState {
+/**
+ * Holds when a visit is and who goes. A field follows `defaults` until the user changes it, so a
+ * teammate's change that syncs meanwhile is kept. Without a start, it is the first free time.
+ */
+export function useVisitSlot(defaults: SlotDefaults, site: Coordinates | null): VisitSlotState {
   const { timezone } = useWorkspace().organisation;
   const today = useToday();
-  const [chosenStart, setStart] = useState(initial.start);
-  const [searchDay, setSearchDay] = useState(initial.day ?? today);
-  const [durationText, setDurationText] = useState(String(initial.durationMin));
-  const [assigneeId, setAssigneeId] = useState(initial.assigneeId);
+  const [chosenStart, setStart] = useState<number>();
+  const [searchDay, setSearchDay] = useState(defaults.day ?? today);
+  const [chosenDurationText, setDurationText] = useState<string>();
+  const [chosenAssigneeId, setAssigneeId] = useState<string>();
+  const assigneeId = chosenAssigneeId ?? defaults.assigneeId;
+  const durationText = chosenDurationText ?? String(defaults.durationMin);
   const typedDurationMin = parseDurationMinutes(durationText);
-  const durationMin = typedDurationMin ?? initial.durationMin;
+  const durationMin = typedDurationMin ?? defaults.durationMin;
 
-  const busyVisits = useOtherVisits(assigneeId, searchDay, initial.visitId);
+  const busyVisits = useOtherVisits(assigneeId, searchDay, defaults.visitId);
   const suggestions = useSuggestedTimes(busyVisits, searchDay, durationMin, site);
   const firstFreeTime = suggestions.find(
     ({ start }) => searchDay === today || getDay(start, timezone) === searchDay,
   );
   const start =
-    chosenStart ?? firstFreeTime?.start ?? getInstant(searchDay, FALLBACK_START_MINUTE, timezone);
+    chosenStart ??
+    defaults.start ??
+    firstFreeTime?.start ??
+    getInstant(searchDay, FALLBACK_START_MINUTE, timezone);
   const slot = { start, duration_min: durationMin, assignee_id: assigneeId };
-  const nearbyVisits = useOtherVisits(assigneeId, getDay(start, timezone), initial.visitId);
+  const nearbyVisits = useOtherVisits(assigneeId, getDay(start, timezone), defaults.visitId);
 
   return {
     slot,
