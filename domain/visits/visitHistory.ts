@@ -13,6 +13,14 @@ type VisitEventKind =
   | 'visit_outcome_corrected'
   | 'visit_outcome_removed';
 
+const OUTCOME_EVENT_KINDS = ['visit_outcome_recorded', 'visit_outcome_corrected'];
+
+/** Returns who last recorded or corrected the outcome in one visit's `events`, or null. */
+export function findOutcomeRecorderId(events: HistoryEvent[]): string | null {
+  const outcomeEvents = events.filter(({ kind }) => OUTCOME_EVENT_KINDS.includes(kind));
+  return outcomeEvents.sort((left, right) => left.at - right.at).at(-1)?.actor_id ?? null;
+}
+
 /** Logs the event in the history of `visit`, and of its card if it has one. */
 export async function recordVisitEvent(
   { transaction, actor, clientId }: CommandContext,

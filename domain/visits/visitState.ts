@@ -3,7 +3,8 @@ import type { DocumentTransaction } from '@/domain/DocumentTransaction';
 import { outcomeSchema, visitStatusSchema } from '@/domain/collections/visits';
 import type { Visit } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
-import { instantSchema } from '@/domain/fields';
+import { idSchema, instantSchema } from '@/domain/fields';
+import { findOutcomeRecorderId } from './visitHistory';
 
 /** What the user saw. A command carries it, so that it cannot overwrite a teammate's newer change. */
 export const visitStateSchema = z.object({
@@ -11,6 +12,15 @@ export const visitStateSchema = z.object({
   outcome: outcomeSchema.nullable(),
   start: instantSchema,
 });
+
+/** Distinguishes the outcome that the user saw from a teammate's outcome of the same kind. */
+export const outcomeDetailsSchema = z.object({
+  note: z.string().trim(),
+  /** Null when the phone does not hold the outcome's history event. */
+  recorder_id: idSchema.nullable(),
+});
+
+export type OutcomeDetails = z.output<typeof outcomeDetailsSchema>;
 
 type ExpectedState = Pick<Visit, 'status'> &
   Partial<Pick<Visit, 'outcome' | 'start' | 'assignee_id'>>;
@@ -42,4 +52,24 @@ export async function requireVisitInState(
   assertField('start', 'visit_rescheduled');
   assertField('assignee_id', 'visit_changed');
   return visit;
+}
+
+/** Refuses with `visit_completed` if the outcome's note or recorder differs from `expected`. */
+export async function assertOutcomeDetails(
+  transaction: DocumentTransaction,
+  visit: Visit,
+  expected: OutcomeDetails,
+): Promise<void> {
+  if ((visit.outcome_note ?? '') !== expected.note) {
+    throw new DomainError('visit_completed', `Visit ${visit.id} has an unexpected outcome_note`);
+  }
+  if (expected.recorder_id === null) return;
+  const events = await transaction.find('history_events', { visit_id: visit.id });
+  const recorderId = findOutcomeRecorderId(events);
+  if (recorderId !== expected.recorder_id) {
+    throw new DomainError(
+      'visit_completed',
+      `Visit ${visit.id} has an outcome by ${recorderId}, expected ${expected.recorder_id}`,
+    );
+  }
 }

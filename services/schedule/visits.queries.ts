@@ -1,6 +1,8 @@
 import type { Customer, HistoryEvent, Visit } from '@/domain/documents';
 import { MINUTE_MS, type TimeRange } from '@/domain/time';
 import { getCoordinates } from '@/domain/visits/locations';
+import { findOutcomeRecorderId } from '@/domain/visits/visitHistory';
+import type { OutcomeDetails } from '@/domain/visits/visitState';
 import { MAX_DURATION_MIN } from '@/domain/visits/visitTime';
 import { joinCustomers } from '@/services/customers/joinCustomers';
 import type { StoreReader } from '@/services/store/StoreReader';
@@ -104,6 +106,16 @@ export const visitHistoryQuery = defineQuery({
     store.list('history_events', `WHERE data ->> 'visit_id' = ? ORDER BY data ->> 'at' DESC`, [
       visitId,
     ]),
+});
+
+/** The `expected_details` of a command that corrects or removes the outcome of `visit`. */
+export const outcomeDetailsQuery = defineQuery({
+  name: 'outcomeDetails',
+  tables: ['history_events'],
+  run: async (context, visit: Visit): Promise<OutcomeDetails> => ({
+    note: visit.outcome_note ?? '',
+    recorder_id: findOutcomeRecorderId(await visitHistoryQuery.run(context, visit.id)),
+  }),
 });
 
 /** A point in the area that the team serves, which substitutes for the phone's location. */

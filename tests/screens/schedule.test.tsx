@@ -43,3 +43,17 @@ test('Reschedule keeps a teammate’s changes that sync while it is open', async
   await waitFor(() => expect(getServerVisit().start).not.toBe(start));
   expect(getServerVisit()).toMatchObject(changes);
 });
+
+test('Undo restores the note that a correction replaced', async () => {
+  visitId = getSampleVisitId(app.customers.wes);
+  const { outcome_note: previousNote } = getServerVisit();
+  await app.renderRoutes({ name: 'Visit', params: { visitId } });
+  await pressControl('Change outcome');
+  await typeText('Note', 'Paid by check ')();
+  await pressControl('Save outcome');
+  await waitFor(() => expect(getServerVisit().outcome_note).toBe('Paid by check'));
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(getServerVisit().outcome_note).toBe(previousNote));
+});

@@ -4,6 +4,7 @@ import { useOutcomeCardMove } from '@/components/board/useOutcomeCardMove';
 import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
 import { useReviewRequestOffer } from '@/components/reviews/useReviewRequestOffer';
 import { getRebookParams } from '@/components/schedule/getRebookParams';
+import { showErrorToast } from '@/components/session/errorText';
 import { useDraft } from '@/components/session/useDraft';
 import { useDocument } from '@/components/session/useLocalQuery';
 import { useToday } from '@/components/session/useNow';
@@ -86,7 +87,7 @@ export function useOutcomeForm(
     cardMoveRows: cardMove.rows,
     reviewRequestRow: reviewOffer?.row,
     editForm,
-    saveOutcome,
+    saveOutcome: () => saveOutcome().catch(showErrorToast),
     closeForm,
     setNote(note) {
       editForm({ note });

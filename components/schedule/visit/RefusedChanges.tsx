@@ -38,9 +38,9 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
   };
 
   const overrideOutcome = useExclusiveAction(async () => {
-    if (outcomeInput && (await queueOutcome({ ...outcomeInput, expected: visit }))) {
-      await outbox.discard(item.id).catch(showErrorToast);
-    }
+    if (!outcomeInput) return;
+    const input = { ...outcomeInput, expected: visit, expected_details: null };
+    if (await queueOutcome(input)) await outbox.discard(item.id).catch(showErrorToast);
   });
 
   if (!outcomeInput)

@@ -8,15 +8,18 @@ import { useConfirmDelete } from '@/components/common/overlays/useConfirmDelete'
 import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { getRebookParams } from '@/components/schedule/getRebookParams';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
-import { useWorkspace } from '@/components/session/contexts';
+import { useSession, useWorkspace } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { deleteVisit } from '@/domain/commands/visits/deleteVisit';
 import { removeOutcome } from '@/domain/commands/visits/removeOutcome';
+import { outcomeDetailsQuery } from '@/services/schedule/visits.queries';
 
 export function VisitMenu({ visit }: VisitProps): ReactElement {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
+  const session = useSession();
   const { user } = useWorkspace();
   const { formatVisitCustomer, formatVisitDayAndTime } = useVisitFormatters();
   const { getFullName } = useMemberNames();
@@ -40,6 +43,7 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
     const clientId = await queueOutcomeRemoval({
       visit_id: visit.id,
       expected_outcome: visit.outcome,
+      expected_details: await session.runQuery(outcomeDetailsQuery, visit),
     });
     if (clientId) showToast({ message: t('outcome.removed') });
   }
@@ -59,7 +63,7 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
       icon: 'arrow-undo',
       label: t('outcome.remove'),
       subtitle: t('outcome.removeDetail'),
-      onPress: reopenVisit,
+      onPress: () => reopenVisit().catch(showErrorToast),
     },
     {
       ...ownerOnlyProps,

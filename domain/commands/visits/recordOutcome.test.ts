@@ -1,4 +1,5 @@
 import { outboxQuery } from '@/services/outbox/outbox.queries';
+import { outcomeDetailsQuery } from '@/services/schedule/visits.queries';
 import { getSalesStageId, seedCard } from '@/tests/support/boardFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 import { recordOutcome } from './recordOutcome';
@@ -16,7 +17,28 @@ beforeEach(async () => {
 
 async function enqueueOutcome(fields) {
   const [expected] = await phone.list('visits');
-  await phone.outbox.enqueue(recordOutcome, { visit_id: visit.id, expected, ...fields });
+  await phone.outbox.enqueue(recordOutcome, {
+    visit_id: visit.id,
+    expected,
+    expected_details: expected.outcome && (await phone.runQuery(outcomeDetailsQuery, expected)),
+    ...fields,
+  });
+}
+
+async function enqueueRemoval() {
+  const [expected] = await phone.list('visits');
+  await phone.outbox.enqueue(removeOutcome, {
+    visit_id: visit.id,
+    expected_outcome: expected.outcome,
+    expected_details: await phone.runQuery(outcomeDetailsQuery, expected),
+  });
+}
+
+function recordTeammateOutcome(fields) {
+  const input = recordOutcome.input.parse({ visit_id: visit.id, expected: visit, ...fields });
+  return phone.backend.runTransaction((transaction) =>
+    recordOutcome.run({ transaction, actor: company.users.grace, clientId: 'teammate' }, input),
+  );
 }
 
 test('an outcome recorded offline is visible at once', async () => {
@@ -81,7 +103,7 @@ test('a correction is logged after the first outcome', async () => {
 test('removing an outcome reopens the visit and keeps its note', async () => {
   await enqueueOutcome({ outcome: 'lost', note: 'Too expensive' });
 
-  await phone.outbox.enqueue(removeOutcome, { visit_id: visit.id, expected_outcome: 'lost' });
+  await enqueueRemoval();
 
   expect(await phone.list('visits')).toMatchObject([
     { status: 'scheduled', outcome: null, outcome_note: 'Too expensive' },
@@ -105,6 +127,37 @@ test.each([
     ]);
   },
 );
+
+test('removing a refused outcome keeps the identical one that a teammate recorded', async () => {
+  await enqueueOutcome({ outcome: 'won' });
+  await enqueueRemoval();
+  await recordTeammateOutcome({ outcome: 'won' });
+
+  await reconnect();
+
+  expect(phone.backend.list('visits')).toMatchObject([{ status: 'completed', outcome: 'won' }]);
+});
+
+test("correcting a refused outcome keeps a teammate's note", async () => {
+  await enqueueOutcome({ outcome: 'won' });
+  await enqueueOutcome({ outcome: 'won', note: 'Replaced the igniter' });
+  await recordTeammateOutcome({ outcome: 'won', note: 'Paid by card' });
+
+  await reconnect();
+
+  expect(phone.backend.list('visits')).toMatchObject([{ outcome_note: 'Paid by card' }]);
+});
+
+test("a teammate's outcome can be corrected on a phone that lacks its history event", async () => {
+  await recordTeammateOutcome({ outcome: 'won', note: 'Paid by card' });
+  const visits = phone.backend.list('visits');
+  await phone.store.write((writer) => writer.storeServerDocuments('visits', visits));
+  await enqueueOutcome({ outcome: 'lost' });
+
+  await reconnect();
+
+  expect(phone.backend.list('visits')).toMatchObject([{ outcome: 'lost' }]);
+});
 
 describe('a won outcome with a card move', () => {
   let card;

@@ -5,7 +5,12 @@ import { LONG_TEXT_MAX_LENGTH, allowNull, idSchema } from '@/domain/fields';
 import { followUpSchema, saveFollowUpTodo } from '@/domain/visits/followUpTodo';
 import { applyOutcomeCardMove, outcomeCardMoveSchema } from '@/domain/visits/outcomeCardMove';
 import { recordVisitEvent } from '@/domain/visits/visitHistory';
-import { requireVisitInState, visitStateSchema } from '@/domain/visits/visitState';
+import {
+  assertOutcomeDetails,
+  outcomeDetailsSchema,
+  requireVisitInState,
+  visitStateSchema,
+} from '@/domain/visits/visitState';
 
 /** Completes a visit, or corrects the outcome of a completed one. */
 export const recordOutcome = defineCommand({
@@ -14,6 +19,8 @@ export const recordOutcome = defineCommand({
     .object({
       visit_id: idSchema,
       expected: visitStateSchema,
+      /** Those of the outcome that is being corrected. */
+      expected_details: allowNull(outcomeDetailsSchema),
       outcome: outcomeSchema,
       note: z.string().trim().max(LONG_TEXT_MAX_LENGTH).default(''),
       follow_up: allowNull(followUpSchema),
@@ -26,9 +33,11 @@ export const recordOutcome = defineCommand({
   // A later outcome for the visit replaces a refused one, so it must not wait for that one's to-do.
   isSkippedOnFailure: true,
   getUserText: (input) => input.note,
-  async run(context, { visit_id, expected, outcome, note, follow_up, card_move }) {
+  async run(context, input) {
+    const { visit_id, expected, expected_details, outcome, note, follow_up, card_move } = input;
     const { transaction } = context;
     const visit = await requireVisitInState(transaction, visit_id, expected);
+    if (expected_details) await assertOutcomeDetails(transaction, visit, expected_details);
     await transaction.update('visits', visit_id, {
       status: 'completed',
       outcome,

@@ -1,21 +1,30 @@
 import { z } from 'zod';
 import { outcomeSchema } from '@/domain/collections/visits';
 import { defineCommand } from '@/domain/commands/defineCommand';
-import { idSchema } from '@/domain/fields';
+import { allowNull, idSchema } from '@/domain/fields';
 import { saveFollowUpTodo } from '@/domain/visits/followUpTodo';
 import { recordVisitEvent } from '@/domain/visits/visitHistory';
-import { requireVisitInState } from '@/domain/visits/visitState';
+import {
+  assertOutcomeDetails,
+  outcomeDetailsSchema,
+  requireVisitInState,
+} from '@/domain/visits/visitState';
 
 /** Puts a completed visit back on the schedule. Its note is kept for the next outcome. */
 export const removeOutcome = defineCommand({
   name: 'removeOutcome',
-  input: z.object({ visit_id: idSchema, expected_outcome: outcomeSchema }),
-  async run(context, { visit_id, expected_outcome }) {
+  input: z.object({
+    visit_id: idSchema,
+    expected_outcome: outcomeSchema,
+    expected_details: allowNull(outcomeDetailsSchema),
+  }),
+  async run(context, { visit_id, expected_outcome, expected_details }) {
     const { transaction } = context;
     const visit = await requireVisitInState(transaction, visit_id, {
       status: 'completed',
       outcome: expected_outcome,
     });
+    if (expected_details) await assertOutcomeDetails(transaction, visit, expected_details);
     await transaction.update('visits', visit_id, { status: 'scheduled', outcome: null });
     await saveFollowUpTodo(context, visit, null);
     await recordVisitEvent(context, visit, 'visit_outcome_removed');
