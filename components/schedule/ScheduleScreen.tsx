@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/common/Banner';
 import { Screen } from '@/components/common/layout/Screen';
@@ -36,6 +36,13 @@ export function ScheduleScreen({ navigation, route }: TabScreenProps<'Schedule'>
     assigneeId,
   });
   const emptyTitle = t(day === today ? 'empty.today' : 'empty.otherDay');
+
+  // The tab stays mounted overnight, so a selected day that has passed is cleared on a new day.
+  const previousTodayRef = useRef(today);
+  useEffect(() => {
+    if (today !== previousTodayRef.current && day < today) navigation.setParams({ day: undefined });
+    previousTodayRef.current = today;
+  }, [day, navigation, today]);
 
   function bookVisit(start?: number): void {
     navigation.navigate('NewVisit', { start, day, assigneeId: assigneeId ?? undefined });

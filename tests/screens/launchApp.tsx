@@ -37,7 +37,7 @@ export async function launchApp() {
   await saveAccount(adapters.devices.secureStorage, account);
 
   const App = createApp(ENVIRONMENT, backend.connect(account.userId), adapters);
-  const { auth } = createAppServices.mock.results.at(-1).value;
+  const { auth, clock } = createAppServices.mock.results.at(-1).value;
   const session = await auth.restoreSession();
   await session.store.write((writer) => writer.setLocalValue('call_readiness_shown', true));
   await waitUntil(() => session.sync.status.get().lastSyncedAtMs !== null);
@@ -48,6 +48,7 @@ export async function launchApp() {
     ...adapters,
     backend,
     auth,
+    clock,
     navigation,
     /** Mounts the app with `routes` as its navigation stack. */
     async renderRoutes(...routes: { name: string; params?: object }[]) {

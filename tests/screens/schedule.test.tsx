@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, type TestApp } from './launchApp';
 import { getSampleVisitId } from '@/dev/seed/sampleCompany';
+import { DAY_MS, addDays, formatDay, getDay } from '@/domain/time';
 import { pressControl, typeText } from './steps';
 
 let app: TestApp;
@@ -15,6 +16,12 @@ afterEach(() => app.close());
 
 function getServerVisit() {
   return app.backend.list('visits').find(({ id }) => id === visitId);
+}
+
+/** Matches the week strip's label for the day that is `dayOffset` days after the launch. */
+function getDayPattern(dayOffset: number) {
+  const day = addDays(getDay(app.nowMs, app.organisation.timezone), dayOffset);
+  return new RegExp(`^${formatDay(day, 'EEEE, MMMM d')},`);
 }
 
 test('an address that is corrected from a visit’s site notes reaches the visit', async () => {
@@ -56,4 +63,13 @@ test('Undo restores the note that a correction replaced', async () => {
   await pressControl('Undo');
 
   await waitFor(() => expect(getServerVisit().outcome_note).toBe(previousNote));
+});
+
+test('Schedule moves to the new day when the selected day ends', async () => {
+  await app.renderRoutes({ name: 'Tabs', params: { screen: 'Schedule' } });
+  await pressControl(getDayPattern(0));
+
+  app.clock.setOffsetMs(DAY_MS);
+
+  await waitFor(() => expect(screen.getByLabelText(getDayPattern(1))).toBeChecked());
 });
