@@ -1,6 +1,12 @@
 import { formatInstant, getDayRange } from '@/domain/time';
 import { TEST_DAY, TIMEZONE, buildVisit, parseTime } from '@/tests/support/visitFixtures';
-import { layOutVisits, listFreeRanges, listHourStarts, listWeekDays } from './calendarLayout';
+import {
+  layOutVisits,
+  listBookingSlots,
+  listFreeRanges,
+  listHourStarts,
+  listWeekDays,
+} from './calendarLayout';
 
 const DAY_RANGE = getDayRange(TEST_DAY, TIMEZONE);
 
@@ -63,6 +69,20 @@ test('a free range starts at the next quarter of an hour once its gap has begun'
   const ranges = listFreeRanges([buildVisit('09:00'), buildVisit('13:00')], parseTime('11:05'));
 
   expect(ranges).toEqual([{ startMs: parseTime('11:15'), endMs: parseTime('13:00') }]);
+});
+
+test('the free part of an hour is a booking slot that starts when the visit ends', () => {
+  const slots = listBookingSlots([buildVisit('09:00', { duration_min: 90 })], DAY_RANGE);
+
+  expect(slots).toContainEqual({ startMs: parseTime('10:30'), endMs: parseTime('11:00') });
+});
+
+test.each([
+  ['ends on the hour', buildVisit('09:00')],
+  ['ends on the next day', buildVisit('23:30')],
+  ['is cancelled', buildVisit('09:30', { status: 'cancelled' })],
+])('a visit that %s adds no booking slot', (_description, visit) => {
+  expect(listBookingSlots([visit], DAY_RANGE)).toHaveLength(24);
 });
 
 test('a week runs from Sunday to Saturday across a new year', () => {

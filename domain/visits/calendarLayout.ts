@@ -26,6 +26,19 @@ export function listHourStarts({ startMs, endMs }: TimeRange): number[] {
   return Array.from({ length: hourCount }, (_, index) => startMs + index * HOUR_MS);
 }
 
+/**
+ * Divides the day at each hour and at the end of each visit, so that a slot with any free time
+ * starts at a free time.
+ */
+export function listBookingSlots(visits: Visit[], dayRange: TimeRange): TimeRange[] {
+  const visitEnds = listRouteVisits(visits)
+    .map(getVisitEndMs)
+    .filter((endMs) => endMs > dayRange.startMs && endMs < dayRange.endMs);
+  const starts = [...new Set([...listHourStarts(dayRange), ...visitEnds])];
+  starts.sort((left, right) => left - right);
+  return starts.map((startMs, index) => ({ startMs, endMs: starts[index + 1] ?? dayRange.endMs }));
+}
+
 /** Returns Sunday to Saturday of the week that contains `day`. */
 export function listWeekDays(day: string): string[] {
   const weekday = new Date(day).getUTCDay();

@@ -12,7 +12,7 @@ import { getDayRange } from '@/domain/time';
 import { getOffsetMinutes, layOutVisits, listFreeRanges } from '@/domain/visits/calendarLayout';
 import { buildTeamRoutes, listRouteLegs } from '@/domain/visits/route';
 import { FreeRangeBlock } from './FreeRangeBlock';
-import { HourLabels, HourSlots, NowLine } from './HourGrid';
+import { BookingSlots, HourLabels, NowLine } from './HourGrid';
 import { VisitBlock } from './VisitBlock';
 import { useCalendarScale } from './useCalendarScale';
 
@@ -70,7 +70,7 @@ export function CalendarView({ day, visits, isTeam, onBook }: CalendarViewProps)
         <HourLabels dayRange={dayRange} />
         <ScrollView horizontal scrollEnabled={gridWidth > availableWidth} style={{ flex: 1 }}>
           <View className="pb-12" style={{ width: gridWidth + SCREEN_PADDING }}>
-            <HourSlots dayRange={dayRange} onBook={onBook} />
+            <BookingSlots dayRange={dayRange} visits={visits} onBook={onBook} />
             {listFreeRanges(visits, nowMs).map((range) => (
               <FreeRangeBlock
                 key={range.endMs}

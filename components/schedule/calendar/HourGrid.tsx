@@ -4,8 +4,9 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
+import type { Visit } from '@/domain/documents';
 import { formatInstant, type TimeRange } from '@/domain/time';
-import { getOffsetMinutes, listHourStarts } from '@/domain/visits/calendarLayout';
+import { getOffsetMinutes, listBookingSlots, listHourStarts } from '@/domain/visits/calendarLayout';
 import { useCalendarScale } from './useCalendarScale';
 
 interface GridProps {
@@ -31,22 +32,25 @@ export function HourLabels({ dayRange }: GridProps): ReactElement {
   );
 }
 
-/** The grid lines. Each hour is a button that books a visit at its start. */
-export function HourSlots({
-  dayRange,
-  onBook,
-}: GridProps & { onBook: (start: number) => void }): ReactElement[] {
+interface BookingSlotsProps extends GridProps {
+  visits: Visit[];
+  onBook: (start: number) => void;
+}
+
+/** The grid lines. Each slot is a button that books a visit at its start. */
+export function BookingSlots({ dayRange, visits, onBook }: BookingSlotsProps): ReactElement[] {
   const { t } = useTranslation('schedule');
   const { formatTime } = useVisitFormatters();
   const { pointsPerMinute } = useCalendarScale();
-  return listHourStarts(dayRange).map((startMs) => (
+  const hourStarts = listHourStarts(dayRange);
+  return listBookingSlots(visits, dayRange).map((slot) => (
     <Pressable
-      key={startMs}
+      key={slot.startMs}
       role="button"
-      aria-label={t('calendar.bookAt', { time: formatTime(startMs) })}
-      onPress={() => onBook(startMs)}
-      className="border-t border-border active:bg-accent-subtle"
-      style={{ height: 60 * pointsPerMinute }}
+      aria-label={t('calendar.bookAt', { time: formatTime(slot.startMs) })}
+      onPress={() => onBook(slot.startMs)}
+      className={`border-border active:bg-accent-subtle ${hourStarts.includes(slot.startMs) ? 'border-t' : ''}`}
+      style={{ height: getOffsetMinutes(slot.endMs, slot) * pointsPerMinute }}
     />
   ));
 }
