@@ -7,6 +7,8 @@ import { startCountingTaps } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const TILE_LABELS = ['New leads', 'Sales board', 'Reviews to handle', 'Missing outcomes'];
+/** The test company is in New York. */
+const TOKYO_PHONE_OPTIONS = { timezoneId: 'Asia/Tokyo' };
 
 function addDana({ seed }: Company) {
   return addCustomer(seed, { name: 'Dana Whitfield', phone: '+13035550142' });
@@ -16,7 +18,7 @@ test('acceptance 1: a fresh organisation shows 0 on every tile and an empty Inbo
   company,
   openPhone,
 }) => {
-  const phone = await openPhone(company.users.maya);
+  const phone = await openPhone(company.users.maya, TOKYO_PHONE_OPTIONS);
 
   for (const label of TILE_LABELS) await expect(phone.getButton(`${label}: 0`)).toBeVisible();
   await phone.openTab('Inbox');
@@ -31,7 +33,7 @@ test('acceptance 8: an ended visit is on Home and in My tasks until three taps r
   const visit = addVisit(company.seed, addDana(company), company.users.maya, {
     start: Date.now() - 2 * HOUR_MS,
   });
-  const phone = await openPhone(company.users.maya);
+  const phone = await openPhone(company.users.maya, TOKYO_PHONE_OPTIONS);
   await expect(phone.getButton('Missing outcomes: 1')).toBeVisible();
   await phone.openTab('My tasks');
 
