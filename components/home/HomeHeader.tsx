@@ -9,11 +9,11 @@ import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { useIsNarrowWindow } from '@/components/common/layout/useIsNarrowWindow';
 import { SyncBadge } from '@/components/session/SyncBadge';
 import { useWorkspace } from '@/components/session/contexts';
-import { useNow } from '@/components/session/useNow';
+import { useNow, useToday } from '@/components/session/useNow';
 import { useIsStale } from '@/components/session/useSyncStatus';
 import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import { getFirstName } from '@/domain/names';
-import { formatInstant, getMinuteOfDay } from '@/domain/time';
+import { formatDay, getMinuteOfDay } from '@/domain/time';
 import { HeaderActions } from './HeaderActions';
 
 export const NEXT_VISIT_OVERLAP = 70;
@@ -27,7 +27,6 @@ export function HomeHeader(): ReactElement {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const { user, organisation } = useWorkspace();
-  const isStale = useIsStale();
   const isNarrow = useIsNarrowWindow();
   const nowMs = useNow();
   const dayPeriod = getDayPeriod(getMinuteOfDay(nowMs, organisation.timezone) / 60);
@@ -42,17 +41,7 @@ export function HomeHeader(): ReactElement {
             <Avatar name={user.name} tone="selected" size={44} />
           </PressableScale>
           <View className="flex-1">
-            {isStale ? (
-              <SyncBadge isOnHeader />
-            ) : (
-              <AppText {...TEXT_PROPS} variant="footnote" weight="medium" className="py-0.5">
-                {formatInstant(
-                  nowMs,
-                  organisation.timezone,
-                  isNarrow ? 'EEE, MMM d' : 'EEEE, MMMM d',
-                )}
-              </AppText>
-            )}
+            <DateOrSyncBadge />
             <AppText {...TEXT_PROPS} role="heading" variant={isNarrow ? 'headline' : 'title'}>
               {t(`greeting.${dayPeriod}`, { name: getFirstName(user.name) })}
             </AppText>
@@ -60,6 +49,18 @@ export function HomeHeader(): ReactElement {
         </View>
       }
     />
+  );
+}
+
+function DateOrSyncBadge(): ReactElement {
+  const isStale = useIsStale();
+  const isNarrow = useIsNarrowWindow();
+  const today = useToday();
+  if (isStale) return <SyncBadge isOnHeader />;
+  return (
+    <AppText {...TEXT_PROPS} variant="footnote" weight="medium" className="py-0.5">
+      {formatDay(today, isNarrow ? 'EEE, MMM d' : 'EEEE, MMMM d')}
+    </AppText>
   );
 }
 

@@ -11,9 +11,10 @@ import { ErrorState } from '@/components/common/states/ErrorState';
 import type { TabScreenProps } from '@/components/navigation/routes';
 import { NextVisitCard } from '@/components/schedule/NextVisitCard';
 import { useWorkspace } from '@/components/session/contexts';
+import { useAppSelector } from '@/components/session/state/reduxStore';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useNow } from '@/components/session/useNow';
-import { useIsLoaded, useIsOnline, useRefresh } from '@/components/session/useSyncStatus';
+import { useIsLoaded, useRefresh } from '@/components/session/useSyncStatus';
 import { SetupChecklist } from '@/components/settings/SetupChecklist';
 import { homeSummaryQuery } from '@/services/home/home.queries';
 import { HomeHeader, NEXT_VISIT_OVERLAP } from './HomeHeader';
@@ -24,7 +25,8 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
   const { t } = useTranslation('home');
   const { timezone } = useWorkspace().organisation;
   const isLoaded = useIsLoaded();
-  const isOnline = useIsOnline();
+  // `useIsOnline` would render the whole screen again on every connection change.
+  const isFirstSyncOffline = useAppSelector((state) => !isLoaded && !state.connectivity.isOnline);
   const refresh = useRefresh();
   const {
     data: summary,
@@ -34,7 +36,7 @@ export function HomeScreen({ navigation }: TabScreenProps<'Home'>): ReactElement
 
   function renderContent(): ReactElement {
     // Counts from an unfinished first sync would be too low, so none are shown.
-    if (isError || (!isLoaded && !isOnline)) {
+    if (isError || isFirstSyncOffline) {
       return (
         <SurfaceCard isRaised className="py-4">
           <ErrorState isCompact isOffline={!isError} onRetry={isError ? refetch : refresh} />

@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchApp, type TestApp } from './launchApp';
+import * as homeTiles from '@/components/home/HomeTiles';
+import * as stopMarker from '@/components/schedule/route/StopMarker';
 import { getSampleVisitId } from '@/dev/seed/sampleCompany';
 import { DAY_MS, addDays, formatDay, getDay } from '@/domain/time';
 import { pressControl, typeText } from './steps';
+
+const renderHomeTiles = jest.spyOn(homeTiles, 'HomeTiles');
+const renderStopMarker = jest.spyOn(stopMarker, 'StopMarker');
 
 let app: TestApp;
 let visitId: string;
@@ -72,4 +77,32 @@ test('Schedule moves to the new day when the selected day ends', async () => {
   app.clock.setOffsetMs(DAY_MS);
 
   await waitFor(() => expect(screen.getByLabelText(getDayPattern(1))).toBeChecked());
+});
+
+test.each([
+  ['Home', 'tiles', renderHomeTiles],
+  ['Schedule', 'stops', renderStopMarker],
+])('%s does not render its %s again when the connection drops', async (tab, _name, renderSpy) => {
+  jest.spyOn(app.clock, 'getNowMs').mockReturnValue(app.nowMs);
+  renderSpy.mockClear();
+  await app.renderRoutes({ name: 'Tabs', params: { screen: tab } });
+  await waitFor(() => expect(renderSpy).toHaveBeenCalled());
+  const renderCount = renderSpy.mock.calls.length;
+
+  app.devices.networkType.set(null);
+  await screen.findByText(/^Stale/);
+
+  expect(renderSpy).toHaveBeenCalledTimes(renderCount);
+});
+
+test('drive times are requested when the connection returns', async () => {
+  const interceptRequest = jest.spyOn(app.backend, 'interceptRequest');
+  app.devices.networkType.set(null);
+  await app.renderRoutes({ name: 'Tabs', params: { screen: 'Schedule' } });
+  await screen.findByText('612 Wrenfield St');
+  interceptRequest.mockClear();
+
+  app.devices.networkType.set('cellular');
+
+  expect(interceptRequest.mock.calls.map(([name]) => name)).toContain('getDrives');
 });
