@@ -68,3 +68,13 @@ test('a time-sensitive text that waited an hour asks for confirmation', async ()
 
   expect((await getThread()).items.at(-1)).toMatchObject({ outboxStatus: 'needs_confirmation' });
 });
+
+test('a queued text stays below a text that reached the server later', async () => {
+  const texts = [{ body: 'Acknowledged', created_at: Date.now() + HOUR_MS }];
+  const { phone, sendText, getThread } = await createTextingPhone({ texts });
+  phone.backend.isReachable = false;
+
+  await sendText('Queued');
+
+  expect((await getThread()).items.map(({ body }) => body)).toEqual(['Acknowledged', 'Queued']);
+});

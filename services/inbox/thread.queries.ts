@@ -73,7 +73,7 @@ export const threadQuery = defineQuery({
     const limit = argument.limit + (await countMessagesSince(store, argument.anchorMessageId));
     const rows = await store.list(
       'messages',
-      `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC LIMIT ?`,
+      `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC LIMIT (? + 0)`,
       [conversationId, limit + 1],
     );
     const messages = rows.slice(0, limit).reverse();
@@ -95,12 +95,21 @@ export const threadQuery = defineQuery({
       })),
     ];
     return {
-      items: items.sort((left, right) => left.created_at - right.created_at),
+      items: items.sort(compareThreadItems),
       hasMoreStored: rows.length > limit,
       hasMoreOnServer: rows.length <= limit && (await hasOlderOnServer(context, argument)),
     };
   },
 });
+
+/** Queued texts come last, because the server gives each a later time when it arrives. */
+function compareThreadItems(left: ThreadItem, right: ThreadItem): number {
+  return Number(isQueued(left)) - Number(isQueued(right)) || left.created_at - right.created_at;
+}
+
+function isQueued(item: ThreadItem): boolean {
+  return item.kind === 'text' && item.outboxStatus === 'pending';
+}
 
 async function countMessagesSince(
   store: StoreReader,
