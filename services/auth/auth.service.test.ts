@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { buildTestCompany } from '@/dev/seed/company';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { DomainError } from '@/domain/errors';
+import { HOUR_MS } from '@/domain/time';
+import { UnreachableError } from '@/services/api/apiClient';
 import { createAppServices } from '@/services/appServices';
 import { ObservableValue } from '@/services/common/ObservableValue';
 import { waitForValue } from '@/services/common/waitForValue';
@@ -9,7 +11,7 @@ import { InMemoryBackend } from '@/tests/support/InMemoryBackend';
 import { InMemoryMediaDevices } from '@/tests/support/media/InMemoryMediaDevices';
 import { TestDatabaseFiles } from '@/tests/support/testDatabase';
 
-let company, backend, devices, auth;
+let company, backend, connection, devices, auth, clock;
 /** The code with which the backend refuses the sign-in, if any. */
 let sessionErrorCode;
 
@@ -66,7 +68,8 @@ function createDevices() {
 }
 
 async function launchApp() {
-  ({ auth } = createAppServices({}, backend.connect(company.users.maya.id), devices));
+  connection = backend.connect(company.users.maya.id);
+  ({ auth, clock } = createAppServices({}, connection, devices));
   await auth.restoreSession();
 }
 
@@ -91,6 +94,46 @@ async function refuseSession(errorCode: string) {
   // Transitions run in order, so this resolves after the session has ended.
   await auth.restoreSession();
 }
+
+describe('fault: after a sign-in times out once the server has consumed the code', () => {
+  beforeEach(async () => {
+    await auth.signOut();
+    backend.isReachable = true;
+    jest.spyOn(connection, 'signIn').mockRejectedValueOnce(new UnreachableError('timeout'));
+    await expect(signIn()).rejects.toThrow('timeout');
+    backend.interceptRequest = async (name, _input, handle) => {
+      if (name === 'verifySignInCode') throw new DomainError('code_expired', 'No code is stored');
+      return handle();
+    };
+  });
+
+  test('a retry signs in', async () => {
+    await signIn();
+
+    expect(auth.state.get().status).toBe('signed_in');
+  });
+
+  test('another code is refused', async () => {
+    await expect(auth.signIn(company.users.maya.email, '654321')).rejects.toThrow('No code');
+  });
+
+  test('the same code is refused for another address', async () => {
+    await expect(auth.signIn(company.users.luis.email, '123456')).rejects.toThrow('No code');
+  });
+
+  test('a retry is refused once the token has expired', async () => {
+    jest.spyOn(clock, 'getNowMs').mockReturnValue(Date.now() + 2 * HOUR_MS);
+
+    await expect(signIn()).rejects.toThrow('No code');
+  });
+
+  test('the code does not sign in a second time', async () => {
+    await signIn();
+    await auth.signOut();
+
+    await expect(signIn()).rejects.toThrow('No code');
+  });
+});
 
 describe('an expired sign-in', () => {
   beforeEach(() => refuseSession('session_expired'));

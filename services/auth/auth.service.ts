@@ -1,10 +1,23 @@
+import type { z } from 'zod';
 import { requestSignInCode, verifySignInCode } from '@/domain/requests/auth';
+import { HOUR_MS } from '@/domain/time';
 import { getErrorCode } from '@/services/api/apiClient';
 import { ObservableValue } from '@/services/common/ObservableValue';
 import { SerialQueue } from '@/services/common/SerialQueue';
 import { logError } from '@/services/common/logError';
 import { deleteAccount, loadAccount, saveAccount } from './account';
 import { openSession, type Session, type SessionDependencies } from './session';
+
+const CUSTOM_TOKEN_LIFETIME_MS = HOUR_MS;
+
+type Credentials = z.output<typeof verifySignInCode.output>;
+
+interface VerifiedCode {
+  email: string;
+  code: string;
+  credentials: Credentials;
+  expiresAtMs: number;
+}
 
 export interface AuthState {
   /** `unavailable`: the stored sign-in or database could not be read. The user is still signed in. */
@@ -22,6 +35,8 @@ export class AuthService {
   private readonly transitions = new SerialQueue();
   private readonly signOutTasks: (() => Promise<void>)[] = [];
   private isSigningOut = false;
+  /** The server accepts a code once, so its response is kept until the sign-in succeeds. */
+  private verifiedCode: VerifiedCode | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {
     dependencies.backend.onSessionError((errorCode) => {
@@ -46,10 +61,11 @@ export class AuthService {
 
   async signIn(email: string, code: string): Promise<void> {
     const { backend, devices } = this.dependencies;
-    const { token, user_id, org_id } = await backend.api.send(verifySignInCode, { email, code });
+    const { token, user_id, org_id } = await this.verifyCode(email, code);
     await this.transitions.run(async () => {
       await backend.signIn(token);
       await saveAccount(devices.secureStorage, { userId: user_id, orgId: org_id });
+      this.verifiedCode = null;
       await this.openStoredSession();
     });
   }
@@ -65,6 +81,18 @@ export class AuthService {
     await Promise.all(this.signOutTasks.map((task) => task().catch(logError)));
     this.isSigningOut = false;
     await this.endSession(null);
+  }
+
+  private async verifyCode(email: string, code: string): Promise<Credentials> {
+    const { backend, clock } = this.dependencies;
+    const previous = this.verifiedCode;
+    const nowMs = clock.getNowMs();
+    if (previous?.email === email && previous.code === code && nowMs < previous.expiresAtMs) {
+      return previous.credentials;
+    }
+    const credentials = await backend.api.send(verifySignInCode, { email, code });
+    this.verifiedCode = { email, code, credentials, expiresAtMs: nowMs + CUSTOM_TOKEN_LIFETIME_MS };
+    return credentials;
   }
 
   private async openStoredSession(): Promise<void> {
