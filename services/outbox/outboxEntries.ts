@@ -1,5 +1,6 @@
 import type { Attachment } from '@/domain/collections/media';
 import { getCommand } from '@/domain/commands/registry';
+import type { CollectionName } from '@/domain/documents';
 import type { StoreReader } from '@/services/store/StoreReader';
 import type { StoreWriter } from '@/services/store/StoreWriter';
 import { deletePatches, insertPatches, listPatches, type Patch } from './entryPatches';
@@ -37,6 +38,10 @@ export async function getEntry(store: StoreReader, clientId: string): Promise<Ou
 
 export function listEntryAttachments(entry: OutboxEntry): Attachment[] {
   return getCommand(entry.name).getAttachments?.(entry.input) ?? [];
+}
+
+export function listCreatedPaths(entry: OutboxEntry, collection: CollectionName): string[] {
+  return entry.created_paths.filter((path) => path.startsWith(`${collection}/`));
 }
 
 export async function insertEntry(

@@ -1,11 +1,10 @@
-import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { i18n } from '@/i18n/i18n';
 import type { Unsubscribe } from '@/services/common/Emitter';
 import type { Observable } from '@/services/common/ObservableValue';
 import { SerialQueue } from '@/services/common/SerialQueue';
 import { logError } from '@/services/common/logError';
 import type { LocalStore } from '@/services/store/LocalStore';
-import { listEntries } from './outboxEntries';
+import { listCreatedPaths, listEntries } from './outboxEntries';
 
 export const UNSENT_TEXT_NOTIFICATION_ID = 'unsent-texts';
 const REMINDER_DELAY_S = 60;
@@ -36,7 +35,7 @@ export function watchUnsentTexts(
 
   async function updateReminder(): Promise<void> {
     const entries = isForeground.get() ? [] : await store.read(listEntries);
-    const count = entries.filter((entry) => entry.name === sendMessage.name).length;
+    const count = entries.filter((entry) => listCreatedPaths(entry, 'messages').length > 0).length;
     // After a background launch, the previous process has already scheduled the reminder.
     const isAlreadyScheduled = count === scheduledCount || (scheduledCount === null && count > 0);
     scheduledCount = count;

@@ -1,6 +1,8 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
+import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
+import { HOUR_MS } from '@/domain/time';
 import { createTestPhone } from './createTestPhone';
 import { parseTime } from './visitFixtures';
 
@@ -26,6 +28,16 @@ export async function createVisitPhone(visitFields = {}) {
       line_id: company.lines.service.id,
       number: customer.phone,
       body: 'See you then',
+    },
+    /** Moves the visit an hour later. */
+    async enqueueReschedule(customerText) {
+      const { start } = await phone.store.read((store) => store.get('visits', visit.id));
+      return phone.outbox.enqueue(rescheduleVisit, {
+        visit_id: visit.id,
+        expected_start: start,
+        start: start + HOUR_MS,
+        customer_text: customerText,
+      });
     },
     /** Changes the visit on the server, as a teammate would. */
     updateOnServer: (changes) =>
