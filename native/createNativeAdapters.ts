@@ -7,7 +7,7 @@ import { databaseFiles } from './databaseFiles';
 import { watchForegroundState } from './foregroundState';
 import { localNotifier } from './localNotifier';
 import { createMediaDevices } from './media/createMediaDevices';
-import { watchNetworkType } from './networkType';
+import { watchNetwork } from './network';
 import { createPushDevices } from './push/createPushDevices';
 import { secureStorage } from './secureStorage';
 import { createNativeViews } from './views/createNativeViews';
@@ -17,7 +17,7 @@ export function createNativeAdapters(environment: Environment): Adapters {
     devices: {
       databases: databaseFiles,
       secureStorage,
-      networkType: watchNetworkType(environment.serverUrl),
+      ...watchNetwork(environment.serverUrl),
       isForeground: watchForegroundState(),
       localNotifier,
       media: createMediaDevices(),

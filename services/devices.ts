@@ -11,6 +11,8 @@ export interface Devices {
   secureStorage: SecureStorage;
   /** The type of the network in use, such as `wifi`; null while the server cannot be reached. */
   networkType: Observable<string | null>;
+  /** False if no request can leave the phone. On a weak signal, true while `networkType` is null. */
+  hasNetworkLink(): boolean;
   isForeground: Observable<boolean>;
   localNotifier: LocalNotifier;
   media: MediaDevices;

@@ -29,7 +29,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   async function discardItem(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('discard.title'),
-      message: t('discard.message'),
+      message: item.is_possibly_sent ? t('discard.possiblySentMessage') : t('discard.message'),
       confirmLabel: t('common:actions.discard'),
       isDestructive: true,
     });

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { MINUTE_MS } from '@/domain/time';
 import type { Environment } from '@/environment/environment';
 import { watchForegroundState } from '@/native/foregroundState';
-import { watchNetworkType } from '@/native/networkType';
+import { watchNetwork } from '@/native/network';
 import type { Adapters } from '@/services/adapters';
 import { createPreviewCallDevices } from './calls/createPreviewCallDevices';
 import { addDatabaseFaults } from './databaseFaults';
@@ -23,7 +23,7 @@ export function createPreviewAdapters(environment: Environment): Adapters {
         setItem: async (key, value) => localStorage.setItem(key, value),
         removeItem: async (key) => localStorage.removeItem(key),
       },
-      networkType: watchNetworkType(environment.serverUrl),
+      ...watchNetwork(environment.serverUrl),
       isForeground: watchForegroundState(),
       localNotifier: {
         schedule: async (notification) =>

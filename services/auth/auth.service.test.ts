@@ -59,6 +59,7 @@ function createDevices() {
       removeItem: async (key) => void secureItems.delete(key),
     },
     networkType: new ObservableValue('wifi'),
+    hasNetworkLink: () => true,
     isForeground: new ObservableValue(false),
     localNotifier: { schedule: async () => {}, cancel: async () => {} },
     media: new InMemoryMediaDevices(),

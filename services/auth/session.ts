@@ -50,6 +50,7 @@ export async function openSession(
     api,
     clock,
     createId: devices.createId,
+    hasNetworkLink: devices.hasNetworkLink,
     uploadAttachments: (attachments) => media.uploadAttachments(attachments),
   });
 

@@ -19,10 +19,16 @@ export interface ThreadText extends Pick<
   kind: 'text';
   /** Null once the server has the text. */
   outboxStatus: OutboxText['status'] | null;
+  /** True while the server may have the text without having acknowledged it. */
+  isPossiblySent: boolean;
 }
 
-/** Editing puts the attachments in a new text, and only their uploader can attach them. */
-export function canEditText(text: Pick<ThreadText, 'media' | 'user_id'>, userId: string): boolean {
+/** Editing creates a new text, so the original must be unsent and its attachments the user's own. */
+export function canEditText(
+  text: Pick<ThreadText, 'media' | 'user_id' | 'isPossiblySent'>,
+  userId: string,
+): boolean {
+  if (text.isPossiblySent) return false;
   return text.media.length === 0 || text.user_id === userId;
 }
 
@@ -36,7 +42,12 @@ export function mergeOutboxTexts(
     // After a lost acknowledgement, the server's copy arrives while the entry is still queued.
     const entry =
       message.version === 0 ? outboxTexts.find(({ client_id }) => client_id === message.id) : null;
-    return { ...message, kind: 'text', outboxStatus: entry?.status ?? null };
+    return {
+      ...message,
+      kind: 'text',
+      outboxStatus: entry?.status ?? null,
+      isPossiblySent: entry?.is_possibly_sent ?? false,
+    };
   });
   const failedTexts = outboxTexts.filter(
     ({ status, client_id }) => status === 'failed' && !messages.some(({ id }) => id === client_id),
@@ -58,5 +69,6 @@ function createFailedText(entry: OutboxText, { userId, orgId }: Account): Thread
     error_code: entry.error_code,
     is_dismissed: false,
     outboxStatus: 'failed',
+    isPossiblySent: false,
   };
 }

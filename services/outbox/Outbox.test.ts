@@ -69,6 +69,18 @@ test('an entry is sent without a tap once the server is reachable', async () => 
   expect(listServerBodies()).toEqual(['Hello']);
 });
 
+test('an entry that is queued with a network is written once before its request', async () => {
+  phone.backend.isReachable = true;
+  failRequests(new UnreachableError('timeout'), 'Hello');
+  const onChange = jest.fn();
+  phone.store.changes.subscribe(onChange);
+
+  await enqueueText(phone, 'Hello');
+  await phone.outbox.flush();
+
+  expect(onChange).toHaveBeenCalledTimes(1);
+});
+
 test('no attempt is counted while the server is unreachable', async () => {
   await enqueueText(phone, 'Hello');
   failRequests(new UnreachableError('timeout'), 'Hello');

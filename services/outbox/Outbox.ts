@@ -25,10 +25,17 @@ export class Outbox {
     command: Command<Input>,
     input: z.input<Input>,
   ): Promise<string> {
-    const { store, account, clock, createId } = this.dependencies;
+    const { store, account, clock, createId, hasNetworkLink } = this.dependencies;
     const clientId = createId();
     await store.write((writer) =>
-      applyCommandLocally(writer, { command, input, account, clientId, nowMs: clock.getNowMs() }),
+      applyCommandLocally(writer, {
+        command,
+        input,
+        account,
+        clientId,
+        nowMs: clock.getNowMs(),
+        hasNetworkLink: hasNetworkLink(),
+      }),
     );
     void this.sender.requestPass();
     return clientId;

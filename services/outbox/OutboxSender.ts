@@ -27,6 +27,7 @@ export interface OutboxSenderDependencies {
   store: LocalStore;
   api: ApiClient;
   clock: Clock;
+  hasNetworkLink(): boolean;
   /** Must be safe to repeat, and rejects with the same error types as `ApiClient.send`. */
   uploadAttachments(attachments: Attachment[]): Promise<void>;
 }
@@ -74,7 +75,7 @@ export class OutboxSender {
   }
 
   private async processEntries(): Promise<void> {
-    const { store, clock } = this.dependencies;
+    const { store, clock, hasNetworkLink } = this.dependencies;
     while (!this.isStopped) {
       const entry = await this.findNextEntry();
       if (!entry || this.isStopped) return;
@@ -84,6 +85,10 @@ export class OutboxSender {
         );
       } else if (entry.needs_upload) {
         this.uploadsByClientId.set(entry.client_id, this.uploadEntry(entry));
+      } else if (!entry.is_possibly_sent && hasNetworkLink()) {
+        await store.write((writer) =>
+          updateEntry(writer, entry.client_id, { is_possibly_sent: true }),
+        );
       } else {
         await this.sendEntry(entry);
       }

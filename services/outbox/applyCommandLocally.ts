@@ -24,9 +24,9 @@ interface CommandResult {
 /** Runs the command on the local rows, and stores its outbox entry with the resulting patches. */
 export async function applyCommandLocally(
   store: StoreWriter,
-  invocation: CommandInvocation,
+  invocation: CommandInvocation & { hasNetworkLink: boolean },
 ): Promise<void> {
-  const { command, clientId, nowMs } = invocation;
+  const { command, clientId, nowMs, hasNetworkLink } = invocation;
   const input = parseInput(command.input, invocation.input);
   const { patches, paths } = await runCommand(store, { ...invocation, input });
   const attachments = command.getAttachments?.(input) ?? [];
@@ -42,6 +42,8 @@ export async function applyCommandLocally(
       created_at: nowMs,
       confirmed_at: nowMs,
       needs_upload: attachments.length > 0,
+      // Saves the sender a write, which would run the screens' queries again.
+      is_possibly_sent: hasNetworkLink && attachments.length === 0,
       ...paths,
     },
     patches,

@@ -5,7 +5,7 @@ import type { StoreReader } from '@/services/store/StoreReader';
 import type { StoreWriter } from '@/services/store/StoreWriter';
 import { deletePatches, insertPatches, listPatches, type Patch } from './entryPatches';
 
-/** A command that the server has not acknowledged. Stored as JSON, so a change needs a migration. */
+/** A command that the server has not acknowledged. Stored as JSON, so see docs/stored-data.md to change it. */
 export interface OutboxEntry {
   client_id: string;
   name: string;
@@ -18,6 +18,8 @@ export interface OutboxEntry {
   /** When the user last asked for the entry to be sent. */
   confirmed_at: number;
   needs_upload: boolean;
+  /** Set before a request can leave the phone, and cleared when the entry fails. Absent means false. */
+  is_possibly_sent?: boolean;
   accessed_paths: string[];
   written_paths: string[];
   created_paths: string[];

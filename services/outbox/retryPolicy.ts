@@ -17,6 +17,7 @@ export function getChangesAfterFailure(entry: OutboxEntry, error: unknown): Part
     status: isFinal ? 'failed' : 'pending',
     attempt_count: attemptCount,
     error_code: getErrorCode(error),
+    ...(isFinal && { is_possibly_sent: false }),
   };
 }
 

@@ -29,6 +29,7 @@ beforeEach(async () => {
     api: { send: (request, input) => backend.request(user, request, input) },
     clock: backend.server,
     createId: randomUUID,
+    hasNetworkLink: () => true,
     // The Firestore fixture records each upload as verified.
     uploadAttachments: async () => {},
   });

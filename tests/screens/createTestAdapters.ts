@@ -14,6 +14,7 @@ export function createTestAdapters() {
       databases: new TestDatabaseFiles(),
       secureStorage: createSecureStorage(),
       networkType: new ObservableValue<string | null>('wifi'),
+      hasNetworkLink: () => true,
       isForeground: new ObservableValue(true),
       localNotifier: { schedule: async () => {}, cancel: async () => {} },
       media: Object.assign(new InMemoryMediaDevices(), {

@@ -45,6 +45,7 @@ export class TestPhone {
       clock,
       api,
       createId: randomUUID,
+      hasNetworkLink: () => this.backend.isReachable,
       uploadAttachments: (attachments) => this.uploadAttachments(attachments),
     });
   }

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
-import { ObservableValue, type Observable } from '@/services/common/ObservableValue';
+import { ObservableValue } from '@/services/common/ObservableValue';
+import type { Devices } from '@/services/devices';
 
-export function watchNetworkType(serverUrl: string): Observable<string | null> {
+export function watchNetwork(serverUrl: string): Pick<Devices, 'networkType' | 'hasNetworkLink'> {
   // Probing our own server detects captive portals, and contacts no third party.
   NetInfo.configure({
     reachabilityUrl: `${serverUrl}/health`,
@@ -10,8 +11,10 @@ export function watchNetworkType(serverUrl: string): Observable<string | null> {
     useNativeReachability: false,
   });
   const networkType = new ObservableValue<string | null>('unknown');
+  let isLinkUp = true;
   NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
-    networkType.set(isConnected === false || isInternetReachable === false ? null : type);
+    isLinkUp = isConnected !== false;
+    networkType.set(isLinkUp && isInternetReachable !== false ? type : null);
   });
-  return networkType;
+  return { networkType, hasNetworkLink: () => isLinkUp };
 }
