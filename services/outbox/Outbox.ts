@@ -55,7 +55,7 @@ export class Outbox {
         // The server deletes an upload that stays unused, so it is checked again.
         needs_upload: listEntryAttachments(entry).length > 0,
       });
-      if (entry.status === 'failed') await reapplyDependentEntries(writer, account, entry);
+      if (entry.status !== 'pending') await reapplyDependentEntries(writer, account, entry);
     });
     void this.sender.flush();
   }

@@ -80,9 +80,7 @@ export class OutboxSender {
       const entry = await this.findNextEntry();
       if (!entry || this.isStopped) return;
       if (isConfirmationDue(entry, clock.getNowMs())) {
-        await store.write((writer) =>
-          updateEntry(writer, entry.client_id, { status: 'needs_confirmation' }),
-        );
+        await this.requestConfirmation(entry);
       } else if (entry.needs_upload) {
         this.uploadsByClientId.set(entry.client_id, this.uploadEntry(entry));
       } else if (!entry.is_possibly_sent && hasNetworkLink()) {
@@ -110,6 +108,14 @@ export class OutboxSender {
         !this.uploadsByClientId.has(entry.client_id) &&
         !isEntryBlocked(entry, index, entries),
     );
+  }
+
+  private requestConfirmation(entry: OutboxEntry): Promise<void> {
+    const { store, account } = this.dependencies;
+    return store.write(async (writer) => {
+      await updateEntry(writer, entry.client_id, { status: 'needs_confirmation' });
+      await reapplyDependentEntries(writer, account, entry);
+    });
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {

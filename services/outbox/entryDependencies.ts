@@ -1,5 +1,5 @@
 import { getCommand } from '@/domain/commands/registry';
-import type { OutboxEntry } from './outboxEntries';
+import { listCreatedPaths, type OutboxEntry } from './outboxEntries';
 
 /** True if the entry at `index` must wait for an earlier one in `entries`. */
 export function isEntryBlocked(entry: OutboxEntry, index: number, entries: OutboxEntry[]): boolean {
@@ -19,7 +19,11 @@ export function listDependentEntries(entries: OutboxEntry[], paths: string[]): O
 }
 
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
-  if (earlierEntry.status !== 'failed') {
+  if (earlierEntry.status === 'needs_confirmation') {
+    // Any later text creates the same conversation, but a new customer's id derives from this entry.
+    return hasCommonPath(entry.accessed_paths, listCreatedPaths(earlierEntry, 'customers'));
+  }
+  if (earlierEntry.status === 'pending') {
     return (
       hasCommonPath(entry.accessed_paths, earlierEntry.written_paths) ||
       hasSameOrderingKey(entry, earlierEntry)

@@ -8,9 +8,9 @@ import { deletePatches, insertPatches, listPatches, type Patch } from './entryPa
 import { listEntries, updateEntry, type OutboxEntry } from './outboxEntries';
 
 /**
- * Call this after the documents that `changedEntry` creates have disappeared or returned. It runs
- * the commands that use them again, in order. For example, once the first text to a new number is
- * discarded, the second one creates the conversation, as it will on the server.
+ * Call this after `changedEntry` has been removed or has changed its status. It runs the commands
+ * that use the documents that it creates again, in order. For example, once the first text to a new
+ * number is discarded, the second one creates the conversation, as it will on the server.
  */
 export async function reapplyDependentEntries(
   store: StoreWriter,
@@ -42,10 +42,16 @@ async function reapplyEntry(
     const input = parseInput(command.input, entry.input);
     const result = await runCommand(store, { command, input, account, clientId, nowMs });
     await updateEntry(store, clientId, result.paths);
-    await insertPatches(store, clientId, result.patches);
+    await insertPatches(store, clientId, selectVisiblePatches(entry, result.patches));
   } catch (error) {
     if (!(error instanceof DomainError)) throw error;
     // Only the server refuses a queued entry, so it stays visible until then.
-    await insertPatches(store, clientId, previousPatches);
+    await insertPatches(store, clientId, selectVisiblePatches(entry, previousPatches));
   }
+}
+
+/** Later entries are sent before one that needs confirmation, so its updates would hide theirs. */
+function selectVisiblePatches(entry: OutboxEntry, patches: Patch[]): Patch[] {
+  if (entry.status !== 'needs_confirmation') return patches;
+  return patches.filter((patch) => patch.kind === 'create');
 }
