@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -87,14 +88,31 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
           label={t('common:actions.discard')}
           onPress={discardItem}
         />
-        {item.status !== 'pending' && (
-          <Button
-            size="compact"
-            label={status === 'failed' ? t('common:actions.retry') : t('sendAnyway')}
-            onPress={() => outbox.retry(item.id).catch(showErrorToast)}
-          />
-        )}
+        {item.status !== 'pending' && <ResolveButton item={item} />}
       </View>
     </SurfaceCard>
+  );
+}
+
+function ResolveButton({ item }: { item: OutboxItem }): ReactElement {
+  const { t } = useTranslation(['outbox', 'common']);
+  const navigation = useNavigation();
+  const { outbox } = useSession();
+  const visitId = item.conflictingVisitId;
+  if (visitId) {
+    return (
+      <Button
+        size="compact"
+        label={t('openVisit')}
+        onPress={() => navigation.navigate('Visit', { visitId })}
+      />
+    );
+  }
+  return (
+    <Button
+      size="compact"
+      label={item.status === 'failed' ? t('common:actions.retry') : t('sendAnyway')}
+      onPress={() => outbox.retry(item.id).catch(showErrorToast)}
+    />
   );
 }

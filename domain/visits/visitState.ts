@@ -31,6 +31,9 @@ const STATUS_ERROR_CODES = {
   cancelled: 'visit_cancelled',
 };
 
+/** The codes with which `requireVisitInState` refuses a visit that a teammate has changed. */
+export const VISIT_CONFLICT_CODES = [...Object.values(STATUS_ERROR_CODES), 'visit_rescheduled'];
+
 /** Returns the visit, or refuses with a code that names how it differs from `expected`. */
 export async function requireVisitInState(
   transaction: DocumentTransaction,

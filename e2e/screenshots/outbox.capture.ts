@@ -9,7 +9,13 @@ import {
 } from '@/e2e/support/backendFaults';
 import { test } from '@/e2e/support/fixtures';
 import { openConversation, sendText } from '@/e2e/support/texting';
-import { addTodayVisit, getMiddayTimezone } from '@/e2e/support/visits';
+import {
+  addTodayVisit,
+  getMiddayTimezone,
+  getStops,
+  recordStopOutcome,
+} from '@/e2e/support/visits';
+import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { captureQueryStates, captureScreen } from './captureScreen';
 
 const CUSTOMER_NAME = 'Alexandria Featherstonehaugh-Montgomery';
@@ -59,6 +65,24 @@ test('Waiting to send', async ({ company, openPhone }) => {
   await phone.restart('/outbox');
   await phone.getButton('Send anyway').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'outbox-needs-confirmation');
+});
+
+test('Waiting to send with a visit conflict', async ({ company, openPhone, server }) => {
+  company.organisation.timezone = getMiddayTimezone();
+  const visit = addTodayVisit(company, 'harold', 9);
+  const phone = await openPhone(company.users.luis);
+  await phone.openTab('Schedule');
+  await getStops(phone).waitFor();
+  await phone.setOffline(true);
+  await recordStopOutcome(phone, 'Harold', 'Won', 'Replaced the igniter. Paid by check.');
+  await runSystemTransaction(server, company.organisation.id, (transaction) =>
+    transaction.update('visits', visit.id, { status: 'cancelled' }),
+  );
+  await phone.setOffline(false);
+  await phone.tap(/1 change wasn’t sent/);
+  await phone.getButton('Open visit').waitFor();
+
+  await captureScreen(phone, 'outbox-visit-conflict');
 });
 
 test('first sync', async ({ company, openPhone }) => {

@@ -1,5 +1,6 @@
 import { DomainError } from '@/domain/errors';
 import { CUSTOMER_NUMBER, createTextingPhone } from '@/tests/support/textingPhone';
+import { createVisitPhone } from '@/tests/support/visitPhone';
 import { outboxQuery } from './outbox.queries';
 
 async function listItemsAfterRefusedText(number) {
@@ -21,5 +22,34 @@ test('a failed text names its customer', async () => {
 test('a failed text to a new number names that number', async () => {
   expect(await listItemsAfterRefusedText('+13035550199')).toMatchObject([
     { status: 'failed', customer: { phone: '+13035550199' } },
+  ]);
+});
+
+test.each([
+  ['cancelled', { status: 'cancelled' }],
+  ['completed', { status: 'completed', outcome: 'won' }],
+  ['moved', { start: Date.UTC(2027, 5, 1) }],
+])(
+  'a change to a visit that a teammate has %s names the conflicting visit',
+  async (_title, changes) => {
+    const { phone, visit, enqueueReschedule, updateOnServer, reconnect } = await createVisitPhone();
+    await enqueueReschedule(null);
+    await updateOnServer(changes);
+
+    await reconnect();
+
+    expect(await phone.runQuery(outboxQuery)).toMatchObject([{ conflictingVisitId: visit.id }]);
+  },
+);
+
+test('a visit change that fails for another reason names no conflicting visit', async () => {
+  const { phone, enqueueReschedule, reconnect } = await createVisitPhone();
+  await enqueueReschedule(null);
+  phone.backend.interceptRequest = () => Promise.reject(new DomainError('unsupported', 'refused'));
+
+  await reconnect();
+
+  expect(await phone.runQuery(outboxQuery)).toMatchObject([
+    { status: 'failed', conflictingVisitId: null },
   ]);
 });

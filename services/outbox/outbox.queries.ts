@@ -1,6 +1,7 @@
 import { getCommand } from '@/domain/commands/registry';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import type { Customer } from '@/domain/documents';
+import { VISIT_CONFLICT_CODES } from '@/domain/visits/visitState';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
 import { isEntryBlocked } from './entryDependencies';
@@ -21,6 +22,8 @@ export interface OutboxItem extends OutboxEntry {
   isBlocked: boolean;
   /** The customer whom the entry concerns, if there is one. */
   customer: Pick<Customer, 'name' | 'phone'> | null;
+  /** The visit that a teammate changed first. A retry would carry the same outdated state. */
+  conflictingVisitId: string | null;
 }
 
 /** The user's unsent work, oldest first. */
@@ -39,6 +42,7 @@ export const outboxQuery = defineQuery({
         userText: command.getUserText?.(entry.input) ?? '',
         isBlocked: isEntryBlocked(entry, index, entries),
         customer: (await findEntryCustomer(store, entry)) ?? getTextRecipient(entry),
+        conflictingVisitId: getConflictingVisitId(entry),
       });
     }
     return items;
@@ -74,4 +78,9 @@ async function findEntryCustomer(store: StoreReader, entry: OutboxEntry): Promis
 function getTextRecipient(entry: OutboxEntry): OutboxItem['customer'] {
   if (entry.name !== sendMessage.name) return null;
   return { name: '', phone: sendMessage.input.parse(entry.input).number };
+}
+
+function getConflictingVisitId({ error_code, written_paths }: OutboxEntry): string | null {
+  if (!error_code || !VISIT_CONFLICT_CODES.includes(error_code)) return null;
+  return written_paths.find((path) => path.startsWith('visits/'))?.split('/')[1] ?? null;
 }
