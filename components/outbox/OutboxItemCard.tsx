@@ -9,7 +9,7 @@ import { IconTile } from '@/components/common/IconTile';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { Badge } from '@/components/common/indicators/Badge';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
-import { useSession } from '@/components/session/contexts';
+import { useSession, useWorkspace } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
 import { useFormatters } from '@/components/session/useFormatters';
@@ -21,11 +21,15 @@ import { STATUS_APPEARANCES, getDisplayStatus } from './displayStatus';
 export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'common']);
   const { outbox } = useSession();
+  const navigation = useNavigation();
+  const { myLines } = useWorkspace();
   const isOnline = useIsOnline();
   const { formatListTime, formatCustomerName } = useFormatters();
   const confirm = useConfirm();
   const status = getDisplayStatus(item, isOnline);
   const { icon, tone } = STATUS_APPEARANCES[status];
+  const { conversation } = item;
+  const canOpenConversation = conversation && myLines.some(({ id }) => id === conversation.lineId);
 
   async function discardItem(): Promise<void> {
     const isConfirmed = await confirm({
@@ -71,6 +75,16 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
         <AppText variant="subhead" color="danger">
           {translateErrorCode(item.error_code ?? 'unknown')}
         </AppText>
+      )}
+      {status === 'failed' && canOpenConversation && (
+        <Button
+          size="compact"
+          variant="text"
+          icon="chatbubble-outline"
+          label={t('openConversation')}
+          onPress={() => navigation.navigate('Conversation', conversation)}
+          className="-my-2 -ml-1 self-start"
+        />
       )}
       {status === 'needsConfirmation' && (
         <AppText variant="subhead" color="warning">

@@ -8,7 +8,7 @@ import {
   respondWithServerError,
 } from '@/e2e/support/backendFaults';
 import { test } from '@/e2e/support/fixtures';
-import { openConversation, sendText } from '@/e2e/support/texting';
+import { getComposer, openConversation, sendText } from '@/e2e/support/texting';
 import {
   addTodayVisit,
   getMiddayTimezone,
@@ -83,6 +83,35 @@ test('Waiting to send with a visit conflict', async ({ company, openPhone, serve
   await phone.getButton('Open visit').waitFor();
 
   await captureScreen(phone, 'outbox-visit-conflict');
+});
+
+test('Waiting to send with texts to a new number', async ({ company, openPhone }) => {
+  const phone = await openPhone(company.users.luis);
+  await phone.restart(`/conversations/${company.lines.service.id}/%2B13035550199`);
+  const restoreFunction = await interceptCommands(phone, respondWithServerError);
+  await sendText(phone, 'This is Luis from Juniper.');
+  await phone.getText('Not sent').waitFor();
+  await restoreFunction();
+  await phone.restart('/outbox');
+  await phone.getButton('Open conversation').waitFor();
+  await captureScreen(phone, 'outbox-new-number');
+
+  await phone.tap('Open conversation');
+  await getComposer(phone).waitFor();
+  await phone.getText('This is Luis from Juniper.').click();
+  await phone.tap('Edit and send again');
+  await phone.getText('Start the conversation').waitFor();
+  await interceptCommands(phone, (route) => route.abort('connectionreset'));
+  await phone.tap('Send');
+  await phone.getText('Queued').waitFor();
+  await phone.setOffline(true);
+  await phone.getText('Queued, waiting for signal').waitFor();
+  await phone.getText('This is Luis from Juniper.').click();
+  await captureScreen(phone, 'outbox-possibly-sent-menu');
+
+  await phone.tap('Discard');
+  await phone.getText('may already have been sent').waitFor();
+  await captureScreen(phone, 'outbox-possibly-sent-discard');
 });
 
 test('first sync', async ({ company, openPhone }) => {

@@ -25,6 +25,12 @@ test('a failed text to a new number names that number', async () => {
   ]);
 });
 
+test('a failed text to a new number identifies its conversation', async () => {
+  const [{ input, conversation }] = await listItemsAfterRefusedText('+13035550199');
+
+  expect(conversation).toEqual({ lineId: input.line_id, number: '+13035550199' });
+});
+
 test.each([
   ['cancelled', { status: 'cancelled' }],
   ['completed', { status: 'completed', outcome: 'won' }],

@@ -22,6 +22,8 @@ export interface OutboxItem extends OutboxEntry {
   isBlocked: boolean;
   /** The customer whom the entry concerns, if there is one. */
   customer: Pick<Customer, 'name' | 'phone'> | null;
+  /** Where the entry is shown, if it is a text. */
+  conversation: { lineId: string; number: string } | null;
   /** The visit that a teammate changed first. A retry would carry the same outdated state. */
   conflictingVisitId: string | null;
 }
@@ -42,6 +44,7 @@ export const outboxQuery = defineQuery({
         userText: command.getUserText?.(entry.input) ?? '',
         isBlocked: isEntryBlocked(entry, index, entries),
         customer: (await findEntryCustomer(store, entry)) ?? getTextRecipient(entry),
+        conversation: getTextConversation(entry),
         conflictingVisitId: getConflictingVisitId(entry),
       });
     }
@@ -76,8 +79,14 @@ async function findEntryCustomer(store: StoreReader, entry: OutboxEntry): Promis
 
 /** A failed text to a new number has no stored customer, because its patches are not applied. */
 function getTextRecipient(entry: OutboxEntry): OutboxItem['customer'] {
+  const conversation = getTextConversation(entry);
+  return conversation && { name: '', phone: conversation.number };
+}
+
+function getTextConversation(entry: OutboxEntry): OutboxItem['conversation'] {
   if (entry.name !== sendMessage.name) return null;
-  return { name: '', phone: sendMessage.input.parse(entry.input).number };
+  const { line_id, number } = sendMessage.input.parse(entry.input);
+  return { lineId: line_id, number };
 }
 
 function getConflictingVisitId({ error_code, written_paths }: OutboxEntry): string | null {
