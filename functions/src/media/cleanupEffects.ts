@@ -3,7 +3,7 @@ import { defineEffect } from '@/functions/src/core/effects';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { deleteObject } from '@/functions/src/storage/objectStorage';
 import { getMmsCopyKey, getStagingKey } from './objectKeys';
-import { getUploadRecord, setUploadRecord } from './uploadRecords';
+import { deleteUploadRecord, getUploadRecord, setUploadRecord } from './uploadRecords';
 
 const keyPayload = z.object({ key: z.string().min(1) });
 
@@ -23,11 +23,17 @@ export const expireUpload = defineEffect({
   payload: keyPayload,
   async run({ server, orgId }, { key }) {
     await deleteObject(server.settings.storage, getStagingKey(key));
-    await runSystemTransaction(server, orgId, async (transaction) => {
+    const isExpiring = await runSystemTransaction(server, orgId, async (transaction) => {
       const record = await getUploadRecord(transaction, key);
-      if (!record || record.reference_count > 0) return;
-      setUploadRecord(transaction, key, { ...record, status: 'deleted' });
-      transaction.recordEffect(deleteStoredMedia, { key });
+      if (!record || record.reference_count > 0 || record.status === 'deleted') return false;
+      setUploadRecord(transaction, key, { ...record, status: 'expiring' });
+      return true;
     });
+    if (!isExpiring) return;
+    await deleteObject(server.settings.storage, key);
+    // Removed last, so that the deletion above cannot hit a new upload of the same key.
+    await runSystemTransaction(server, orgId, async (transaction) =>
+      deleteUploadRecord(transaction, key),
+    );
   },
 });

@@ -7,7 +7,8 @@ const UPLOADS_COLLECTION = 'uploads';
 /** The server's private record of an object that a member uploads. */
 export interface UploadRecord extends Pick<Media, 'type' | 'mime' | 'size_bytes'> {
   org_id: string;
-  status: 'started' | 'verified' | 'deleted';
+  /** `deleted` is final. An `expiring` record is removed, after which the upload can start again. */
+  status: 'started' | 'verified' | 'expiring' | 'deleted';
   /** The only content that may be copied out of staging. Set once. */
   etag: string | null;
   /** The number of documents that hold the object. */
@@ -29,13 +30,19 @@ export function setUploadRecord(
   transaction.setPrivate(UPLOADS_COLLECTION, encodeURIComponent(key), record);
 }
 
+export function deleteUploadRecord(transaction: ServerTransaction, key: string): void {
+  transaction.deletePrivate(UPLOADS_COLLECTION, encodeURIComponent(key));
+}
+
 /** Returns the record of an upload that was started with the same type and size as `media`. */
 export async function requireUploadRecord(
   transaction: ServerTransaction,
   media: Media,
 ): Promise<UploadRecord> {
   const record = await getUploadRecord(transaction, media.url);
-  if (!record || record.status === 'deleted') throw createMissingUploadError(media);
+  if (!record || record.status === 'expiring' || record.status === 'deleted') {
+    throw createMissingUploadError(media);
+  }
   if (
     record.type !== media.type ||
     record.mime !== media.mime ||

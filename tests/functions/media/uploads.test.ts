@@ -1,4 +1,5 @@
 import { addFile } from '@/domain/commands/files/addFile';
+import { deleteFile } from '@/domain/commands/files/deleteFile';
 import { MAX_FILE_SIZE_BYTES, MAX_IMAGE_SIZE_BYTES, createMedia } from '@/domain/media/attachments';
 import { completeUpload, getDownloadUrl, startUpload } from '@/domain/requests/media';
 import { DAY_MS } from '@/domain/time';
@@ -21,6 +22,11 @@ beforeEach(async () => {
 
 const stagePdf = () => stageUpload(backend, luis, PDF_BYTES, 'application/pdf');
 const getKey = (attachment) => createMedia(attachment, luis).url;
+
+async function expireUploads() {
+  backend.advanceClock(30 * DAY_MS);
+  await backend.runEffects();
+}
 
 test('an upload URL that is still valid cannot replace the verified object', async () => {
   const { attachment, uploadUrl } = await stagePdf();
@@ -101,10 +107,34 @@ test('after 30 days only the uploads that a document holds remain', async () => 
   await uploadFile(backend, luis, PDF_BYTES, 'application/pdf');
   await stagePdf();
 
-  backend.advanceClock(30 * DAY_MS);
-  await backend.runEffects();
+  await expireUploads();
 
   expect(backend.standIns.storage.bucket.listKeys()).toEqual([getKey(attachment)]);
+});
+
+test('an expired attachment can be uploaded again and attached', async () => {
+  const attachment = await uploadFile(backend, luis, PDF_BYTES, 'application/pdf');
+  await expireUploads();
+
+  const { upload_url } = await backend.request(luis, startUpload, attachment);
+  await fetch(upload_url, { method: 'PUT', body: PDF_BYTES });
+  await backend.request(luis, completeUpload, attachment);
+  await backend.execute(luis, addFile, { attachment, card_id: card.id });
+  await backend.runEffects();
+
+  expect(await getObject(storage, getKey(attachment))).toEqual(PDF_BYTES);
+});
+
+test('a deleted file cannot be uploaded again, even after 30 days', async () => {
+  const attachment = await uploadFile(backend, luis, PDF_BYTES, 'application/pdf');
+  await backend.execute(luis, addFile, { attachment, card_id: card.id });
+  await backend.execute(luis, deleteFile, { file_id: attachment.id });
+
+  await expireUploads();
+
+  await expect(backend.request(luis, startUpload, attachment)).rejects.toMatchObject({
+    code: 'upload_missing',
+  });
 });
 
 test.each([
