@@ -6,6 +6,7 @@ import { MAX_FILE_SIZE_BYTES } from '@/domain/media/attachments';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { getObject } from '@/functions/src/storage/objectStorage';
 import { seedCard } from '@/tests/support/boardFixtures';
+import { copyWithoutMetadata } from '@/tests/support/media/copyWithoutMetadata';
 import { createNoisePhoto, createVideo } from '@/tests/support/media/mediaFixtures';
 import { CustomerPhone } from './support/CustomerPhone';
 import { listDocuments } from './support/documents';
@@ -41,7 +42,8 @@ test('a 50 MB video whose upload a restart interrupts arrives intact', async ({
     .poll(() => listDocuments(server, company, 'files'), { timeout: 90_000 })
     .toHaveLength(1);
   const [file] = await listDocuments(server, company, 'files');
-  expect(video.equals(await getObject(server.settings.storage, file.url))).toBe(true);
+  const expectedVideo = await copyWithoutMetadata(video);
+  expect(expectedVideo.equals(await getObject(server.settings.storage, file.url))).toBe(true);
 });
 
 test('a photo that is texted offline is sent on reconnect, resized and without its location', async ({

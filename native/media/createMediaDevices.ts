@@ -17,6 +17,7 @@ import {
   readPickedDocument,
   takeInterruptedFiles,
 } from './pickers';
+import { removeVideoMetadata } from './removeVideoMetadata';
 
 export function createMediaDevices(): MediaDevices {
   return {
@@ -25,6 +26,7 @@ export function createMediaDevices(): MediaDevices {
     pickFiles,
     takeInterruptedFiles,
     resizePhoto: (uri) => encodeJpeg(uri).finally(() => deletePickerCopy(uri)),
+    removeVideoMetadata,
     createPoster,
     openDirectory,
     getFileSize: async (uri) => new File(uri).size,

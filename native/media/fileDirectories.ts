@@ -41,6 +41,15 @@ export function deletePickerCopy(uri: string): void {
   if (isInCacheDirectory(uri)) deleteIfExists(new File(uri));
 }
 
+/** Returns the copy that a picker made, or else a new one, and never the user's own file. */
+export async function getWritableCopy(uri: string): Promise<File> {
+  const file = new File(uri);
+  if (isInCacheDirectory(uri)) return file;
+  const copy = createTemporaryFile(file.name);
+  await file.copy(copy);
+  return copy;
+}
+
 function isInCacheDirectory(uri: string): boolean {
   return uri.startsWith(Paths.cache.uri);
 }

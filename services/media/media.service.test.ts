@@ -92,6 +92,21 @@ describe('importing', () => {
     expect(devices.listContents('persistent')).toEqual([]);
   });
 
+  test.each(['video/mp4', 'video/x-m4v'])('%s is stored without its metadata', async (mime) => {
+    devices.removeVideoMetadata = async () => devices.createTemporaryFile('video, 000');
+
+    await importFile('video, GPS', mime);
+
+    expect(devices.listContents('persistent')).toContain('video, 000');
+  });
+
+  test('fault: a video whose metadata cannot be removed is not stored', async () => {
+    devices.removeVideoMetadata = () => Promise.reject(new Error('Write failed'));
+
+    await expect(importFile('video, GPS', 'video/mp4')).rejects.toThrow('Write failed');
+    expect(devices.listContents('persistent')).toEqual([]);
+  });
+
   test('an empty file is refused', async () => {
     await expect(importFile('', 'application/pdf')).rejects.toMatchObject({ code: 'file_empty' });
   });

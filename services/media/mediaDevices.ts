@@ -46,6 +46,8 @@ export interface MediaDevices {
   takeInterruptedFiles(): Promise<PickedFile[]>;
   /** Encodes a reduced JPEG copy, which has none of the original's metadata. */
   resizePhoto(uri: string): Promise<JpegFile>;
+  /** Resolves with the URI of a file of the same size. May change a picker's copy in place. */
+  removeVideoMetadata(uri: string): Promise<string>;
   createPoster(videoUri: string): Promise<JpegFile>;
 
   /** The operating system may clear a `cache` directory when the phone is short of space. */

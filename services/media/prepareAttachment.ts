@@ -21,10 +21,12 @@ export async function prepareAttachment(
   const pickedMime = parseMime(file.mime);
   const type = getMediaType(pickedMime);
   const photo = type === 'image' ? await devices.resizePhoto(file.uri).catch(refusePhoto) : null;
-  const uri = photo?.uri ?? file.uri;
+  const sourceUri = photo?.uri ?? file.uri;
   const mime = photo ? 'image/jpeg' : pickedMime;
-  const sizeBytes = await devices.getFileSize(uri);
+  const sizeBytes = await devices.getFileSize(sourceUri);
   assertSizeAllowed(type, sizeBytes);
+  // Includes the formats that the app treats as documents, such as M4V.
+  const uri = mime.startsWith('video/') ? await devices.removeVideoMetadata(sourceUri) : sourceUri;
 
   // A video that this phone cannot decode is still sent, without a poster.
   const poster = type === 'video' ? await devices.createPoster(uri).catch(logError) : undefined;

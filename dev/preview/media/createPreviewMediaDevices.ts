@@ -1,3 +1,4 @@
+import { listMetadataOverwrites } from '@/domain/media/videoMetadata';
 import { SECOND_MS } from '@/domain/time';
 import { encodeJpeg } from '@/native/media/encodeJpeg';
 import { pickFiles, readPickedDocument, takeInterruptedFiles } from '@/native/media/pickers';
@@ -23,6 +24,7 @@ export function createPreviewMediaDevices(): MediaDevices {
     },
     takeInterruptedFiles,
     resizePhoto: encodeJpeg,
+    removeVideoMetadata,
     createPoster,
     openDirectory,
     getFileSize: async (uri) => (await readBlob(uri)).size,
@@ -40,6 +42,22 @@ export function createPreviewMediaDevices(): MediaDevices {
         deleteCopy: (uri) => URL.revokeObjectURL(uri),
       }),
   };
+}
+
+/** A blob cannot be changed, so the result is a new one, made of its slices. */
+async function removeVideoMetadata(uri: string): Promise<string> {
+  const original = await readBlob(uri);
+  const overwrites = await listMetadataOverwrites({
+    sizeBytes: original.size,
+    readBytes: async (offset, length) =>
+      new Uint8Array(await original.slice(offset, offset + length).arrayBuffer()),
+  });
+  let video = original;
+  for (const { offset, bytes } of overwrites) {
+    const parts = [video.slice(0, offset), bytes, video.slice(offset + bytes.length)];
+    video = new Blob(parts, { type: original.type });
+  }
+  return URL.createObjectURL(video);
 }
 
 async function createPoster(videoUri: string): Promise<JpegFile> {

@@ -34,6 +34,10 @@ export class InMemoryMediaDevices {
     return { uri: this.createTemporaryFile('resized photo'), width: 2048, height: 1536 };
   }
 
+  async removeVideoMetadata(uri: string) {
+    return uri;
+  }
+
   async createPoster() {
     return { uri: this.createTemporaryFile('poster'), width: 720, height: 540 };
   }
