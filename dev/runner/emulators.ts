@@ -1,6 +1,6 @@
 import { mkdirSync, openSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { context } from 'esbuild';
+import { context, stop as stopEsbuild } from 'esbuild';
 import { DEV_PROJECT_ID, type DevAddresses } from '@/dev/addresses';
 import { getFunctionsBuildOptions } from '@/scripts/bundleFunctions';
 import { startProcess, waitForUrl } from './processes';
@@ -14,6 +14,8 @@ export async function startEmulators(addresses: DevAddresses): Promise<void> {
   );
   await bundler.rebuild();
   await bundler.watch();
+  // A watching esbuild process outlives its parent.
+  process.once('exit', () => void stopEsbuild());
 
   const logPath = getEmulatorLogPath(addresses);
   mkdirSync(path.dirname(logPath), { recursive: true });
