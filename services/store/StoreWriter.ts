@@ -1,5 +1,5 @@
 import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { COLLECTION_NAMES, type CollectionName, type DocumentReference } from '@/domain/documents';
+import { COLLECTION_NAMES, getDocumentPath, type CollectionName, type DocumentReference } from '@/domain/documents';
 import { StoreReader } from './StoreReader';
 import { rebuildVisibleRows } from './visibleRows';
 
@@ -15,7 +15,7 @@ export type TableName = (typeof TABLE_NAMES)[number];
 /** Write access to the local store, for the length of one SQLite transaction. */
 export class StoreWriter extends StoreReader {
   readonly changedTables = new Set<TableName>();
-  private readonly invalidIdsByCollection = new Map<CollectionName, Set<string>>();
+  private readonly invalidRowsByPath = new Map<string, DocumentReference>();
 
   /** Stores documents and tombstones from the server, ignoring versions that are already stored. */
   async storeServerDocuments(
@@ -56,17 +56,15 @@ export class StoreWriter extends StoreReader {
 
   /** Marks visible rows to be rebuilt before the transaction commits. */
   invalidateRows(references: DocumentReference[]): void {
-    for (const { collection, id } of references) {
-      const ids = this.invalidIdsByCollection.get(collection) ?? new Set();
-      this.invalidIdsByCollection.set(collection, ids.add(id));
+    for (const reference of references) {
+      this.invalidRowsByPath.set(getDocumentPath(reference), reference);
+      this.changedTables.add(reference.collection);
     }
   }
 
   async rebuildInvalidRows(): Promise<void> {
-    for (const [collection, ids] of this.invalidIdsByCollection) {
-      await rebuildVisibleRows(this, collection, [...ids]);
-      this.changedTables.add(collection);
-    }
-    this.invalidIdsByCollection.clear();
+    if (this.invalidRowsByPath.size === 0) return;
+    await rebuildVisibleRows(this, [...this.invalidRowsByPath.values()]);
+    this.invalidRowsByPath.clear();
   }
 }

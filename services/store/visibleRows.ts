@@ -1,33 +1,39 @@
 import type { DocumentWrite } from '@/domain/DocumentTransaction';
 import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { getCollection, parseDocument, type CollectionName } from '@/domain/documents';
+import { getCollection, parseDocument, type CollectionName, type DocumentReference } from '@/domain/documents';
+import { groupBy } from '@/domain/groupBy';
 import { normalizeSearchText } from '@/domain/search';
 import { logError } from '@/services/common/logError';
 import type { StoreReader } from './StoreReader';
 
-interface Patch extends Pick<DocumentWrite, 'id' | 'kind'> {
+interface Patch extends Pick<DocumentWrite, 'collection' | 'id' | 'kind'> {
   sequence: number;
   fields: string;
 }
 
-/** Sets each row of `ids` to its last server data plus the patches of entries that have not failed. */
-export async function rebuildVisibleRows(
-  store: StoreReader,
-  collection: CollectionName,
-  ids: string[],
-): Promise<void> {
+/** Sets each of the rows to its last server data plus the patches of entries that have not failed. */
+export async function rebuildVisibleRows(store: StoreReader, references: DocumentReference[]): Promise<void> {
   // The server document acts as a `create` patch that precedes all others.
   const patches = await store.query<Patch>(
-    `SELECT 0 AS sequence, value AS id, 'create' AS kind, data AS fields
-     FROM json_each(?2) CROSS JOIN server_documents
-     WHERE collection = ?1 AND server_documents.id = value
+    `SELECT 0 AS sequence, collection, server_documents.id, 'create' AS kind, data AS fields
+     FROM json_each(?1) CROSS JOIN server_documents
+     WHERE collection = value ->> 0 AND server_documents.id = value ->> 1
      UNION ALL
-     SELECT patches.sequence, value, kind, fields
-     FROM json_each(?2) CROSS JOIN patches CROSS JOIN outbox USING (client_id)
-     WHERE collection = ?1 AND patches.id = value AND outbox.data ->> 'status' != 'failed'`,
-    [collection, JSON.stringify(ids)],
+     SELECT patches.sequence, collection, patches.id, kind, fields
+     FROM json_each(?1) CROSS JOIN patches CROSS JOIN outbox USING (client_id)
+     WHERE collection = value ->> 0 AND patches.id = value ->> 1
+       AND outbox.data ->> 'status' != 'failed'`,
+    [JSON.stringify(references.map(({ collection, id }) => [collection, id]))],
   );
   patches.sort((left, right) => left.sequence - right.sequence);
+  for (const [collection, group] of groupBy(references, (reference) => reference.collection)) {
+    const ids = group.map(({ id }) => id);
+    const collectionPatches = patches.filter((patch) => patch.collection === collection);
+    await replaceRows(store, collection, ids, collectionPatches);
+  }
+}
+
+async function replaceRows(store: StoreReader, collection: CollectionName, ids: string[], patches: Patch[]): Promise<void> {
   const documents = applyPatches(patches).flatMap((stored) => parseOrSkip(collection, stored));
   if (documents.length < ids.length) {
     await store.query(`DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`, [
