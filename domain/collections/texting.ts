@@ -37,7 +37,7 @@ export const conversations = defineCollection({
     }),
   }),
   indexes: [
-    ['last_message_at'],
+    ['last_message_at', 'number'],
     ['line_id', 'last_message_at'],
     ['needs_reply', 'last_message_at'],
     ['unread_count'],

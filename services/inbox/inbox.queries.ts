@@ -47,27 +47,32 @@ export const conversationListQuery = defineQuery({
   ): Promise<ConversationListItem[]> {
     const [clauses, parameters] = buildFilter(filter, lineId);
     // SQLite compiles a statement again on each run if its LIMIT is a bare parameter.
-    const rows = await store.query<{
-      data: string;
-      name: string | null;
-      status: Message['status'] | null;
-    }>(
-      `SELECT data,
-         (SELECT data ->> 'name' FROM customers WHERE id = conversations.data ->> 'customer_id') AS name,
-         (SELECT data ->> 'status' FROM messages
-          WHERE conversations.data ->> '$.last_message.author' != 'customer'
-            AND id = conversations.data ->> '$.last_message.id'
-            AND data ->> 'is_dismissed' IS NOT 1) AS status
-       FROM conversations ${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT (? + 0)`,
+    const conversations = await store.list(
+      'conversations',
+      `${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT (? + 0)`,
       [...parameters, limit],
     );
-    const unsentTexts = (await listOutboxTexts(store)).filter(({ status }) => status !== 'pending');
-    return rows.map(({ data, name, status }) => {
-      const conversation: Conversation = JSON.parse(data);
+    const [customersById, sentMessagesById, outboxTexts] = await Promise.all([
+      store.getMany(
+        'customers',
+        conversations.map(({ customer_id }) => customer_id),
+      ),
+      store.getMany(
+        'messages',
+        conversations.map(({ last_message: { id, author } }) =>
+          author === 'customer' ? null : id,
+        ),
+      ),
+      listOutboxTexts(store),
+    ]);
+    const unsentTexts = outboxTexts.filter(({ status }) => status !== 'pending');
+    return conversations.map((conversation) => {
+      const sentMessage = sentMessagesById.get(conversation.last_message.id);
+      const status = sentMessage && !sentMessage.is_dismissed ? sentMessage.status : null;
       const hasUnsentText = unsentTexts.some((text) => text.conversationId === conversation.id);
       return {
         ...conversation,
-        customerName: name ?? '',
+        customerName: customersById.get(conversation.customer_id)?.name ?? '',
         lastStatus: hasUnsentText ? 'failed' : status,
       };
     });

@@ -43,8 +43,16 @@ export function mergeOutboxTexts(
     const entry =
       message.version === 0 ? outboxTexts.find(({ client_id }) => client_id === message.id) : null;
     return {
-      ...message,
       kind: 'text',
+      id: message.id,
+      created_at: message.created_at,
+      author: message.author,
+      user_id: message.user_id,
+      body: message.body,
+      media: message.media,
+      status: message.status,
+      error_code: message.error_code,
+      is_dismissed: message.is_dismissed,
       outboxStatus: entry?.status ?? null,
       isPossiblySent: entry?.is_possibly_sent ?? false,
     };

@@ -1,6 +1,7 @@
 import { SeedData } from '@/dev/seed/SeedData';
 import { createTombstone } from '@/domain/documents';
 import { TestDatabaseFiles } from '@/tests/support/testDatabase';
+import { MAX_CACHED_DOCUMENT_COUNT } from './DocumentCache';
 import { LocalStore } from './LocalStore';
 
 const customer = new SeedData('org').add('customers', { name: 'Zoë "Z" O’Neil 🔧' });
@@ -34,6 +35,40 @@ test('an older version does not restore a deleted document', async () => {
   );
 
   expect(await listCustomers(store)).toEqual([]);
+});
+
+test('a row whose commit fails is not served from the cache', async () => {
+  const database = await new TestDatabaseFiles().open('test.db');
+  const store = await LocalStore.open(database);
+  const { execute } = database;
+  database.execute = (script) =>
+    script === 'COMMIT' ? Promise.reject(new Error('disk I/O error')) : execute(script);
+
+  await store
+    .write((writer) => writer.storeServerDocuments('customers', [customer]))
+    .catch(() => {});
+
+  expect(await store.read((reader) => reader.get('customers', customer.id))).toBeNull();
+});
+
+test('a deleted document is not served from the cache', async () => {
+  const store = await storeVersions(customer, {
+    ...createTombstone('customers', customer),
+    version: 2,
+  });
+
+  expect(await store.read((reader) => reader.get('customers', customer.id))).toBeNull();
+});
+
+test('a list can be longer than the cache', async () => {
+  const store = await storeVersions();
+  const customers = Array.from({ length: MAX_CACHED_DOCUMENT_COUNT + 1 }, (_, index) => ({
+    ...customer,
+    id: `customer-${index}`,
+  }));
+  await store.write((writer) => writer.storeServerDocuments('customers', customers));
+
+  expect(await listCustomers(store)).toHaveLength(customers.length);
 });
 
 test('a transaction that throws changes nothing', async () => {

@@ -1,6 +1,7 @@
 import { Emitter } from '@/services/common/Emitter';
 import { ReadWriteQueue } from '@/services/common/ReadWriteQueue';
 import { SerialQueue } from '@/services/common/SerialQueue';
+import { DocumentCache } from './DocumentCache';
 import { StoreReader } from './StoreReader';
 import { StoreWriter, type TableName } from './StoreWriter';
 import { migrateDatabase } from './migrations';
@@ -19,6 +20,7 @@ export class LocalStore {
   readonly changes = new Emitter<TableName[]>();
   private readonly queue = new ReadWriteQueue();
   private readonly backgroundQueue = new SerialQueue();
+  private readonly cache = new DocumentCache();
   private openBatch: WriteBatch | null = null;
 
   private constructor(private readonly database: SqlDatabase) {}
@@ -34,17 +36,21 @@ export class LocalStore {
   }
 
   read<Result>(work: (reader: StoreReader) => Promise<Result>): Promise<Result> {
-    return this.queue.runRead(() => work(new StoreReader(this.database)));
+    return this.queue.runRead(() => work(new StoreReader(this.database, this.cache)));
   }
 
   /** Runs `work` in one transaction. */
   async write<Result>(work: (writer: StoreWriter) => Promise<Result>): Promise<Result> {
-    const writer = new StoreWriter(this.database);
+    const writer = new StoreWriter(this.database, this.cache);
     const result = await this.queue.runWrite(() =>
       runInTransaction(this.database, async () => {
         const workResult = await work(writer);
         await writer.rebuildInvalidRows();
         return workResult;
+      }).catch((error: unknown) => {
+        // The cache may hold rows that were rolled back.
+        this.cache.clear();
+        throw error;
       }),
     );
     if (writer.changedTables.size > 0) this.changes.emit([...writer.changedTables]);

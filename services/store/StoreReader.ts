@@ -1,14 +1,19 @@
 import type { DocumentReader, EqualityFilters } from '@/domain/DocumentTransaction';
 import type { CollectionName, DocumentOf, DocumentReference } from '@/domain/documents';
 import type { StoredDocument } from '@/domain/collections/defineCollection';
+import type { DocumentCache } from './DocumentCache';
 import type { SqlDatabase, SqlValue } from './sqlDatabase';
 
 /**
  * Read access to the local store. Each collection has a table `(id, search_text, data)` that holds
- * only visible documents: valid, not deleted, and with the outbox's patches applied.
+ * only visible documents: valid, not deleted, and with the outbox's patches applied. Readers share
+ * the returned documents, and must not change them.
  */
 export class StoreReader implements DocumentReader {
-  constructor(private readonly database: SqlDatabase) {}
+  constructor(
+    private readonly database: SqlDatabase,
+    protected readonly cache: DocumentCache,
+  ) {}
 
   query<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
     return this.database.query<Row>(sql, parameters);
@@ -21,12 +26,18 @@ export class StoreReader implements DocumentReader {
   }
 
   /** `clauses` follows `FROM <collection>`, as in `WHERE data ->> 'card_id' = ? LIMIT 20`. */
-  list<Name extends CollectionName>(
+  async list<Name extends CollectionName>(
     collection: Name,
     clauses = '',
     parameters: SqlValue[] = [],
   ): Promise<DocumentOf<Name>[]> {
-    return this.queryData(`SELECT ${collection}.data FROM ${collection} ${clauses}`, parameters);
+    const rows = await this.query<{ id: string }>(
+      `SELECT ${collection}.id FROM ${collection} ${clauses}`,
+      parameters,
+    );
+    const ids = rows.map(({ id }) => id);
+    const documentsById = await this.getMany(collection, ids);
+    return ids.map((id) => documentsById.get(id)).filter((document) => document !== undefined);
   }
 
   async count(
@@ -45,8 +56,7 @@ export class StoreReader implements DocumentReader {
     collection: Name,
     id: string,
   ): Promise<DocumentOf<Name> | null> {
-    const [document] = await this.list(collection, 'WHERE id = ?', [id]);
-    return document ?? null;
+    return (await this.getMany(collection, [id])).get(id) ?? null;
   }
 
   /** Returns the documents with `ids`, by id. Null and unknown ids are left out. */
@@ -54,11 +64,25 @@ export class StoreReader implements DocumentReader {
     collection: Name,
     ids: (string | null)[],
   ): Promise<Map<string, DocumentOf<Name>>> {
-    if (ids.every((id) => id === null)) return new Map();
-    const documents = await this.list(collection, 'WHERE id IN (SELECT value FROM json_each(?))', [
-      JSON.stringify(ids),
-    ]);
-    return new Map(documents.map((document) => [document.id, document]));
+    const documentsById = new Map<string, DocumentOf<Name>>();
+    const uncachedIds: string[] = [];
+    for (const id of ids) {
+      if (id === null) continue;
+      const document = this.cache.get(collection, id);
+      if (document) documentsById.set(id, document);
+      else uncachedIds.push(id);
+    }
+    if (uncachedIds.length === 0) return documentsById;
+
+    const documents = await this.queryData<DocumentOf<Name>>(
+      `SELECT data FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`,
+      [JSON.stringify(uncachedIds)],
+    );
+    for (const document of documents) {
+      this.cache.set(collection, document);
+      documentsById.set(document.id, document);
+    }
+    return documentsById;
   }
 
   /** Returns a value that stays on this phone, such as a draft. */

@@ -1,5 +1,10 @@
 import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { COLLECTION_NAMES, getDocumentPath, type CollectionName, type DocumentReference } from '@/domain/documents';
+import {
+  COLLECTION_NAMES,
+  getDocumentPath,
+  type CollectionName,
+  type DocumentReference,
+} from '@/domain/documents';
 import { StoreReader } from './StoreReader';
 import { rebuildVisibleRows } from './visibleRows';
 
@@ -64,7 +69,7 @@ export class StoreWriter extends StoreReader {
 
   async rebuildInvalidRows(): Promise<void> {
     if (this.invalidRowsByPath.size === 0) return;
-    await rebuildVisibleRows(this, [...this.invalidRowsByPath.values()]);
+    await rebuildVisibleRows(this, this.cache, [...this.invalidRowsByPath.values()]);
     this.invalidRowsByPath.clear();
   }
 }

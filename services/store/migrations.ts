@@ -1,5 +1,6 @@
 import { COLLECTION_NAMES, getCollection, type CollectionName } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
+import { DocumentCache } from './DocumentCache';
 import { StoreWriter } from './StoreWriter';
 import { runInTransaction, type SqlDatabase } from './sqlDatabase';
 
@@ -62,12 +63,13 @@ export async function migrateDatabase(
   const script = [...upgradeStatements, ...COLLECTION_NAMES.flatMap(getTableStatements)].join('\n');
   await runInTransaction(database, async () => {
     await database.execute(script);
-    if (upgradeStatements.length > 0) await rebuildAllRows(new StoreWriter(database));
+    if (upgradeStatements.length > 0) await rebuildAllRows(database);
   });
 }
 
 /** Rows hold the defaults and search text of the release that stored them. */
-async function rebuildAllRows(store: StoreWriter): Promise<void> {
+async function rebuildAllRows(database: SqlDatabase): Promise<void> {
+  const store = new StoreWriter(database, new DocumentCache());
   store.invalidateRows(
     await store.query(
       'SELECT collection, id FROM server_documents UNION SELECT collection, id FROM patches',

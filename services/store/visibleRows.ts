@@ -1,9 +1,15 @@
 import type { DocumentWrite } from '@/domain/DocumentTransaction';
 import type { StoredDocument } from '@/domain/collections/defineCollection';
-import { getCollection, parseDocument, type CollectionName, type DocumentReference } from '@/domain/documents';
+import {
+  getCollection,
+  parseDocument,
+  type CollectionName,
+  type DocumentReference,
+} from '@/domain/documents';
 import { groupBy } from '@/domain/groupBy';
 import { normalizeSearchText } from '@/domain/search';
 import { logError } from '@/services/common/logError';
+import type { DocumentCache } from './DocumentCache';
 import type { StoreReader } from './StoreReader';
 
 interface Patch extends Pick<DocumentWrite, 'collection' | 'id' | 'kind'> {
@@ -12,7 +18,11 @@ interface Patch extends Pick<DocumentWrite, 'collection' | 'id' | 'kind'> {
 }
 
 /** Sets each of the rows to its last server data plus the patches of entries that have not failed. */
-export async function rebuildVisibleRows(store: StoreReader, references: DocumentReference[]): Promise<void> {
+export async function rebuildVisibleRows(
+  store: StoreReader,
+  cache: DocumentCache,
+  references: DocumentReference[],
+): Promise<void> {
   // The server document acts as a `create` patch that precedes all others.
   const patches = await store.query<Patch>(
     `SELECT 0 AS sequence, collection, server_documents.id, 'create' AS kind, data AS fields
@@ -29,12 +39,21 @@ export async function rebuildVisibleRows(store: StoreReader, references: Documen
   for (const [collection, group] of groupBy(references, (reference) => reference.collection)) {
     const ids = group.map(({ id }) => id);
     const collectionPatches = patches.filter((patch) => patch.collection === collection);
-    await replaceRows(store, collection, ids, collectionPatches);
+    const documents = applyPatches(collectionPatches).flatMap((stored) =>
+      parseOrSkip(collection, stored),
+    );
+    await replaceRows(store, collection, ids, documents);
+    for (const id of ids) cache.delete(collection, id);
+    for (const document of documents) cache.set(collection, document);
   }
 }
 
-async function replaceRows(store: StoreReader, collection: CollectionName, ids: string[], patches: Patch[]): Promise<void> {
-  const documents = applyPatches(patches).flatMap((stored) => parseOrSkip(collection, stored));
+async function replaceRows(
+  store: StoreReader,
+  collection: CollectionName,
+  ids: string[],
+  documents: StoredDocument[],
+): Promise<void> {
   if (documents.length < ids.length) {
     await store.query(`DELETE FROM ${collection} WHERE id IN (SELECT value FROM json_each(?))`, [
       JSON.stringify(ids),

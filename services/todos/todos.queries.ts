@@ -1,4 +1,5 @@
 import type { Customer, Todo } from '@/domain/documents';
+import { joinCustomers } from '@/services/customers/joinCustomers';
 import type { StoreReader } from '@/services/store/StoreReader';
 import type { TableName } from '@/services/store/StoreWriter';
 import { defineQuery } from '@/services/store/defineQuery';
@@ -71,20 +72,16 @@ async function listTodoItems(
   clauses: string,
   parameters: SqlValue[],
 ): Promise<TodoItem[]> {
-  const rows = await store.query<{
-    data: string;
-    customer: string | null;
-    cardTitle: string | null;
-  }>(
-    `SELECT data,
-       (SELECT data FROM customers WHERE id = todos.data ->> 'customer_id') AS customer,
-       (SELECT data ->> 'title' FROM cards WHERE id = todos.data ->> 'card_id') AS cardTitle
-     FROM todos ${clauses}`,
-    parameters,
-  );
-  return rows.map(({ data, customer, cardTitle }) => ({
-    ...JSON.parse(data),
-    customer: customer === null ? null : JSON.parse(customer),
-    cardTitle,
+  const todos = await store.list('todos', clauses, parameters);
+  const [items, cardsById] = await Promise.all([
+    joinCustomers(store, todos),
+    store.getMany(
+      'cards',
+      todos.map((todo) => todo.card_id),
+    ),
+  ]);
+  return items.map((item) => ({
+    ...item,
+    cardTitle: cardsById.get(item.card_id ?? '')?.title ?? null,
   }));
 }
