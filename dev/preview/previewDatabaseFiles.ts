@@ -6,9 +6,9 @@ import type { DatabaseFiles } from '@/services/store/sqlDatabase';
 export const previewDatabaseFiles: DatabaseFiles = {
   ...databaseFiles,
   async open(fileName) {
-    // expo-sqlite returns this same connection to `databaseFiles`.
-    const connection = await openDatabaseAsync(fileName);
-    await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
-    return databaseFiles.open(fileName);
+    // expo-sqlite shares one connection between the handles of a file.
+    const handle = await openDatabaseAsync(fileName);
+    await handle.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+    return databaseFiles.open(fileName).finally(() => handle.closeAsync());
   },
 };

@@ -72,6 +72,11 @@ export class LocalStore {
     return this.openBatch.commitPromise;
   }
 
+  /** Until this runs, the write-ahead log and the database file still hold the bytes of deleted rows. */
+  eraseDeletedRows(): Promise<void> {
+    return this.queue.runWrite(() => this.database.execute('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   close(): Promise<void> {
     return this.queue.runWrite(() => this.database.close());
   }

@@ -113,7 +113,10 @@ export class SyncEngine {
       for (const scope of lostScopes) await purgeScope(writer, scope);
       return lostScopes.length;
     });
-    if (lostScopeCount > 0) this.purges.emit();
+    if (lostScopeCount > 0) {
+      this.purges.emit();
+      await store.eraseDeletedRows();
+    }
     this.updateStatus();
   }
 
