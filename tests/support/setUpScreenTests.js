@@ -36,3 +36,6 @@ require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 })
 // React Native's Animated then completes at once, instead of updating views outside act().
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
 jest.mock('react-content-loader/native', () => 'ContentLoader');
+
+// React Native has this function, but its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
