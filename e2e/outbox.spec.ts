@@ -45,17 +45,21 @@ test('fault: a text that meets a full disk stays in the composer until there is 
   await expect.poll(() => dana.listReceivedBodies()).toEqual([REPLY]);
 });
 
-test('fault: texts flow both ways, dated today, on a phone whose clock is a day ahead', async () => {
-  await phone.page.clock.setSystemTime(Date.now() + DAY_MS);
-  await phone.restart();
-  await openConversation(phone, 'Dana');
+test.describe(() => {
+  test.use({ isProfileReused: false });
 
-  await sendText(phone, REPLY);
-  await expect(getBubble(phone, REPLY)).toContainText('Delivered');
-  await dana.sendText('Ten works.');
+  test('fault: texts flow both ways, dated today, on a phone whose clock is a day ahead', async () => {
+    await phone.page.clock.setSystemTime(Date.now() + DAY_MS);
+    await phone.restart();
+    await openConversation(phone, 'Dana');
 
-  await expect(getBubble(phone, 'Ten works.')).toBeVisible();
-  await expect(phone.getText(/^Today$/)).toBeVisible();
+    await sendText(phone, REPLY);
+    await expect(getBubble(phone, REPLY)).toContainText('Delivered');
+    await dana.sendText('Ten works.');
+
+    await expect(getBubble(phone, 'Ten works.')).toBeVisible();
+    await expect(phone.getText(/^Today$/)).toBeVisible();
+  });
 });
 
 test.describe('a failed text in Waiting to send', () => {

@@ -7,5 +7,6 @@ export default defineConfig({
   testMatch: '*.capture.ts',
   tsconfig: '../../tsconfig.json',
   timeout: 400_000,
+  use: { ...baseConfig.use, isProfileReused: false },
   webServer: { ...baseConfig.webServer, cwd: '../..' },
 });
