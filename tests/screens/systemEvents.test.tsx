@@ -48,6 +48,38 @@ test('a draft that is sent from a second screen of its conversation leaves the f
   await waitFor(() => expect(listDraftInputs('See you at nine')).toHaveLength(0));
 });
 
+test('preloading while idle keeps the parameters of a tab that a link opened', async () => {
+  requestIdleCallback.mockImplementationOnce(setTimeout);
+  const params = { segment: 'calls' };
+  await app.renderRoutes({ name: 'Tabs', params: { screen: 'Inbox', params } });
+
+  // The board's turn follows the Inbox's.
+  await waitFor(() => expect(requestIdleCallback).toHaveBeenCalledTimes(2));
+
+  expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Inbox', params });
+});
+
+test('a reply with a photo stops the assistant before the upload ends', async () => {
+  const { media } = app.devices;
+  const photo = { uri: media.createTemporaryFile('photo'), name: '', mime: 'image/jpeg' };
+  media.pickFiles.mockResolvedValueOnce([photo]);
+  const { interceptRequest } = app.backend;
+  app.backend.interceptRequest = (name, ...rest) =>
+    name === 'startUpload' ? new Promise(() => {}) : interceptRequest(name, ...rest);
+  const findConversation = () =>
+    app.backend.list('conversations').find(({ number }) => number === app.customers.dana.phone);
+  const { line_id: lineId, number, ai_active: wasAssistantActive } = findConversation();
+  await app.renderRoutes({ name: 'Conversation', params: { lineId, number } });
+  await pressControl(/^Attach/);
+  await pressControl(/Take a photo/);
+  await screen.findByRole('button', { name: /^Remove Photo/ });
+
+  await pressControl('Send');
+
+  expect(wasAssistantActive).toBe(true);
+  await waitFor(() => expect(findConversation().ai_active).toBe(false));
+});
+
 describe('a photo that is taken after Android has destroyed the activity', () => {
   const openConversation = ({ phone }) =>
     app.renderRoutes({

@@ -37,5 +37,5 @@ require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 })
 Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', { value: true });
 jest.mock('react-content-loader/native', () => 'ContentLoader');
 
-// React Native has this function, but its Jest preset does not.
-globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+// React Native has this function, but its Jest preset does not. By default, the app is never idle.
+globalThis.requestIdleCallback = jest.fn();
