@@ -44,7 +44,6 @@ export function TabBar({
             renderIcon={options.tabBarIcon}
             badgeCount={badgeCountByRouteName[route.name] ?? 0}
             isFocused={index === state.index}
-
             onPress={selectTab}
           />
         );

@@ -37,7 +37,6 @@ export const TabBarItem = memo(function TabBarItem({
       role="tab"
       aria-label={formatLabelWithCount(label, badgeCount)}
       isSelected={isFocused}
-
       onPress={() => onPress(route, isFocused)}
       className="flex-1 items-center gap-px pt-[7px]"
     >

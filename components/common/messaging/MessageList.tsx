@@ -1,6 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import {
-  useEffect,
   useImperativeHandle,
   useRef,
   useState,
@@ -19,9 +18,9 @@ const ANCHORED_TO_NEWEST = {
   autoscrollToBottomThreshold: 0.25,
   animateAutoScrollToBottom: false,
 };
-const DRAW_DISTANCE = 150;
-/** While a thread opens, only its visible rows are drawn. */
-const DRAW_AHEAD_DELAY_MS = 300;
+/** A thread opens at its end, where the list draws twice this distance of older rows. */
+const OPENING_DRAW_DISTANCE = 50;
+const SCROLLING_DRAW_DISTANCE = 250;
 const ABOVE_ITEM = { viewOffset: -96 };
 const CONTENT_STYLE = { paddingHorizontal: SCREEN_PADDING, paddingBottom: 6 };
 
@@ -65,11 +64,6 @@ export function MessageList<Item>({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const [isFarFromNewest, setIsFarFromNewest] = useState(false);
-  const [drawDistance, setDrawDistance] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setDrawDistance(DRAW_DISTANCE), DRAW_AHEAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   function scrollToNewest(): void {
     listRef.current?.scrollToEnd({ animated: false });
@@ -113,7 +107,7 @@ export function MessageList<Item>({
         initialScrollIndex={shouldOpenAtHeader ? undefined : scrollIndex}
         initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
-        drawDistance={drawDistance}
+        drawDistance={isFarFromNewest ? SCROLLING_DRAW_DISTANCE : OPENING_DRAW_DISTANCE}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={0.5}
         onScroll={({ nativeEvent }) => setIsFarFromNewest(isOverOnePageFromEnd(nativeEvent))}
