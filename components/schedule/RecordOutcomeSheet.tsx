@@ -30,7 +30,12 @@ export function RecordOutcomeSheet({ visitId, onClose }: RecordOutcomeSheetProps
 
   function getWarning(): string | undefined {
     if (visit === null) return t('visit.missingTitle');
-    return visit?.status === 'cancelled' ? t('outcome.cancelledWarning') : undefined;
+    if (visit?.status === 'cancelled') return t('outcome.cancelledWarning');
+    if (!visit?.outcome) return undefined;
+    const isChanged =
+      form.outcome !== visit.outcome || form.note.trim() !== (visit.outcome_note ?? '');
+    const outcome = t(`outcomes.${visit.outcome}.label`);
+    return isChanged ? t('outcome.replaceWarning', { outcome }) : undefined;
   }
 
   return (
