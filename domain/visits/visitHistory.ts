@@ -13,7 +13,10 @@ type VisitEventKind =
   | 'visit_outcome_corrected'
   | 'visit_outcome_removed';
 
-const OUTCOME_EVENT_KINDS = ['visit_outcome_recorded', 'visit_outcome_corrected'];
+export const OUTCOME_EVENT_KINDS: HistoryEvent['kind'][] = [
+  'visit_outcome_recorded',
+  'visit_outcome_corrected',
+];
 
 /** Returns who last recorded or corrected the outcome in one visit's `events`, or null. */
 export function findOutcomeRecorderId(events: HistoryEvent[]): string | null {

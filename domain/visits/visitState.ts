@@ -4,7 +4,7 @@ import { outcomeSchema, visitStatusSchema } from '@/domain/collections/visits';
 import type { Visit } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
 import { idSchema, instantSchema } from '@/domain/fields';
-import { findOutcomeRecorderId } from './visitHistory';
+import { OUTCOME_EVENT_KINDS, findOutcomeRecorderId } from './visitHistory';
 
 /** What the user saw. A command carries it, so that it cannot overwrite a teammate's newer change. */
 export const visitStateSchema = z.object({
@@ -67,8 +67,13 @@ export async function assertOutcomeDetails(
     throw new DomainError('visit_completed', `Visit ${visit.id} has an unexpected outcome_note`);
   }
   if (expected.recorder_id === null) return;
-  const events = await transaction.find('history_events', { visit_id: visit.id });
-  const recorderId = findOutcomeRecorderId(events);
+  // Reading other events would make the outbox entry wait for the entries that create them.
+  const eventLists = await Promise.all(
+    OUTCOME_EVENT_KINDS.map((kind) =>
+      transaction.find('history_events', { visit_id: visit.id, kind }),
+    ),
+  );
+  const recorderId = findOutcomeRecorderId(eventLists.flat());
   if (recorderId !== expected.recorder_id) {
     throw new DomainError(
       'visit_completed',
