@@ -62,6 +62,18 @@ describe('an unacknowledged text', () => {
     expect(await canEditLastText()).toBe(false);
   });
 
+  test('cannot be edited after three server errors', async () => {
+    phone.backend.interceptRequest = () => Promise.reject(new Error('Internal error'));
+    await sendText('Hello');
+
+    for (let attempt = 0; attempt < 3; attempt += 1) await phone.outbox.flush();
+
+    expect((await getThread()).items.at(-1)).toMatchObject({
+      status: 'failed',
+      isPossiblySent: true,
+    });
+  });
+
   test('can be edited once the server has refused it', async () => {
     phone.backend.interceptRequest = () => Promise.reject(new DomainError('opted_out', 'refused'));
     await sendText('Hello');

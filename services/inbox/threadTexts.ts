@@ -77,6 +77,6 @@ function createFailedText(entry: OutboxText, { userId, orgId }: Account): Thread
     error_code: entry.error_code,
     is_dismissed: false,
     outboxStatus: 'failed',
-    isPossiblySent: false,
+    isPossiblySent: entry.is_possibly_sent ?? false,
   };
 }

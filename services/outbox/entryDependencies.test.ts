@@ -1,4 +1,5 @@
 import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
+import { markConversationUnread } from '@/domain/commands/texting/conversationCommands';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { MINUTE_MS } from '@/domain/time';
@@ -84,6 +85,20 @@ test('a text that needs confirmation holds back a change to the customer that it
   await enqueueTimeSensitiveText(NEW_NUMBER);
   const { id } = (await phone.list('customers')).find((customer) => customer.phone === NEW_NUMBER);
   await phone.outbox.enqueue(updateCustomer, { customer_id: id, name: 'June' });
+  await exceedConfirmationTimeout();
+
+  await reconnect();
+
+  expect(await phone.listOutboxEntries()).toMatchObject([
+    { status: 'needs_confirmation' },
+    { status: 'pending', attempt_count: 0 },
+  ]);
+});
+
+test('a text that needs confirmation holds back a change to the conversation that it creates', async () => {
+  await enqueueTimeSensitiveText();
+  const [{ id }] = await phone.list('conversations');
+  await phone.outbox.enqueue(markConversationUnread, { conversation_id: id });
   await exceedConfirmationTimeout();
 
   await reconnect();

@@ -21,7 +21,11 @@ export function listDependentEntries(entries: OutboxEntry[], paths: string[]): O
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
   if (earlierEntry.status === 'needs_confirmation') {
     // Any later text creates the same conversation, but a new customer's id derives from this entry.
-    return hasCommonPath(entry.accessed_paths, listCreatedPaths(earlierEntry, 'customers'));
+    const hasText = listCreatedPaths(entry, 'messages').length > 0;
+    const heldPaths = hasText
+      ? listCreatedPaths(earlierEntry, 'customers')
+      : earlierEntry.created_paths;
+    return hasCommonPath(entry.accessed_paths, heldPaths);
   }
   if (earlierEntry.status === 'pending') {
     return (

@@ -17,7 +17,8 @@ export function getChangesAfterFailure(entry: OutboxEntry, error: unknown): Part
     status: isFinal ? 'failed' : 'pending',
     attempt_count: attemptCount,
     error_code: getErrorCode(error),
-    ...(isFinal && { is_possibly_sent: false }),
+    // Only a refusal proves that no earlier attempt was committed.
+    ...(error instanceof DomainError && { is_possibly_sent: false }),
   };
 }
 

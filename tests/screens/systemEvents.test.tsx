@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { launchApp, type TestApp } from './launchApp';
+import { UnreachableError } from '@/services/api/apiClient';
 import { RING_ID } from '@/tests/support/calls/callFixtures';
 import { connectBluetooth, connectCall, pressControl, switchToCellular, typeText } from './steps';
 
@@ -65,7 +66,9 @@ test('a reply with a photo stops the assistant before the upload ends', async ()
   media.pickFiles.mockResolvedValueOnce([photo]);
   const { interceptRequest } = app.backend;
   app.backend.interceptRequest = (name, ...rest) =>
-    name === 'startUpload' ? new Promise(() => {}) : interceptRequest(name, ...rest);
+    name === 'startUpload'
+      ? Promise.reject(new UnreachableError('The upload stalled'))
+      : interceptRequest(name, ...rest);
   const findConversation = () =>
     app.backend.list('conversations').find(({ number }) => number === app.customers.dana.phone);
   const { line_id: lineId, number, ai_active: wasAssistantActive } = findConversation();
