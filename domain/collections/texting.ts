@@ -37,6 +37,7 @@ export const conversations = defineCollection({
     }),
   }),
   indexes: [
+    // With `number`, the Inbox leaves out blocked numbers without parsing a row.
     ['last_message_at', 'number'],
     ['line_id', 'last_message_at'],
     ['needs_reply', 'last_message_at'],
