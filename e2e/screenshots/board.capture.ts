@@ -5,7 +5,7 @@ import { openCreateAction } from '@/e2e/support/actions';
 import { dragOverNextColumn, moveCardWithSheet, openBoardCard } from '@/e2e/support/board';
 import { test } from '@/e2e/support/fixtures';
 import { seedCard } from '@/tests/support/boardFixtures';
-import { captureQueryStates, captureScreen } from './captureScreen';
+import { captureQueryStates, captureScreen, disableTabPreloading } from './captureScreen';
 
 test('board columns', async ({ company, server, openPhone }) => {
   await addSampleData(company, server.settings);
@@ -114,6 +114,7 @@ test('leads and long names', async ({ company, server, openPhone }) => {
 
 test('empty, loading and error states', async ({ company, openPhone }) => {
   const phone = await openPhone(company.users.maya);
+  await disableTabPreloading(phone);
   await captureQueryStates(phone, 'board', () => phone.openTab('Board'));
   const states = [
     ['board-empty', '/board', 'No cards in this stage'],

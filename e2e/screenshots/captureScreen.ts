@@ -53,8 +53,16 @@ export async function captureQueryStates(
   await openScreen();
   await captureScreen(phone, `${name}-loading`);
   await phone.setDatabaseFault('unreadable');
+  await phone.getButton('Try again').waitFor();
   await captureScreen(phone, `${name}-error`);
   await phone.setDatabaseFault(null);
+}
+
+/** Restarts the app so that it is never idle, and therefore preloads no tab. */
+export async function disableTabPreloading(phone: Phone) {
+  await phone.page.addInitScript('globalThis.requestIdleCallback = () => 0');
+  await phone.restart();
+  await phone.getButton(/^New leads/).waitFor();
 }
 
 export function takeScreenshot({ page }: Phone) {

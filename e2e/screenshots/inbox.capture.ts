@@ -7,7 +7,7 @@ import { MINUTE_MS } from '@/domain/time';
 import { CustomerPhone } from '@/e2e/support/CustomerPhone';
 import { test } from '@/e2e/support/fixtures';
 import { getBubble, getComposer, openConversation, sendText } from '@/e2e/support/texting';
-import { captureQueryStates, captureScreen } from './captureScreen';
+import { captureQueryStates, captureScreen, disableTabPreloading } from './captureScreen';
 
 const LONG_PRESS = { delay: 900 };
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz';
@@ -150,6 +150,7 @@ test('a time-sensitive text that waited too long', async ({ company, openPhone }
 test('loading and error states', async ({ company, openPhone, server }) => {
   await addSampleData(company, server.settings);
   const phone = await openPhone(company.users.maya);
+  await disableTabPreloading(phone);
   await captureQueryStates(phone, 'inbox', () => phone.openTab('Inbox'));
   await phone.restart();
   await phone.openTab('Inbox');

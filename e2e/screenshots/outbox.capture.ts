@@ -5,6 +5,7 @@ import { fetchSignInCode } from '@/e2e/support/Phone';
 import {
   stallFirestore,
   interceptCommands,
+  respondWithRefusal,
   respondWithServerError,
 } from '@/e2e/support/backendFaults';
 import { test } from '@/e2e/support/fixtures';
@@ -88,7 +89,7 @@ test('Waiting to send with a visit conflict', async ({ company, openPhone, serve
 test('Waiting to send with texts to a new number', async ({ company, openPhone }) => {
   const phone = await openPhone(company.users.luis);
   await phone.restart(`/conversations/${company.lines.service.id}/%2B13035550199`);
-  const restoreFunction = await interceptCommands(phone, respondWithServerError);
+  const restoreFunction = await interceptCommands(phone, respondWithRefusal);
   await sendText(phone, 'This is Luis from Juniper.');
   await phone.getText('Not sent').waitFor();
   await restoreFunction();

@@ -75,6 +75,11 @@ test('visit and its sheets', async ({ company, server, openPhone }) => {
   await phone.getText('Outcome saved').waitFor();
   await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await captureScreen(phone, 'visit-won');
+  await phone.tap('Change outcome');
+  await chooseOption(phone, 'Lost');
+  await captureScreen(phone, 'visit-outcome-correction');
+  await phone.tap('Close');
+  await phone.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await phone
     .getText(/^Visit booked$/)
     .last()

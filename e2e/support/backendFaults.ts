@@ -30,6 +30,15 @@ export function respondWithServerError(route: Route) {
   });
 }
 
+/** Responds as the api Function does when it refuses a command. */
+export function respondWithRefusal(route: Route) {
+  const details = { code: 'opted_out', is_permanent: true };
+  return route.fulfill({
+    status: 400,
+    json: { error: { status: 'FAILED_PRECONDITION', message: 'The command was refused', details } },
+  });
+}
+
 /** Delays the phone's Firestore requests until the returned function is called. */
 export async function stallFirestore({ page }: Phone) {
   const isStalled = new ObservableValue(true);
