@@ -5,7 +5,8 @@ import { FirstSyncScreen } from '@/components/auth/FirstSyncScreen';
 import { UnavailableScreen } from '@/components/auth/UnavailableScreen';
 import { ErrorBoundary } from '@/components/common/states/ErrorBoundary';
 import { DesignSystemProvider } from '@/components/common/theme/DesignSystemProvider';
-import { SessionContext, WorkspaceContext, useServices } from '@/components/session/contexts';
+import { WorkspaceProvider } from '@/components/session/WorkspaceProvider';
+import { SessionContext, useServices } from '@/components/session/contexts';
 import { useAppSelector } from '@/components/session/state/reduxStore';
 import { useLocalQuery, type LocalQueryState } from '@/components/session/useLocalQuery';
 import { workspaceQuery, type Workspace } from '@/services/auth/workspace.queries';
@@ -47,8 +48,8 @@ function AppContent({ session, workspaceState }: AppContentProps): ReactElement 
     return isError ? <UnavailableScreen errorCode={null} onRetry={refetch} /> : null;
   if (workspace === null) return <FirstSyncScreen />;
   return (
-    <WorkspaceContext value={workspace}>
+    <WorkspaceProvider workspace={workspace}>
       <MainNavigator />
-    </WorkspaceContext>
+    </WorkspaceProvider>
   );
 }

@@ -6,6 +6,7 @@ import {
   countDaysBetween,
   formatDay,
   formatInstant,
+  formatMinuteOfDay,
   getDay,
   getDayRange,
   getInstant,
@@ -24,6 +25,16 @@ test('getInstant uses the new offset on the day that the clocks go forward', () 
 
 test('getInstant moves a time that the clocks skip to the next hour', () => {
   expect(getInstant('2027-03-14', 2 * 60 + 30, NEW_YORK)).toBe(Date.parse('2027-03-14T07:30Z'));
+});
+
+test.each([
+  [0, '12:00 AM'],
+  [9 * 60 + 5, '9:05 AM'],
+  [12 * 60, '12:00 PM'],
+  [23 * 60 + 59, '11:59 PM'],
+  [24 * 60, '12:00 AM'],
+])('formatMinuteOfDay formats minute %i as %s', (minuteOfDay, expectedText) => {
+  expect(formatMinuteOfDay(minuteOfDay)).toBe(expectedText);
 });
 
 test('formatInstant shows the wall-clock time of the timezone', () => {

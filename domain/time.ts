@@ -23,6 +23,13 @@ export function formatDay(day: string, pattern: string): string {
   return format(parseISO(day), pattern);
 }
 
+/** Formats a wall-clock time, given in minutes from 00:00, as "9:31 AM". */
+export function formatMinuteOfDay(minuteOfDay: number): string {
+  const hour = Math.floor(minuteOfDay / 60) % 24;
+  const minuteText = String(minuteOfDay % 60).padStart(2, '0');
+  return `${hour % 12 || 12}:${minuteText} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
 /** Returns the `YYYY-MM-DD` day that contains `instantMs` in `timezone`. */
 export function getDay(instantMs: number, timezone: string): string {
   return getWallClockDate(instantMs, timezone).toISOString().slice(0, 10);

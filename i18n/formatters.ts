@@ -1,8 +1,15 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getCustomerName } from '@/domain/names';
 import type { Customer, Organisation } from '@/domain/documents';
 import { formatMoney } from '@/domain/money';
 import { formatPhoneNumber } from '@/domain/phone';
-import { countDaysBetween, formatDay, formatInstant, getDay } from '@/domain/time';
+import {
+  countDaysBetween,
+  formatDay,
+  formatMinuteOfDay,
+  getDay,
+  getMinuteOfDay,
+} from '@/domain/time';
 import { i18n } from './i18n';
 
 export interface Formatters {
@@ -24,7 +31,8 @@ export function createFormatters(
   { timezone, country, currency }: Organisation,
   today: string,
 ): Formatters {
-  const formatTime = (instantMs: number): string => formatInstant(instantMs, timezone, 'h:mm a');
+  const formatTime = (instantMs: number): string =>
+    formatMinuteOfDay(getMinuteOfDay(instantMs, timezone));
   const isThisYear = (day: string): boolean => day.slice(0, 4) === today.slice(0, 4);
 
   function formatDayLabel(dayOrInstantMs: string | number): string {
@@ -47,7 +55,8 @@ export function createFormatters(
 
   return {
     formatTime,
-    formatDayLabel,
+    // A thread compares the labels of its rows on each render, and `Intl` is slow on Hermes.
+    formatDayLabel: weakMapMemoize(formatDayLabel),
     formatListTime,
     formatDayAndTime: (instantMs) => `${formatDayLabel(instantMs)}, ${formatTime(instantMs)}`,
     formatPhone: (number) => formatPhoneNumber(number, country),

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/common/indicators/Badge';
-import { useNow } from '@/components/session/useNow';
+import { useClockValue } from '@/components/session/useNow';
 import type { Tone } from '@/constants/tones';
 import { STAGE_WARNING_DAY_COUNT, getDaysInStage } from '@/domain/board/stages';
+import { MINUTE_MS } from '@/domain/time';
 import type { CardRow } from '@/services/board/cardRows';
 import { formatDaysInStage } from './cardText';
 
@@ -13,7 +14,7 @@ interface TimeInStageBadgeProps {
 }
 
 export function TimeInStageBadge({ card, tone }: TimeInStageBadgeProps): ReactElement {
-  const dayCount = getDaysInStage(card, useNow());
+  const dayCount = useClockValue(MINUTE_MS, (nowMs) => getDaysInStage(card, nowMs));
   const isHighlighted = card.stage.kind === 'open' && dayCount >= STAGE_WARNING_DAY_COUNT;
   return (
     <Badge

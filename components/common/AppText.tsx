@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/constants/colors';
-import {
-  FONT_FAMILIES,
-  MAX_FONT_SCALE,
-  TYPOGRAPHY,
-  type FontWeight,
-  type TextVariant,
-} from '@/constants/typography';
-import { useColors } from './theme/useColors';
+import { MAX_FONT_SCALE, type FontWeight, type TextVariant } from '@/constants/typography';
+import { VARIANT_STYLES, WEIGHT_STYLES, useColorStyles } from './theme/textStyles';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,15 +18,15 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
-  const typography = TYPOGRAPHY[variant];
-  const fontFamily = weight ? FONT_FAMILIES[weight] : typography.fontFamily;
+  const colorStyles = useColorStyles();
   // A fixed line height does not shrink, so text that is a fraction too tall would shrink to 4 pt.
-  const lineHeight = textProps.adjustsFontSizeToFit ? undefined : typography.lineHeight;
+  const variantStyle = textProps.adjustsFontSizeToFit
+    ? { ...VARIANT_STYLES[variant], lineHeight: undefined }
+    : VARIANT_STYLES[variant];
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{ ...typography, fontFamily, lineHeight, color: colors[color] }, style]}
+      style={[variantStyle, weight && WEIGHT_STYLES[weight], colorStyles[color], style]}
       {...textProps}
     />
   );

@@ -1,11 +1,17 @@
 import { cssInterop } from 'nativewind';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Pressable, type PressableProps, type ViewProps } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
 import { DURATIONS_MS, PRESSED_SCALE } from '@/constants/motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
-const PRESSED_OPACITY = 0.8;
+
+const TRANSITION_STYLE: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: DURATIONS_MS.press,
+};
+const FADED_STYLE = { opacity: 0.8 };
+const SCALED_STYLE = { transform: [{ scale: PRESSED_SCALE }] };
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
   className?: string;
@@ -36,12 +42,9 @@ export function PressableScale({
       }}
       style={[
         style,
-        {
-          opacity: isPressed ? PRESSED_OPACITY : 1,
-          transform: [{ scale: isPressed && !isMotionReduced ? PRESSED_SCALE : 1 }],
-          transitionProperty: ['opacity', 'transform'],
-          transitionDuration: DURATIONS_MS.press,
-        },
+        TRANSITION_STYLE,
+        isPressed && FADED_STYLE,
+        isPressed && !isMotionReduced && SCALED_STYLE,
       ]}
     />
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text } from 'react-native';
-import { FONT_FAMILIES } from '@/constants/typography';
 import type { AppTextProps } from './AppText';
-import { useColors } from './theme/useColors';
+import { WEIGHT_STYLES, useColorStyles } from './theme/textStyles';
 
 /** A run of text inside AppText. Inherits every style that it does not override. */
 export function TextSpan({
@@ -11,14 +10,10 @@ export function TextSpan({
   style,
   ...textProps
 }: Omit<AppTextProps, 'variant'>): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
-      style={[
-        color && { color: colors[color] },
-        weight && { fontFamily: FONT_FAMILIES[weight] },
-        style,
-      ]}
+      style={[color && colorStyles[color], weight && WEIGHT_STYLES[weight], style]}
       {...textProps}
     />
   );

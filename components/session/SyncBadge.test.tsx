@@ -7,7 +7,8 @@ import { waitForValue } from '@/services/common/waitForValue';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { renderWithDesignSystem } from '@/tests/support/renderWithDesignSystem';
 import { SyncBadge } from './SyncBadge';
-import { ServicesContext, SessionContext, WorkspaceContext } from './contexts';
+import { WorkspaceProvider } from './WorkspaceProvider';
+import { ServicesContext, SessionContext } from './contexts';
 import { createReduxStore } from './state/reduxStore';
 import { useRefresh } from './useSyncStatus';
 
@@ -37,9 +38,9 @@ beforeEach(async () => {
     <ServicesContext value={services}>
       <ReduxProvider store={createReduxStore(services)}>
         <SessionContext value={phone}>
-          <WorkspaceContext value={phone.company}>
+          <WorkspaceProvider workspace={phone.company}>
             <RefreshableScreen />
-          </WorkspaceContext>
+          </WorkspaceProvider>
         </SessionContext>
       </ReduxProvider>
     </ServicesContext>,

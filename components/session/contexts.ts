@@ -1,4 +1,5 @@
 import { createContext, use, type Context } from 'react';
+import type { Formatters } from '@/i18n/formatters';
 import type { AppServices } from '@/services/appServices';
 import type { Session } from '@/services/auth/session';
 import type { Workspace } from '@/services/auth/workspace.queries';
@@ -15,6 +16,8 @@ export interface Services extends AppServices {
 export const ServicesContext = createContext<Services | null>(null);
 export const SessionContext = createContext<Session | null>(null);
 export const WorkspaceContext = createContext<Workspace | null>(null);
+export const TodayContext = createContext<string | null>(null);
+export const FormattersContext = createContext<Formatters | null>(null);
 
 export function useServices(): Services {
   return useRequiredContext(ServicesContext, 'ServicesContext');
@@ -28,7 +31,10 @@ export function useWorkspace(): Workspace {
   return useRequiredContext(WorkspaceContext, 'WorkspaceContext');
 }
 
-function useRequiredContext<Value>(context: Context<Value | null>, contextName: string): Value {
+export function useRequiredContext<Value>(
+  context: Context<Value | null>,
+  contextName: string,
+): Value {
   const value = use(context);
   if (value === null) throw new Error(`${contextName} has no provider above this component`);
   return value;

@@ -1,11 +1,7 @@
-import { useMemo } from 'react';
-import { createFormatters, type Formatters } from '@/i18n/formatters';
-import { useWorkspace } from './contexts';
-import { useToday } from './useNow';
+import type { Formatters } from '@/i18n/formatters';
+import { FormattersContext, useRequiredContext } from './contexts';
 
 /** Returns formatters for the organisation's timezone, country and currency. */
 export function useFormatters(): Formatters {
-  const { organisation } = useWorkspace();
-  const today = useToday();
-  return useMemo(() => createFormatters(organisation, today), [organisation, today]);
+  return useRequiredContext(FormattersContext, 'FormattersContext');
 }

@@ -1,13 +1,6 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { useCallback, useSyncExternalStore } from 'react';
-import { MINUTE_MS, getDay } from '@/domain/time';
-import { useServices, useWorkspace } from './contexts';
-
-/** Every timezone's midnight falls on a quarter of an hour. */
-const QUARTER_HOUR_MS = 15 * MINUTE_MS;
-
-/** Shared by all components, because each list row needs the day and `Intl` is slow on Hermes. */
-const getMemoizedDay = lruMemoize(getDay);
+import { MINUTE_MS } from '@/domain/time';
+import { TodayContext, useRequiredContext, useServices } from './contexts';
 
 /** Returns the time rounded down to `intervalMs`, and renders again whenever that value changes. */
 export function useNow(intervalMs = MINUTE_MS): number {
@@ -16,12 +9,14 @@ export function useNow(intervalMs = MINUTE_MS): number {
 
 /** Returns the current `YYYY-MM-DD` day in the organisation's timezone. */
 export function useToday(): string {
-  const { timezone } = useWorkspace().organisation;
-  return useClockValue(QUARTER_HOUR_MS, (nowMs) => getMemoizedDay(nowMs, timezone));
+  return useRequiredContext(TodayContext, 'TodayContext');
 }
 
 /** Renders again when the result of `getValue`, given the time rounded down to `intervalMs`, changes. */
-function useClockValue<Value>(intervalMs: number, getValue: (nowMs: number) => Value): Value {
+export function useClockValue<Value>(
+  intervalMs: number,
+  getValue: (nowMs: number) => Value,
+): Value {
   const { clock, devices } = useServices();
   const subscribeToTicks = useCallback(
     (notify: () => void) => {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonAction } from '@/components/common/Button';
@@ -14,7 +14,7 @@ export interface SectionHeaderProps {
 }
 
 /** Has no vertical margin: the parent's gap separates it from the cards around it. */
-export function SectionHeader({
+export const SectionHeader = memo(function SectionHeader({
   title,
   count,
   detail,
@@ -46,4 +46,4 @@ export function SectionHeader({
       {action && <Button {...action} variant="text" size="compact" />}
     </View>
   );
-}
+});

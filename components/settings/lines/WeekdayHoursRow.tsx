@@ -9,7 +9,8 @@ import { RowFrame } from '@/components/common/lists/RowFrame';
 import { TimePickerSheet } from '@/components/schedule/pickers/TimePickerSheet';
 import { isValidPeriod } from '@/domain/admin/settingFields';
 import type { OpeningPeriod } from '@/domain/collections/lines';
-import { formatMinuteOfDay, formatWeekday } from './hoursText';
+import { formatMinuteOfDay } from '@/domain/time';
+import { formatWeekday } from './hoursText';
 
 const END_OF_DAY_MINUTE = 24 * 60;
 const TIME_FIELDS = ['open_minute', 'close_minute'] as const;

@@ -1,5 +1,5 @@
 import type { OpeningPeriod } from '@/domain/collections/lines';
-import { MINUTE_MS, addDays, formatDay, formatInstant } from '@/domain/time';
+import { addDays, formatDay, formatMinuteOfDay } from '@/domain/time';
 import { i18n } from '@/i18n/i18n';
 
 /** Monday first; 0 is Sunday. */
@@ -9,10 +9,6 @@ const REFERENCE_SUNDAY = '2024-01-07';
 
 export function formatWeekday(weekday: number, pattern: 'EEE' | 'EEEE'): string {
   return formatDay(addDays(REFERENCE_SUNDAY, weekday), pattern);
-}
-
-export function formatMinuteOfDay(minuteOfDay: number): string {
-  return formatInstant(minuteOfDay * MINUTE_MS, 'UTC', 'h:mm a');
 }
 
 /** Returns a line for each run of consecutive days with equal hours: "Mon–Fri, 8:00 AM–5:00 PM". */

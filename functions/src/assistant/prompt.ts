@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Message, Organisation, PhoneLine } from '@/domain/documents';
 import { ADDRESS_MAX_LENGTH, NAME_MAX_LENGTH, TITLE_MAX_LENGTH } from '@/domain/fields';
-import { formatInstant, MINUTE_MS } from '@/domain/time';
+import { formatInstant, formatMinuteOfDay } from '@/domain/time';
 import type { ChatMessage } from './chatCompletions';
 
 const REPLY_MAX_LENGTH = 600;
@@ -81,11 +81,9 @@ Respond with one JSON object and nothing else:
 
 function formatOpeningHours({ business_hours: periods }: PhoneLine): string {
   if (periods === null) return 'not specified.';
-  const formatMinute = (minute: number): string =>
-    formatInstant(minute * MINUTE_MS, 'UTC', 'h:mm a');
   const descriptions = periods.map(
     ({ weekday, open_minute, close_minute }) =>
-      `${WEEKDAYS[weekday]} ${formatMinute(open_minute)} to ${formatMinute(close_minute)}`,
+      `${WEEKDAYS[weekday]} ${formatMinuteOfDay(open_minute)} to ${formatMinuteOfDay(close_minute)}`,
   );
   return [...descriptions, 'otherwise closed.'].join('; ');
 }
