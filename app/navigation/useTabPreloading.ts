@@ -15,7 +15,7 @@ export function useTabPreloading(navigation: BottomTabBarProps['navigation']): v
     async function preloadTabs(): Promise<void> {
       for (const tabName of PRELOADED_TAB_NAMES) {
         await waitForQueries();
-        // Query results render in the next frame.
+        // The next frame draws the query results.
         await new Promise((resolve) => requestAnimationFrame(() => requestIdleCallback(resolve)));
         if (isCancelled) return;
         // Preloading would clear the parameters of a tab that a link has opened.

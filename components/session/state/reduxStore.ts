@@ -7,6 +7,9 @@ import { QueryInvalidator } from './QueryInvalidator';
 import { getQueryTag, localQueryApi, selectDependentQueryKeys } from './localQueryApi';
 import { authSlice, connectivitySlice } from './slices';
 
+/** The longest that a result waits for slower queries before it renders. */
+const MAX_NOTIFICATION_DELAY_MS = 50;
+
 const reducer = combineSlices(authSlice, connectivitySlice, localQueryApi);
 
 type AppStore = Store & {
@@ -28,12 +31,29 @@ export function createReduxStore(services: AppServices): AppStore {
         serializableCheck: false,
         immutableCheck: false,
       }).concat(localQueryApi.middleware),
+    enhancers: (getDefaultEnhancers) =>
+      getDefaultEnhancers({ autoBatch: { type: 'callback', queueNotification } }),
   });
   const { dispatch } = store;
   const { setOnline, setSyncStatus } = connectivitySlice.actions;
   const queryInvalidator = new QueryInvalidator((queryKeys) =>
     dispatch(localQueryApi.util.invalidateTags(queryKeys.map(getQueryTag))),
   );
+
+  function waitForQueries(): Promise<unknown> {
+    return Promise.all(dispatch(localQueryApi.util.getRunningQueriesThunk()));
+  }
+
+  /** Queries that run together cause one render, as soon as the last of them has its result. */
+  function queueNotification(notify: () => void): void {
+    const timer = setTimeout(notify, MAX_NOTIFICATION_DELAY_MS);
+    // The action that starts the first query is still being dispatched.
+    queueMicrotask(async () => {
+      await waitForQueries();
+      clearTimeout(timer);
+      notify();
+    });
+  }
 
   let sessionUnsubscribes: Unsubscribe[] = [];
   observeValue(services.auth.session, (session) => {
@@ -52,6 +72,6 @@ export function createReduxStore(services: AppServices): AppStore {
   return {
     ...store,
     queryInvalidator,
-    waitForQueries: () => Promise.all(dispatch(localQueryApi.util.getRunningQueriesThunk())),
+    waitForQueries,
   };
 }
