@@ -52,5 +52,8 @@ export const teamMessages = defineCollection({
     /** Set on the record of a change that the author made to the group. */
     event: allowNull(chatEventSchema),
   }),
-  indexes: [['chat_id', 'sequence']],
+  indexes: [
+    ['chat_id', 'sequence'],
+    ['chat_id', 'created_at'],
+  ],
 });

@@ -64,6 +64,7 @@ export async function openSession(
   }
 
   await sync.start();
+  const sessionStartMs = clock.getNowMs();
   void outbox.flush();
   const fileCleanupTimer = setTimeout(deleteUnreferencedFiles, FILE_CLEANUP_DELAY_MS);
   const unsubscribes = [
@@ -93,7 +94,7 @@ export async function openSession(
     sync,
     media,
     runQuery: (query, argument) =>
-      store.read((reader) => query.run({ store: reader, ...account }, argument)),
+      store.read((reader) => query.run({ store: reader, sessionStartMs, ...account }, argument)),
     close,
     async erase() {
       await close();

@@ -3,7 +3,7 @@ import { getFirstStage } from '@/domain/board/stages';
 import { addNote } from '@/domain/commands/board/addNote';
 import type { HistoryEvent, Note } from '@/domain/documents';
 import { countFiles } from '@/services/files/files.queries';
-import { listEntries } from '@/services/outbox/outboxEntries';
+import { listCommandEntries } from '@/services/outbox/outboxEntries';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery } from '@/services/store/defineQuery';
 import { listBoardRows, type BoardRow } from './boardRows';
@@ -101,10 +101,8 @@ export const failedNoteCountQuery = defineQuery({
   name: 'failedNoteCount',
   tables: ['outbox'],
   async run({ store }, cardId: string): Promise<number> {
-    const failedEntries = (await listEntries(store)).filter(
-      ({ name, status }) => name === addNote.name && status === 'failed',
-    );
-    return failedEntries.filter(({ input }) => addNote.input.parse(input).card_id === cardId)
+    const entries = await listCommandEntries(store, addNote);
+    return entries.filter(({ status, input }) => status === 'failed' && input.card_id === cardId)
       .length;
   },
 });

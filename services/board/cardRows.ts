@@ -1,7 +1,11 @@
 import { parseCustomerSearchTerms } from '@/domain/customers/searchTerms';
 import type { Card, Customer, Stage } from '@/domain/documents';
 import type { StoreReader } from '@/services/store/StoreReader';
-import { buildSearchCondition, type SqlFragment } from '@/services/store/sqlFragments';
+import {
+  LIMIT_CLAUSE,
+  buildSearchCondition,
+  type SqlFragment,
+} from '@/services/store/sqlFragments';
 
 export interface CardRow extends Card {
   stage: Stage;
@@ -48,7 +52,7 @@ export function listStageCards(
   const { sql, parameters } = buildFilterConditions(filter);
   return store.list(
     'cards',
-    `WHERE data ->> 'stage_id' = ? ${sql} ORDER BY data ->> 'stage_entered_at' DESC LIMIT ?`,
+    `WHERE data ->> 'stage_id' = ? ${sql} ORDER BY data ->> 'stage_entered_at' DESC ${LIMIT_CLAUSE}`,
     [stageId, ...parameters, limit],
   );
 }

@@ -45,6 +45,14 @@ test("the unread count leaves out the user's own messages and changes to the gro
   expect(await phone.runQuery(chatListQuery)).toMatchObject([{ unreadCount: 1 }]);
 });
 
+test('a new message leaves the oldest message on the page', async () => {
+  await sendOwnMessage('One');
+
+  await sendOwnMessage('Two');
+
+  expect((await getThread(1)).messages).toMatchObject([{ body: 'One' }, { body: 'Two' }]);
+});
+
 test('a message after the one that was seen stays unread', async () => {
   await runAsTeammate(sendTeamMessage, { body: 'One' });
   await runAsTeammate(sendTeamMessage, { body: 'Two' });
@@ -90,8 +98,10 @@ test('a message counts the teammates who have read that far', async () => {
   expect((await getThread()).messages).toMatchObject([{ readerCount: 1 }, { readerCount: 0 }]);
 });
 
-test('a page holds the newest messages', async () => {
+test('a page holds the newest messages from before the launch', async () => {
   for (const body of ['One', 'Two', 'Three']) await runAsTeammate(sendTeamMessage, { body });
+  phone.clock.setOffsetMs(1000);
+  await phone.restart();
 
   expect(await getThread(2)).toMatchObject({
     messages: [{ body: 'Two' }, { body: 'Three' }],

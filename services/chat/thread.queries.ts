@@ -1,9 +1,10 @@
 import { sendTeamMessage } from '@/domain/commands/chat/messages';
 import type { TeamChat, TeamMessage } from '@/domain/documents';
 import { createMedia } from '@/domain/media/attachments';
-import { listEntries } from '@/services/outbox/outboxEntries';
+import { listCommandEntries } from '@/services/outbox/outboxEntries';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 import { getPageBoundary } from '@/services/sync/olderPages';
+import { LIMIT_CLAUSE } from '@/services/store/sqlFragments';
 import { getCardSummary, type CardSummary } from './cardSummary.queries';
 
 export interface ThreadMessage extends Pick<
@@ -30,7 +31,7 @@ export interface ChatThread {
   hasMoreOnServer: boolean;
 }
 
-/** The chat with its newest `limit` messages; null if the user is not a member. */
+/** The chat with its newest messages; null if the user is not a member. */
 export const chatThreadQuery = defineQuery({
   name: 'chatThread',
   tables: ['team_chats', 'team_messages', 'cards', 'stages', 'outbox', 'page_boundaries'],
@@ -42,10 +43,15 @@ export const chatThreadQuery = defineQuery({
     const chat = await store.get('team_chats', chatId);
     if (!chat?.member_ids.includes(userId)) return null;
 
+    const laterCount = await store.count(
+      'team_messages',
+      `WHERE data ->> 'chat_id' = ? AND data ->> 'created_at' >= ?`,
+      [chatId, context.sessionStartMs],
+    );
     const newestMessages = await store.list(
       'team_messages',
-      `WHERE data ->> 'chat_id' = ? ORDER BY data ->> 'sequence' DESC LIMIT ?`,
-      [chatId, limit],
+      `WHERE data ->> 'chat_id' = ? ORDER BY data ->> 'sequence' DESC ${LIMIT_CLAUSE}`,
+      [chatId, limit + laterCount],
     );
     const sentMessages = newestMessages.filter(({ version }) => version > 0).reverse();
     const queuedMessages = newestMessages.filter(({ version }) => version === 0).reverse();
@@ -70,7 +76,7 @@ export const chatThreadQuery = defineQuery({
       ),
       latestIncomingSequence:
         newestMessages.find(({ author_id }) => author_id !== userId)?.sequence ?? 0,
-      hasMoreStored: newestMessages.length === limit,
+      hasMoreStored: newestMessages.length === limit + laterCount,
       hasMoreOnServer: oldestSequence > 1 && (boundary?.hasMore ?? false),
     };
   },
@@ -92,10 +98,10 @@ async function listFailedMessages(
 ): Promise<MessageWithoutCard[]> {
   const author = await store.get('users', userId);
   if (!author) return [];
-  return (await listEntries(store)).flatMap((entry): MessageWithoutCard[] => {
-    if (entry.name !== sendTeamMessage.name || entry.status !== 'failed') return [];
-    const { chat_id, body, attachments, card_id } = sendTeamMessage.input.parse(entry.input);
-    if (chat_id !== chatId) return [];
+  const entries = await listCommandEntries(store, sendTeamMessage);
+  return entries.flatMap((entry): MessageWithoutCard[] => {
+    const { chat_id, body, attachments, card_id } = entry.input;
+    if (entry.status !== 'failed' || chat_id !== chatId) return [];
     return [
       {
         id: entry.client_id,

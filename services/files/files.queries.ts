@@ -2,7 +2,7 @@ import { mediaSchema, type Media } from '@/domain/collections/media';
 import { addFile } from '@/domain/commands/files/addFile';
 import { createMedia } from '@/domain/media/attachments';
 import type { MediaParent } from '@/domain/media/mediaParents';
-import { listEntries, type OutboxEntry } from '@/services/outbox/outboxEntries';
+import { listCommandEntries, type OutboxEntry } from '@/services/outbox/outboxEntries';
 import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 
@@ -69,9 +69,9 @@ async function listUnsentFiles(
   { store, userId, orgId }: QueryContext,
   target: FileTarget,
 ): Promise<UnsentFile[]> {
-  const entries = (await listEntries(store)).filter((entry) => entry.name === addFile.name);
+  const entries = await listCommandEntries(store, addFile);
   return entries.flatMap(({ client_id, input, status, error_code }) => {
-    const { attachment, card_id, visit_id } = addFile.input.parse(input);
+    const { attachment, card_id, visit_id } = input;
     if (card_id !== target.card_id && visit_id !== target.visit_id) return [];
     const media = createMedia(attachment, { id: userId, org_id: orgId });
     return { id: client_id, media, status, error_code };

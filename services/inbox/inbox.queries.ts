@@ -1,5 +1,6 @@
 import type { Conversation, Message } from '@/domain/documents';
 import { defineQuery } from '@/services/store/defineQuery';
+import { LIMIT_CLAUSE } from '@/services/store/sqlFragments';
 import { listOutboxTexts } from './outboxTexts';
 
 export const CONVERSATION_PAGE_SIZE = 25;
@@ -46,10 +47,9 @@ export const conversationListQuery = defineQuery({
     { lineId, filter, limit }: ConversationListArgument,
   ): Promise<ConversationListItem[]> {
     const [clauses, parameters] = buildFilter(filter, lineId);
-    // SQLite compiles a statement again on each run if its LIMIT is a bare parameter.
     const conversations = await store.list(
       'conversations',
-      `${clauses} ORDER BY data ->> 'last_message_at' DESC LIMIT (? + 0)`,
+      `${clauses} ORDER BY data ->> 'last_message_at' DESC ${LIMIT_CLAUSE}`,
       [...parameters, limit],
     );
     const [customersById, sentMessagesById, outboxTexts] = await Promise.all([

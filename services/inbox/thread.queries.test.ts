@@ -19,6 +19,15 @@ test('a page holds the newest texts, oldest first', async () => {
   });
 });
 
+test('a new text leaves the oldest text on the page', async () => {
+  const { getThread, sendText } = await createTextingPhone({ texts: buildTexts(5) });
+
+  await sendText('Hello');
+
+  const { items } = await getThread({ limit: 2 });
+  expect(items).toMatchObject([{ body: 'Text 3' }, { body: 'Text 4' }, { body: 'Hello' }]);
+});
+
 test('the page grows to include the text that a search result opens', async () => {
   const { getThread } = await createTextingPhone({ texts: buildTexts(100) });
 

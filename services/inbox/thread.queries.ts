@@ -3,9 +3,9 @@ import { getConversationId } from '@/domain/collections/texting';
 import type { Call, Conversation, Customer } from '@/domain/documents';
 import { getSendRestriction, type SendRestriction } from '@/domain/texting/sendRestriction';
 import { customerQuery } from '@/services/customers/customers.queries';
-import type { StoreReader } from '@/services/store/StoreReader';
 import { defineQuery, type QueryContext } from '@/services/store/defineQuery';
 import { getPageBoundary, type PagedList } from '@/services/sync/olderPages';
+import { LIMIT_CLAUSE } from '@/services/store/sqlFragments';
 import { listOutboxTexts } from './outboxTexts';
 import { mergeOutboxTexts, type ThreadText } from './threadTexts';
 
@@ -34,7 +34,7 @@ export interface Thread {
 
 interface ThreadArgument extends ConversationKey {
   limit: number;
-  /** If set, `limit` counts back from this message instead of from the newest. */
+  /** If set, `limit` counts back from this message instead of from `sessionStartMs`. */
   anchorMessageId?: string;
 }
 
@@ -70,10 +70,14 @@ export const threadQuery = defineQuery({
   async run(context, argument: ThreadArgument): Promise<Thread> {
     const { store } = context;
     const conversationId = getConversationId(argument.lineId, argument.number);
-    const limit = argument.limit + (await countMessagesSince(store, argument.anchorMessageId));
+    const [laterCount, allOutboxTexts] = await Promise.all([
+      countMessagesAfterAnchor(context, argument),
+      listOutboxTexts(store),
+    ]);
+    const limit = argument.limit + laterCount;
     const rows = await store.list(
       'messages',
-      `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC LIMIT (? + 0)`,
+      `WHERE data ->> 'conversation_id' = ? ORDER BY data ->> 'created_at' DESC ${LIMIT_CLAUSE}`,
       [conversationId, limit + 1],
     );
     const messages = rows.slice(0, limit).reverse();
@@ -82,9 +86,7 @@ export const threadQuery = defineQuery({
       `WHERE data ->> 'number' = ? AND data ->> 'started_at' > ? AND data ->> 'line_id' = ?`,
       [argument.number, rows[limit]?.created_at ?? 0, argument.lineId],
     );
-    const outboxTexts = (await listOutboxTexts(store)).filter(
-      (text) => text.conversationId === conversationId,
-    );
+    const outboxTexts = allOutboxTexts.filter((text) => text.conversationId === conversationId);
     const items: ThreadItem[] = [
       ...mergeOutboxTexts(messages, outboxTexts, context),
       ...calls.map((call) => ({
@@ -111,16 +113,15 @@ function isQueued(item: ThreadItem): boolean {
   return item.kind === 'text' && item.outboxStatus === 'pending';
 }
 
-async function countMessagesSince(
-  store: StoreReader,
-  messageId: string | undefined,
+async function countMessagesAfterAnchor(
+  { store, sessionStartMs }: QueryContext,
+  { lineId, number, anchorMessageId }: ThreadArgument,
 ): Promise<number> {
-  const anchor = messageId ? await store.get('messages', messageId) : null;
-  if (!anchor) return 0;
+  const anchor = anchorMessageId ? await store.get('messages', anchorMessageId) : null;
   return store.count(
     'messages',
     `WHERE data ->> 'conversation_id' = ? AND data ->> 'created_at' >= ?`,
-    [anchor.conversation_id, anchor.created_at],
+    [getConversationId(lineId, number), anchor?.created_at ?? sessionStartMs],
   );
 }
 

@@ -56,7 +56,9 @@ export const outboxCountsQuery = defineQuery({
   name: 'outboxCounts',
   tables: ['outbox'],
   async run({ store }) {
-    const entries = await listEntries(store);
+    const entries = await store.query<Pick<OutboxEntry, 'name' | 'status'>>(
+      `SELECT data ->> 'name' AS name, data ->> 'status' AS status FROM outbox`,
+    );
     const visibleEntries = entries.filter((entry) => !getCommand(entry.name).isAutomatic);
     return {
       totalCount: visibleEntries.length,

@@ -1,3 +1,5 @@
+import type { z } from 'zod';
+import type { Command } from '@/domain/commands/defineCommand';
 import type { Attachment } from '@/domain/collections/media';
 import { getCommand } from '@/domain/commands/registry';
 import type { CollectionName } from '@/domain/documents';
@@ -28,6 +30,21 @@ export interface OutboxEntry {
 /** Returns every entry in creation order. */
 export function listEntries(store: StoreReader): Promise<OutboxEntry[]> {
   return store.queryData('SELECT data FROM outbox ORDER BY sequence');
+}
+
+/** An entry of one command. Its input is stored as the command's schema returned it. */
+export interface CommandEntry<Input extends z.ZodType> extends OutboxEntry {
+  input: z.output<Input>;
+}
+
+/** Returns the entries of `command` in creation order. */
+export function listCommandEntries<Input extends z.ZodType>(
+  store: StoreReader,
+  command: Command<Input>,
+): Promise<CommandEntry<Input>[]> {
+  return store.queryData(`SELECT data FROM outbox WHERE data ->> 'name' = ? ORDER BY sequence`, [
+    command.name,
+  ]);
 }
 
 export async function getEntry(store: StoreReader, clientId: string): Promise<OutboxEntry | null> {

@@ -5,6 +5,11 @@ export interface QueryContext {
   store: StoreReader;
   userId: string;
   orgId: string;
+  /**
+   * A thread's `limit` counts back from this instant. If each new message pushed the oldest one off
+   * the page, every row would shift and the list could lose its scroll position.
+   */
+  sessionStartMs: number;
 }
 
 /** A read of the local store that screens subscribe to with `useLocalQuery`. */

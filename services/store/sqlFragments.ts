@@ -1,5 +1,8 @@
 import type { SqlValue } from './sqlDatabase';
 
+/** For frequent queries: SQLite compiles a statement again on each run if its LIMIT is a bare parameter. */
+export const LIMIT_CLAUSE = 'LIMIT (? + 0)';
+
 export interface SqlFragment {
   sql: string;
   parameters: SqlValue[];

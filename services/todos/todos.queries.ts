@@ -4,6 +4,7 @@ import type { StoreReader } from '@/services/store/StoreReader';
 import type { TableName } from '@/services/store/StoreWriter';
 import { defineQuery } from '@/services/store/defineQuery';
 import type { SqlValue } from '@/services/store/sqlDatabase';
+import { LIMIT_CLAUSE } from '@/services/store/sqlFragments';
 
 const RECENTLY_DONE_LIMIT = 20;
 const TABLES: TableName[] = ['todos', 'customers', 'cards'];
@@ -46,7 +47,7 @@ export const recentlyDoneTodosQuery = defineQuery({
     listTodoItems(
       store,
       `WHERE data ->> 'assignee_id' = ? AND data ->> 'done' = 1
-       ORDER BY data ->> 'done_at' DESC LIMIT ?`,
+       ORDER BY data ->> 'done_at' DESC ${LIMIT_CLAUSE}`,
       [userId, RECENTLY_DONE_LIMIT],
     ),
 });

@@ -23,6 +23,7 @@ export class TestPhone {
   store!: LocalStore;
   outbox!: Outbox;
   sync!: SyncEngine;
+  private sessionStartMs = 0;
 
   constructor(
     readonly company: Company,
@@ -34,6 +35,7 @@ export class TestPhone {
   }
 
   async launch() {
+    this.sessionStartMs = this.clock.getNowMs();
     this.database = await this.files.open(FILE_NAME);
     this.store = await LocalStore.open(this.database);
     const { account, store, clock } = this;
@@ -76,7 +78,10 @@ export class TestPhone {
   }
 
   runQuery<Argument, Result>(query: LocalQuery<Argument, Result>, argument?: Argument) {
-    return this.store.read((store) => query.run({ store, ...this.account }, argument as Argument));
+    const { account, sessionStartMs } = this;
+    return this.store.read((store) =>
+      query.run({ store, sessionStartMs, ...account }, argument as Argument),
+    );
   }
 
   /** Returns the visible documents, oldest first. */
