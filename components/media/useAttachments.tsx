@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LazyMount } from '@/components/common/LazyMount';
 import type { SheetAction } from '@/components/common/overlays/ActionSheet';
 import { showToast } from '@/components/common/overlays/toast';
 import { useSession } from '@/components/session/contexts';
@@ -77,13 +78,15 @@ export function useAttachments(
             onRemove={removeAttachment}
           />
         )}
-        <FileSourceSheet
-          picker={picker}
-          extraActions={extraActions}
-          title={t('attach.title')}
-          isVisible={isSheetVisible}
-          onClose={() => setIsSheetVisible(false)}
-        />
+        <LazyMount isNeeded={isSheetVisible}>
+          <FileSourceSheet
+            picker={picker}
+            extraActions={extraActions}
+            title={t('attach.title')}
+            isVisible={isSheetVisible}
+            onClose={() => setIsSheetVisible(false)}
+          />
+        </LazyMount>
       </>
     ),
     onAttach() {

@@ -35,53 +35,70 @@ export function MessageBubble({
   testID = 'message',
   ...bodyProps
 }: MessageBubbleProps): ReactElement {
-  const { t } = useTranslation();
   const isIncoming = bodyProps.variant === 'incoming';
   const hasAuthorLine = hasAvatar && isIncoming;
+  const sideClassName = isIncoming ? 'items-start pr-6' : 'items-end pl-6';
+  const body = <BubbleBody {...bodyProps} />;
   return (
-    <View testID={testID} className="flex-row items-end gap-2 py-1">
+    <View
+      testID={testID}
+      className={`gap-[3px] py-1 ${sideClassName} ${hasAuthorLine ? 'pl-10' : ''}`}
+    >
       {isHighlighted && (
         <View className="absolute -inset-x-2 inset-y-0 rounded-input bg-warning-subtle" />
       )}
-      {hasAuthorLine && <Avatar name={author ?? ''} size={32} />}
-      <View className={`flex-1 gap-[3px] ${isIncoming ? 'items-start pr-6' : 'items-end pl-6'}`}>
-        {hasAuthorLine && (
+      {hasAuthorLine && (
+        <>
+          <View className="absolute bottom-1 left-0">
+            <Avatar name={author ?? ''} size={32} />
+          </View>
           <AppText variant="caption" weight="regular" color="textSecondary" className="px-1">
             <TextSpan weight="semibold" color="textPrimary">
               {author}
             </TextSpan>{' '}
             {time}
           </AppText>
-        )}
-        {attachments}
-        <View className="max-w-full flex-row items-center gap-2">
-          {onRetry && (
-            <Button
-              label={t('actions.retry')}
-              icon="refresh"
-              variant="outlined"
-              tone="danger"
-              size="compact"
-              onPress={onRetry}
-            />
-          )}
-          <BubbleBody {...bodyProps} />
-        </View>
-        {!hasAuthorLine && (
-          <MessageFooter
-            author={author}
-            time={time}
-            status={status}
-            statusLabel={statusLabel}
-            isAssistant={bodyProps.variant === 'assistant'}
-          />
-        )}
-        {!!errorMessage && (
-          <AppText variant="caption" color="danger" className="max-w-[292px] px-1 text-right">
-            {errorMessage}
-          </AppText>
-        )}
-      </View>
+        </>
+      )}
+      {attachments}
+      {onRetry ? <RetryRow onRetry={onRetry}>{body}</RetryRow> : body}
+      {!hasAuthorLine && (
+        <MessageFooter
+          author={author}
+          time={time}
+          status={status}
+          statusLabel={statusLabel}
+          isAssistant={bodyProps.variant === 'assistant'}
+        />
+      )}
+      {!!errorMessage && (
+        <AppText variant="caption" color="danger" className="max-w-[292px] px-1 text-right">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function RetryRow({
+  onRetry,
+  children,
+}: {
+  onRetry: () => void;
+  children: ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="max-w-full flex-row items-center gap-2">
+      <Button
+        label={t('actions.retry')}
+        icon="refresh"
+        variant="outlined"
+        tone="danger"
+        size="compact"
+        onPress={onRetry}
+      />
+      {children}
     </View>
   );
 }

@@ -3,6 +3,8 @@ import { renderWithDesignSystem } from '@/tests/support/renderWithDesignSystem';
 import { MessageBubble } from './MessageBubble';
 import { MessageList } from './MessageList';
 
+jest.useFakeTimers();
+
 test('a message list shows one separator per day', async () => {
   const messages = [
     { text: 'First', day: 'Yesterday' },

@@ -63,6 +63,7 @@ export function MessageList<Item>({
 }: MessageListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const hasLayoutRef = useRef(false);
   const [isFarFromNewest, setIsFarFromNewest] = useState(false);
 
   function scrollToNewest(): void {
@@ -95,6 +96,14 @@ export function MessageList<Item>({
     ? items.findIndex((item) => getItemKey(item) === initialItemKey)
     : -1;
   const scrollIndex = initialIndex >= 0 ? initialIndex : items.length - 1;
+
+  // On its own, FlashList draws only the last row in its first frame. This makes it draw a screenful.
+  function fillFirstFrame(): void {
+    if (hasLayoutRef.current) return;
+    hasLayoutRef.current = true;
+    if (!shouldOpenAtHeader && initialIndex === -1) scrollToNewest();
+  }
+
   return (
     <View className="flex-1">
       <FlashList
@@ -106,6 +115,7 @@ export function MessageList<Item>({
         renderItem={renderRow}
         initialScrollIndex={shouldOpenAtHeader ? undefined : scrollIndex}
         initialScrollIndexParams={initialIndex >= 0 ? ABOVE_ITEM : undefined}
+        onCommitLayoutEffect={fillFirstFrame}
         maintainVisibleContentPosition={ANCHORED_TO_NEWEST}
         drawDistance={isFarFromNewest ? SCROLLING_DRAW_DISTANCE : OPENING_DRAW_DISTANCE}
         onStartReached={onLoadOlder}
