@@ -87,7 +87,7 @@ test('a card dragged offline is in its new stage after a restart, with a reset c
   await phone.setOffline(true);
   await dragOverNextColumn(phone, card.title);
   await phone.page.mouse.up();
-  await expect(getColumnCards(phone, 'Visit booked')).toHaveCount(1);
+  await expect(getColumnCards(phone, 'Visit booked')).toHaveText([/today/]);
 
   await phone.restart('/board');
   await phone.setOffline(false);

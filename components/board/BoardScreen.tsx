@@ -43,6 +43,10 @@ export function BoardScreen({
     limitByStageId,
   });
 
+  const selectBoard = useCallback(
+    (boardId: string) => navigation.setParams({ boardId, stageId: undefined }),
+    [navigation],
+  );
   const loadMoreCards = useCallback(({ id, cards }: StageColumn) => {
     setLimitByStageId((limits) => ({ ...limits, [id]: cards.length + CARD_PAGE_SIZE }));
   }, []);
@@ -55,7 +59,7 @@ export function BoardScreen({
         initialStageId={params?.stageId}
         filter={filter}
         onFilterChange={setFilter}
-        onBoardChange={(boardId) => navigation.setParams({ boardId, stageId: undefined })}
+        onBoardChange={selectBoard}
         onLoadMore={loadMoreCards}
       />
     );

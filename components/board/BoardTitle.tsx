@@ -7,14 +7,15 @@ import { MAX_COMPACT_FONT_SCALE } from '@/constants/typography';
 import type { BoardContent } from '@/services/board/board.queries';
 import { BoardPickerSheet } from './BoardPickerSheet';
 
-interface BoardTitleProps {
-  content: BoardContent;
+export interface BoardTitleProps extends Omit<BoardContent, 'columns'> {
   onBoardChange: (boardId: string) => void;
 }
 
 /** The board's name, which opens the board picker, above its open totals. */
 export function BoardTitle({
-  content: { board, boards, openTotals },
+  board,
+  boards,
+  openTotals,
   onBoardChange,
 }: BoardTitleProps): ReactElement {
   const { t } = useTranslation('board');

@@ -1,15 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { SearchField } from '@/components/common/forms/SearchField';
-import { GradientHeader } from '@/components/common/layout/GradientHeader';
 import { Screen } from '@/components/common/layout/Screen';
-import { SyncBadge } from '@/components/session/SyncBadge';
 import type { BoardContent, StageColumn } from '@/services/board/board.queries';
 import type { CardFilter } from '@/services/board/cardRows';
-import { BoardFilterButtons } from './BoardFilterButtons';
-import { BoardTitle } from './BoardTitle';
-import { StageTabs } from './StageTabs';
+import { BoardHeader } from './BoardHeader';
 import { BoardColumns } from './columns/BoardColumns';
 import { getColumnLayout } from './drag/columnLayout';
 import { useColumnScroll } from './drag/useColumnScroll';
@@ -17,7 +11,6 @@ import { useColumnScroll } from './drag/useColumnScroll';
 interface BoardViewProps {
   content: BoardContent;
   initialStageId?: string;
-  /** The search field is open while `text` is defined. */
   filter: CardFilter;
   onFilterChange: (filter: CardFilter) => void;
   onBoardChange: (boardId: string) => void;
@@ -32,9 +25,8 @@ export function BoardView({
   onBoardChange,
   onLoadMore,
 }: BoardViewProps): ReactElement {
-  const { t } = useTranslation('board');
   const { width } = useWindowDimensions();
-  const { columns } = content;
+  const { board, boards, columns, openTotals } = content;
   const layout = useMemo(() => getColumnLayout(width, columns.length), [columns.length, width]);
   const initialIndex = columns.findIndex(({ id }) => id === initialStageId);
   const scroll = useColumnScroll(layout, Math.max(initialIndex, 0));
@@ -42,28 +34,17 @@ export function BoardView({
 
   return (
     <Screen>
-      <GradientHeader
-        variant="large"
-        titleContent={<BoardTitle content={content} onBoardChange={onBoardChange} />}
-        actions={<BoardFilterButtons filter={filter} onChange={onFilterChange} />}
-      >
-        <SyncBadge isOnHeader />
-        {filter.text !== undefined && (
-          <SearchField
-            isOnHeader
-            autoFocus
-            placeholder={t('filter.search')}
-            value={filter.text}
-            onChangeText={(text) => onFilterChange({ ...filter, text })}
-          />
-        )}
-        <StageTabs
-          stages={content.board.stages}
-          matchCounts={isFiltered ? columns.map(({ cardCount }) => cardCount) : undefined}
-          activeIndex={scroll.activeIndex}
-          onChange={scroll.scrollToColumn}
-        />
-      </GradientHeader>
+      <BoardHeader
+        board={board}
+        boards={boards}
+        openTotals={openTotals}
+        onBoardChange={onBoardChange}
+        filter={filter}
+        onFilterChange={onFilterChange}
+        matchCounts={isFiltered ? columns.map(({ cardCount }) => cardCount) : undefined}
+        stageIndex={scroll.activeIndex}
+        onStageChange={scroll.scrollToColumn}
+      />
       <BoardColumns
         content={content}
         scroll={scroll}

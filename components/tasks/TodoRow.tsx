@@ -8,6 +8,7 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useMemberNames } from '@/components/session/useMemberNames';
+import { useOptimisticResult } from '@/components/session/useOptimisticResult';
 import { joinDetails } from '@/i18n/joinDetails';
 import type { TodoItem } from '@/services/todos/todos.queries';
 import { TaskSubtitle } from './TaskSubtitle';
@@ -22,7 +23,7 @@ interface TodoRowProps {
 }
 
 export const TodoRow = memo(function TodoRow({
-  todo,
+  todo: storedTodo,
   isDueDateShown = true,
   isOnCard = false,
 }: TodoRowProps): ReactElement {
@@ -31,7 +32,16 @@ export const TodoRow = memo(function TodoRow({
   const { user } = useWorkspace();
   const { formatCustomerName, formatDayLabel } = useFormatters();
   const { getFullName, getShortName } = useMemberNames();
+  const [todo, showChange] = useOptimisticResult(storedTodo);
   const { setDone, deleteWithConfirmation } = useTodoActions(todo);
+
+  function changeDone(done: boolean): void {
+    // The list may recycle this row for another to-do.
+    showChange(
+      (current) => (current.id === todo.id ? { ...current, done } : current),
+      setDone(done),
+    );
+  }
 
   const isOwner = todo.owner_id === user.id;
   const isAssigneeShown = isOnCard || todo.assignee_id !== user.id;
@@ -55,9 +65,7 @@ export const TodoRow = memo(function TodoRow({
         )
       }
       subtitle={(due ?? details) && <TaskSubtitle due={due} details={details} />}
-      leadingControl={
-        <Checkbox label={todo.text} isChecked={todo.done} onChange={(done) => void setDone(done)} />
-      }
+      leadingControl={<Checkbox label={todo.text} isChecked={todo.done} onChange={changeDone} />}
       trailing={isAssigneeShown && <Avatar name={getFullName(todo.assignee_id)} size={34} />}
       hasChevron={!isAssigneeShown}
       onPress={() => navigation.navigate('Todo', { todoId: todo.id })}

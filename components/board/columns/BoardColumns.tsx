@@ -6,6 +6,7 @@ import { useBoardDrag } from '@/components/board/drag/useBoardDrag';
 import type { ColumnScroll } from '@/components/board/drag/useColumnScroll';
 import { MoveCardSheet } from '@/components/board/moves/MoveCardSheet';
 import { useMoveCard } from '@/components/board/moves/useMoveCard';
+import { useOptimisticColumns } from '@/components/board/moves/useOptimisticColumns';
 import { useTabBarHeight } from '@/components/common/layout/useTabBarHeight';
 import type { BoardContent, StageColumn } from '@/services/board/board.queries';
 import type { CardRow } from '@/services/board/cardRows';
@@ -27,14 +28,15 @@ export function BoardColumns({
   const { stages } = content.board;
   const { layout, activeIndex, scrollViewRef, onScroll, scrollToColumn } = scroll;
   const tabBarHeight = useTabBarHeight();
-  const moveCard = useMoveCard();
+  const [optimisticColumns, showMove] = useOptimisticColumns(content.columns);
+  const moveCard = useMoveCard(showMove);
   const [cardToMove, setCardToMove] = useState<CardRow | null>(null);
   const closeMoveSheet = useCallback(() => setCardToMove(null), []);
 
   const dropCard = useCallback(
     (cardId: string, fromIndex: number, toIndex: number) => {
       const [fromStage, toStage] = [stages[fromIndex], stages[toIndex]];
-      if (fromStage && toStage) void moveCard(cardId, fromStage.id, toStage.id);
+      if (fromStage && toStage) void moveCard(cardId, fromStage.id, toStage);
     },
     [moveCard, stages],
   );
@@ -44,8 +46,10 @@ export function BoardColumns({
   );
 
   // Updates wait for the end of a drag, because recycling the dragged row would end its gesture.
-  const [columns, setColumns] = useState(content.columns);
-  if (draggedCardId === null && columns !== content.columns) setColumns(content.columns);
+  const [columnsBeforeDrag, setColumnsBeforeDrag] = useState(content.columns);
+  const isDragging = draggedCardId !== null;
+  if (!isDragging && columnsBeforeDrag !== content.columns) setColumnsBeforeDrag(content.columns);
+  const columns = isDragging ? columnsBeforeDrag : optimisticColumns;
   const draggedCard = columns.flatMap(({ cards }) => cards).find(({ id }) => id === draggedCardId);
 
   return (
@@ -53,7 +57,7 @@ export function BoardColumns({
       <Animated.ScrollView
         ref={scrollViewRef}
         horizontal
-        scrollEnabled={draggedCardId === null}
+        scrollEnabled={!isDragging}
         snapToInterval={layout.stride}
         decelerationRate="fast"
         disableIntervalMomentum
@@ -92,7 +96,12 @@ export function BoardColumns({
           position={cardPosition}
         />
       )}
-      <MoveCardSheet card={cardToMove} stages={stages} onClose={closeMoveSheet} />
+      <MoveCardSheet
+        card={cardToMove}
+        stages={stages}
+        onClose={closeMoveSheet}
+        onMoveStart={showMove}
+      />
     </Animated.View>
   );
 }

@@ -7,15 +7,21 @@ import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { moveCard } from '@/domain/commands/board/moveCard';
 import { undoCardMove } from '@/domain/commands/board/undoCardMove';
+import type { Stage } from '@/domain/documents';
 import { readCardDetails } from '@/services/board/card.queries';
 import { useStartOnboarding } from './useStartOnboarding';
 
-/** Returns a function that moves a card, then offers onboarding after a win, or else undo. */
-export function useMoveCard(): (
+/** `write` settles when the move has been stored or refused. */
+export type MoveStartListener = (
   cardId: string,
-  fromStageId: string,
   toStageId: string,
-) => Promise<void> {
+  write: Promise<unknown>,
+) => void;
+
+/** Returns a function that moves a card, then offers onboarding after a win, or else undo. */
+export function useMoveCard(
+  onMoveStart?: MoveStartListener,
+): (cardId: string, fromStageId: string, toStage: Stage) => Promise<void> {
   const { t } = useTranslation(['board', 'common']);
   const { store } = useSession();
   const confirm = useConfirm();
@@ -24,25 +30,26 @@ export function useMoveCard(): (
   const startOnboarding = useStartOnboarding();
 
   return useCallback(
-    async (cardId, fromStageId, toStageId) => {
-      const moveId = await queueMove({
+    async (cardId, fromStageId, toStage) => {
+      const write = queueMove({
         card_id: cardId,
-        stage_id: toStageId,
+        stage_id: toStage.id,
         from_stage_id: fromStageId,
       });
+      onMoveStart?.(cardId, toStage.id, write);
+      const moveId = await write;
       if (!moveId) return;
-      const card = await store
-        .read((reader) => readCardDetails(reader, cardId))
-        .catch(showErrorToast);
-      if (!card) return;
+      const wonCard =
+        toStage.kind === 'won'
+          ? await store.read((reader) => readCardDetails(reader, cardId)).catch(showErrorToast)
+          : null;
 
       const shouldStartOnboarding =
-        card.stage.kind === 'won' &&
-        card.canStartOnboarding &&
+        wonCard?.canStartOnboarding &&
         (await confirm({
           icon: 'trophy',
           title: t('onboarding.offer.title'),
-          message: t('onboarding.offer.message', { title: card.title }),
+          message: t('onboarding.offer.message', { title: wonCard.title }),
           confirmLabel: t('onboarding.start'),
           cancelLabel: t('onboarding.offer.decline'),
         }));
@@ -52,13 +59,13 @@ export function useMoveCard(): (
       }
       showToast({
         tone: 'success',
-        message: t('move.done', { stage: card.stage.name }),
+        message: t('move.done', { stage: toStage.name }),
         action: {
           label: t('common:actions.undo'),
           onPress: () => void queueUndo({ move_id: moveId }),
         },
       });
     },
-    [confirm, queueMove, queueUndo, startOnboarding, store, t],
+    [confirm, onMoveStart, queueMove, queueUndo, startOnboarding, store, t],
   );
 }
