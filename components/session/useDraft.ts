@@ -4,16 +4,19 @@ import { useLocalValue } from './useLocalValue';
 
 /** A composer's text, stored under `key` so that it survives leaving the screen and a restart. */
 export function useDraft(key: string): [string, (text: string) => void] {
-  const [storedText, storeText] = useLocalValue<string>(getDraftValueKey(key));
   // A controlled input needs its new value in the same render, before SQLite has it.
   const [edit, setEdit] = useState<{ key: string; text: string } | null>(null);
+  const isFocused = useIsScreenFocused();
+  // Reading each keystroke back would render the composer a second time.
+  const [storedText, storeText] = useLocalValue<string>(getDraftValueKey(key), {
+    isPaused: isFocused && edit?.key === key,
+  });
 
   // The same thread can be open again above this screen, and edit or send the draft there.
-  const isFocused = useIsScreenFocused();
   const [previousStoredText, setPreviousStoredText] = useState(storedText);
   if (storedText !== previousStoredText) {
     setPreviousStoredText(storedText);
-    if (!isFocused) setEdit(null);
+    if (!isFocused && previousStoredText !== undefined) setEdit(null);
   }
 
   const setText = useCallback(
