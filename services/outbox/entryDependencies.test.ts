@@ -1,15 +1,20 @@
 import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import { markConversationUnread } from '@/domain/commands/texting/conversationCommands';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import { cancelVisit } from '@/domain/commands/visits/cancelVisit';
+import { editVisit } from '@/domain/commands/visits/editVisit';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
+import { DomainError } from '@/domain/errors';
 import { MINUTE_MS } from '@/domain/time';
+import { UnreachableError } from '@/services/api/apiClient';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 
 const NEW_NUMBER = '+13035550199';
 
-let phone, visit, customerText, enqueueReschedule, reconnect;
+let phone, visit, customerText, enqueueBooking, enqueueReschedule, reconnect;
 beforeEach(async () => {
-  ({ phone, visit, customerText, enqueueReschedule, reconnect } = await createVisitPhone());
+  ({ phone, visit, customerText, enqueueBooking, enqueueReschedule, reconnect } =
+    await createVisitPhone());
 });
 
 function enqueueTimeSensitiveText(number = customerText.number) {
@@ -107,4 +112,63 @@ test('a text that needs confirmation holds back a change to the conversation tha
     { status: 'needs_confirmation' },
     { status: 'pending', attempt_count: 0 },
   ]);
+});
+
+describe('with a text that creates the conversation', () => {
+  const ENQUEUE_FUNCTIONS = {
+    booking: () => enqueueBooking({ customer_text: customerText }),
+    reschedule: () => enqueueReschedule(customerText),
+    cancellation: () =>
+      phone.outbox.enqueue(cancelVisit, {
+        visit_id: visit.id,
+        expected_start: visit.start,
+        reason: 'Weather',
+        customer_text: customerText,
+      }),
+  };
+
+  /** Reconnects to a server that refuses the entry `clientId`. */
+  function refuseEntry(clientId: string, interceptOtherRequest = (handle) => handle()) {
+    phone.backend.interceptRequest = async (_name, request, handle) => {
+      if (request.client_id === clientId) throw new DomainError('unsupported', 'refused');
+      return interceptOtherRequest(handle);
+    };
+    return reconnect();
+  }
+
+  test.each(['booking', 'reschedule', 'cancellation'])(
+    'a refused %s does not hold back a later text',
+    async (kind) => {
+      const clientId = await ENQUEUE_FUNCTIONS[kind]();
+      await phone.outbox.enqueue(sendMessage, { ...customerText, body: 'Later' });
+
+      await refuseEntry(clientId);
+
+      expect(phone.backend.list('messages')).toMatchObject([{ body: 'Later' }]);
+    },
+  );
+
+  test.each(['reschedule', 'cancellation'])(
+    'a refused %s does not hide a later text in the Inbox',
+    async (kind) => {
+      const clientId = await ENQUEUE_FUNCTIONS[kind]();
+      await phone.outbox.enqueue(sendMessage, { ...customerText, body: 'Later' });
+
+      await refuseEntry(clientId, () => Promise.reject(new UnreachableError('timeout')));
+
+      expect(await getLastMessageBody()).toBe('Later');
+    },
+  );
+
+  test('a refused booking holds back a change to its visit', async () => {
+    const clientId = await ENQUEUE_FUNCTIONS.booking();
+    await phone.outbox.enqueue(editVisit, { visit_id: 'new-visit', title: 'Boiler' });
+
+    await refuseEntry(clientId);
+
+    expect(await phone.listOutboxEntries()).toMatchObject([
+      { status: 'failed' },
+      { status: 'pending', attempt_count: 0 },
+    ]);
+  });
 });

@@ -33,8 +33,13 @@ function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
       hasSameOrderingKey(entry, earlierEntry)
     );
   }
-  // An entry that creates the document itself does not need the failed one.
-  const requiredPaths = entry.accessed_paths.filter((path) => !entry.created_paths.includes(path));
+  // The failed entry is not needed for a document that `entry` creates itself, or for a
+  // conversation, which any text creates.
+  const optionalPaths = [
+    ...entry.created_paths,
+    ...listCreatedPaths(earlierEntry, 'conversations'),
+  ];
+  const requiredPaths = entry.accessed_paths.filter((path) => !optionalPaths.includes(path));
   return (
     !getCommand(earlierEntry.name).isSkippedOnFailure &&
     hasCommonPath(requiredPaths, earlierEntry.created_paths)

@@ -1,6 +1,7 @@
 import { addCustomer, buildTestCompany } from '@/dev/seed/company';
 import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
+import { bookVisit } from '@/domain/commands/visits/bookVisit';
 import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import { HOUR_MS } from '@/domain/time';
 import { createTestPhone } from './createTestPhone';
@@ -29,6 +30,17 @@ export async function createVisitPhone(visitFields = {}) {
       number: customer.phone,
       body: 'See you then',
     },
+    /** Books a 15:00 visit to Dana for Dev, with the id `new-visit`. */
+    enqueueBooking: (fields = {}) =>
+      phone.outbox.enqueue(bookVisit, {
+        visit_id: 'new-visit',
+        customer_id: customer.id,
+        assignee_id: company.users.dev.id,
+        location: { address: customer.address },
+        start: parseTime('15:00'),
+        duration_min: 60,
+        ...fields,
+      }),
     /** Moves the visit an hour later. */
     async enqueueReschedule(customerText) {
       const { start } = await phone.store.read((store) => store.get('visits', visit.id));

@@ -1,24 +1,15 @@
 import { getPhoneContactId } from '@/domain/collections/customers';
 import { seedCard } from '@/tests/support/boardFixtures';
-import { parseTime } from '@/tests/support/visitFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
-import { bookVisit } from './bookVisit';
 
-let company, customer, customerText, phone, reconnect;
+let company, customer, customerText, enqueueBooking, phone, reconnect;
 beforeEach(async () => {
-  ({ company, customer, customerText, phone, reconnect } = await createVisitPhone());
+  ({ company, customer, customerText, enqueueBooking, phone, reconnect } =
+    await createVisitPhone());
 });
 
 async function bookTestVisit(fields = {}) {
-  await phone.outbox.enqueue(bookVisit, {
-    visit_id: 'new-visit',
-    customer_id: customer.id,
-    assignee_id: company.users.dev.id,
-    location: { address: customer.address },
-    start: parseTime('15:00'),
-    duration_min: 60,
-    ...fields,
-  });
+  await enqueueBooking(fields);
   return phone.store.read((store) => store.get('visits', 'new-visit'));
 }
 
