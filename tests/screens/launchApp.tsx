@@ -49,6 +49,7 @@ export async function launchApp() {
     backend,
     auth,
     clock,
+    outbox: session.outbox,
     navigation,
     /** Mounts the app with `routes` as its navigation stack. */
     async renderRoutes(...routes: { name: string; params?: object }[]) {

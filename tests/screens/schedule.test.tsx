@@ -23,6 +23,14 @@ function getServerVisit() {
   return app.backend.list('visits').find(({ id }) => id === visitId);
 }
 
+/** Ends a period in which the backend was unreachable and a teammate made `teammateChange`. */
+async function reconnectAfter(teammateChange) {
+  await app.outbox.flush();
+  app.backend.isReachable = true;
+  await app.backend.runTransaction(teammateChange);
+  await app.outbox.flush();
+}
+
 /** Matches the week strip's label for the day that is `dayOffset` days after the launch. */
 function getDayPattern(dayOffset: number) {
   const day = addDays(getDay(app.nowMs, app.organisation.timezone), dayOffset);
@@ -68,6 +76,22 @@ test('Undo restores the note that a correction replaced', async () => {
   await pressControl('Undo');
 
   await waitFor(() => expect(getServerVisit().outcome_note).toBe(previousNote));
+});
+
+test('a visit that is deleted offline keeps the outcome that a teammate records meanwhile', async () => {
+  await app.backend.runTransaction((transaction) =>
+    transaction.update('visits', visitId, { owner_id: app.users.maya.id }),
+  );
+  await app.renderRoutes({ name: 'Outbox' }, { name: 'Visit', params: { visitId } });
+  app.backend.isReachable = false;
+  for (const name of ['More options', /Delete visit/, 'Delete']) await pressControl(name);
+  await screen.findByText('Visit deletion');
+
+  await reconnectAfter((transaction) =>
+    transaction.update('visits', visitId, { status: 'completed', outcome: 'won' }),
+  );
+
+  expect(getServerVisit()).toMatchObject({ outcome: 'won' });
 });
 
 test('Schedule moves to the new day when the selected day ends', async () => {

@@ -14,6 +14,7 @@ import { useCommand } from '@/components/session/useCommand';
 import { useMemberNames } from '@/components/session/useMemberNames';
 import { deleteVisit } from '@/domain/commands/visits/deleteVisit';
 import { removeOutcome } from '@/domain/commands/visits/removeOutcome';
+import { filesQuery } from '@/services/files/files.queries';
 import { outcomeDetailsQuery } from '@/services/schedule/visits.queries';
 
 export function VisitMenu({ visit }: VisitProps): ReactElement {
@@ -29,11 +30,18 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   async function deleteWithConfirmation(): Promise<void> {
+    const { files } = await session.runQuery(filesQuery, { visit_id: visit.id });
+    const input = {
+      visit_id: visit.id,
+      expected: visit,
+      expected_details: visit.outcome && (await session.runQuery(outcomeDetailsQuery, visit)),
+      expected_photo_ids: files.map(({ id }) => id),
+    };
     const isConfirmed = await confirmDelete({
       title: t('delete.title'),
       message: t('delete.message'),
     });
-    if (!isConfirmed || !(await queueDeletion({ visit_id: visit.id }))) return;
+    if (!isConfirmed || !(await queueDeletion(input))) return;
     navigation.goBack();
     showToast({ message: t('delete.saved') });
   }
@@ -76,7 +84,7 @@ export function VisitMenu({ visit }: VisitProps): ReactElement {
       icon: 'trash',
       label: t('delete.action'),
       isDestructive: true,
-      onPress: deleteWithConfirmation,
+      onPress: () => deleteWithConfirmation().catch(showErrorToast),
     },
   ];
 

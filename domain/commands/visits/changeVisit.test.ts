@@ -125,6 +125,58 @@ test('the owner can delete a visit', async () => {
   expect(await phone.list('visits')).toEqual([]);
 });
 
+describe('a queued deletion', () => {
+  beforeEach(async () => {
+    await takeOwnership();
+    await enqueueChange(deleteVisit, {
+      expected: visit,
+      expected_details: { note: '', recorder_id: null },
+      expected_photo_ids: ['seen-photo'],
+    });
+  });
+
+  function addTeammatePhoto(id: string) {
+    return phone.backend.runTransaction((transaction) =>
+      transaction.create('files', id, {
+        owner_id: company.users.dev.id,
+        visit_id: visit.id,
+        type: 'image',
+        name: 'valve.jpg',
+        mime: 'image/jpeg',
+        size_bytes: 1,
+        url: id,
+      }),
+    );
+  }
+
+  test.each([
+    ['an outcome', { status: 'completed', outcome: 'won' }],
+    ['a note', { outcome_note: 'Paid by check' }],
+  ])('is refused once a teammate has recorded %s', async (_description, changes) => {
+    await updateOnServer(changes);
+
+    await reconnect();
+
+    expect(await phone.listOutboxEntries()).toMatchObject([{ error_code: 'visit_completed' }]);
+  });
+
+  test('is refused once a teammate has added a photo', async () => {
+    await addTeammatePhoto('new-photo');
+
+    await reconnect();
+
+    expect(await phone.listOutboxEntries()).toMatchObject([{ error_code: 'visit_changed' }]);
+  });
+
+  test('is accepted with a photo that the user saw', async () => {
+    await addTeammatePhoto('seen-photo');
+
+    await reconnect();
+
+    expect(phone.backend.list('visits')).toEqual([]);
+  });
+});
+
 test('typing another address clears the old coordinates', async () => {
   await takeOwnership();
 
