@@ -64,6 +64,15 @@ test('Reschedule keeps a teammate’s changes that sync while it is open', async
   expect(getServerVisit()).toMatchObject(changes);
 });
 
+test('New visit offers no confirmation text for a time that has passed', async () => {
+  const params = { customerId: app.customers.owen.id, start: app.nowMs - DAY_MS };
+
+  await app.renderRoutes({ name: 'NewVisit', params });
+  await screen.findByText('In the past');
+
+  expect(screen.queryByText('Text Owen a confirmation')).toBeNull();
+});
+
 test('Undo restores the note that a correction replaced', async () => {
   visitId = getSampleVisitId(app.customers.wes);
   const { outcome_note: previousNote } = getServerVisit();

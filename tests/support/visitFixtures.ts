@@ -1,15 +1,21 @@
 import { SeedData } from '@/dev/seed/SeedData';
-import { getInstant } from '@/domain/time';
+import { addDays, getDay, getInstant } from '@/domain/time';
 import { getLeg, getLegKey } from '@/domain/visits/locations';
 
 export const TIMEZONE = 'America/New_York';
 /** A Tuesday. */
 export const TEST_DAY = '2027-01-12';
+const FUTURE_DAY = addDays(getDay(Date.now(), TIMEZONE), 7);
 
 /** Returns the instant of `time`, as in "09:30", on `day` in New York. */
 export function parseTime(time: string, day = TEST_DAY) {
   const [hour, minute] = time.split(':').map(Number);
   return getInstant(day, hour * 60 + minute, TIMEZONE);
+}
+
+/** Returns the instant of `time` a week from today, for commands that run on the real clock. */
+export function parseFutureTime(time: string) {
+  return parseTime(time, FUTURE_DAY);
 }
 
 let visitCount = 0;

@@ -5,15 +5,15 @@ import { bookVisit } from '@/domain/commands/visits/bookVisit';
 import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import { HOUR_MS } from '@/domain/time';
 import { createTestPhone } from './createTestPhone';
-import { parseTime } from './visitFixtures';
+import { parseFutureTime } from './visitFixtures';
 
-/** Returns Luis's offline phone, with an 11:30 visit to Dana that Grace booked for him. */
+/** Returns Luis's offline phone, with a future 11:30 visit to Dana that Grace booked for him. */
 export async function createVisitPhone(visitFields = {}) {
   const company = buildTestCompany();
   const { luis, grace } = company.users;
   const customer = addCustomer(company.seed, SAMPLE_CUSTOMERS.dana);
   const visit = addVisit(company.seed, customer, luis, {
-    start: parseTime('11:30'),
+    start: parseFutureTime('11:30'),
     owner_id: grace.id,
     ...visitFields,
   });
@@ -37,7 +37,7 @@ export async function createVisitPhone(visitFields = {}) {
         customer_id: customer.id,
         assignee_id: company.users.dev.id,
         location: { address: customer.address },
-        start: parseTime('15:00'),
+        start: parseFutureTime('15:00'),
         duration_min: 60,
         ...fields,
       }),

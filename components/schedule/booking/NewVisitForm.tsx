@@ -112,7 +112,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
       />
       <JobFields control={control} customer={customer} />
       <SlotFields state={slotState} />
-      {confirmation.control}
+      {!slotState.isInPast && confirmation.control}
     </FormScreen>
   );
 }

@@ -71,7 +71,7 @@ function RescheduleForm({ visit }: VisitProps): ReactElement {
         message={t('reschedule.current', { time: formatVisitDayAndTime(visit) })}
       />
       <SlotFields state={slotState} />
-      {isStartChanged && notice.control}
+      {isStartChanged && !slotState.isInPast && notice.control}
     </FormScreen>
   );
 }

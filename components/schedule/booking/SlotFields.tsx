@@ -5,9 +5,7 @@ import { SelectField } from '@/components/common/forms/SelectField';
 import { TimePickerSheet } from '@/components/schedule/pickers/TimePickerSheet';
 import { useVisitFormatters } from '@/components/schedule/useVisitFormatters';
 import { useWorkspace } from '@/components/session/contexts';
-import { useNow } from '@/components/session/useNow';
 import { getDay, getInstant, getMinuteOfDay } from '@/domain/time';
-import { getVisitEndMs } from '@/domain/visits/visitTime';
 import { AssigneeField } from './AssigneeField';
 import { DayField } from './DayField';
 import { DurationField } from './DurationField';
@@ -21,10 +19,8 @@ export function SlotFields({ state }: { state: VisitSlotState }): ReactElement {
   const { timezone } = useWorkspace().organisation;
   const { formatTime, formatTimezoneLabel } = useVisitFormatters();
   const [isPickingTime, setIsPickingTime] = useState(false);
-  const { slot, overlaps } = state;
+  const { slot, overlaps, isInPast } = state;
   const day = getDay(slot.start, timezone);
-  // Until the free times are loaded, `slot` holds a fallback time that may have passed.
-  const isInPast = getVisitEndMs(slot) < useNow() && state.canSave;
 
   return (
     <>

@@ -14,6 +14,7 @@ import {
 } from '@/domain/visits/suggestedTimes';
 import {
   findOverlappingVisits,
+  getVisitEndMs,
   parseDurationMinutes,
   type VisitSlot,
 } from '@/domain/visits/visitTime';
@@ -36,6 +37,8 @@ export interface VisitSlotState {
   isDurationValid: boolean;
   /** False until the duration is valid and the overlaps are known. */
   canSave: boolean;
+  /** True when the visit would already have ended. */
+  isInPast: boolean;
   overlaps: VisitWithCustomer[];
   suggestions: SuggestedTime[];
   setStart(start: number): void;
@@ -52,6 +55,7 @@ export interface VisitSlotState {
 export function useVisitSlot(defaults: SlotDefaults, site: Coordinates | null): VisitSlotState {
   const { timezone } = useWorkspace().organisation;
   const today = useToday();
+  const nowMs = useNow();
   const [chosenStart, setStart] = useState<number>();
   const [searchDay, setSearchDay] = useState(defaults.day ?? today);
   const [chosenDurationText, setDurationText] = useState<string>();
@@ -73,12 +77,16 @@ export function useVisitSlot(defaults: SlotDefaults, site: Coordinates | null): 
     getInstant(searchDay, FALLBACK_START_MINUTE, timezone);
   const slot = { start, duration_min: durationMin, assignee_id: assigneeId };
   const nearbyVisits = useOtherVisits(assigneeId, getDay(start, timezone), defaults.visitId);
+  const canSave =
+    typedDurationMin !== null && busyVisits !== undefined && nearbyVisits !== undefined;
 
   return {
     slot,
     durationText,
     isDurationValid: typedDurationMin !== null,
-    canSave: typedDurationMin !== null && busyVisits !== undefined && nearbyVisits !== undefined,
+    canSave,
+    // Until the free times are loaded, `slot` holds a fallback time that may have passed.
+    isInPast: canSave && getVisitEndMs(slot) < nowMs,
     overlaps: findOverlappingVisits(slot, nearbyVisits ?? []),
     suggestions,
     setStart,

@@ -1,4 +1,5 @@
 import { getPhoneContactId } from '@/domain/collections/customers';
+import { MINUTE_MS } from '@/domain/time';
 import { seedCard } from '@/tests/support/boardFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 
@@ -75,6 +76,23 @@ test('the confirmation text is queued with the visit', async () => {
   expect(phone.backend.list('messages')).toMatchObject([
     { body: 'See you then', status: 'queued' },
   ]);
+});
+
+test('a booking that arrives after the visit has ended is saved without its text', async () => {
+  await bookTestVisit({ start: Date.now() - 61 * MINUTE_MS, customer_text: customerText });
+
+  await reconnect();
+
+  expect(phone.backend.list('messages')).toEqual([]);
+  expect(phone.backend.list('visits').map(({ id }) => id)).toContain('new-visit');
+});
+
+test('a visit that has just started gets its confirmation text', async () => {
+  await bookTestVisit({ start: Date.now() - 5 * MINUTE_MS, customer_text: customerText });
+
+  await reconnect();
+
+  expect(phone.backend.list('messages')).toHaveLength(1);
 });
 
 test('an opt-out while the booking is queued drops the text and keeps the visit', async () => {

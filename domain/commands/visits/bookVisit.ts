@@ -4,7 +4,8 @@ import { defineCommand } from '@/domain/commands/defineCommand';
 import { resolveCustomer } from '@/domain/customers/customerLookup';
 import { allowNull, idSchema, instantSchema } from '@/domain/fields';
 import { requireActiveUser } from '@/domain/permissions';
-import { customerTextSchema, queueCustomerText } from '@/domain/visits/customerText';
+import { announceVisitTime } from '@/domain/visits/announceVisitTime';
+import { customerTextSchema } from '@/domain/visits/customerText';
 import { locationSchema } from '@/domain/visits/locations';
 import { visitTitleField } from '@/domain/visits/visitForms';
 import { recordVisitEvent } from '@/domain/visits/visitHistory';
@@ -44,6 +45,6 @@ export const bookVisit = defineCommand({
       duration_min: input.duration_min,
     });
     await recordVisitEvent(context, visit, 'visit_booked');
-    await queueCustomerText(context, input.customer_text);
+    await announceVisitTime(context, visit, input.customer_text);
   },
 });

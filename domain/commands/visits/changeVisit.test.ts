@@ -1,4 +1,5 @@
-import { parseTime } from '@/tests/support/visitFixtures';
+import { DAY_MS } from '@/domain/time';
+import { parseFutureTime } from '@/tests/support/visitFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
 import { cancelVisit } from './cancelVisit';
 import { deleteVisit } from './deleteVisit';
@@ -6,7 +7,7 @@ import { editVisit } from './editVisit';
 import { reassignVisit } from './reassignVisit';
 import { rescheduleVisit } from './rescheduleVisit';
 
-const NEW_START = parseTime('11:45');
+const NEW_START = parseFutureTime('11:45');
 
 let company, customerText, phone, reconnect, updateOnServer, visit;
 beforeEach(async () => {
@@ -40,14 +41,14 @@ test('rescheduling logs the old time and the member', async () => {
     {
       kind: 'visit_rescheduled',
       actor_id: company.users.luis.id,
-      payload: { old_start: parseTime('11:30'), start: NEW_START },
+      payload: { old_start: parseFutureTime('11:30'), start: NEW_START },
     },
   ]);
 });
 
 test('a queued reschedule does not overwrite a newer time', async () => {
   await enqueueChange(rescheduleVisit, { start: NEW_START });
-  await updateOnServer({ start: parseTime('16:00') });
+  await updateOnServer({ start: parseFutureTime('16:00') });
 
   await reconnect();
 
@@ -59,6 +60,14 @@ test('a queued reschedule does not overwrite a newer time', async () => {
 test('the customer is not told of a reschedule that is refused', async () => {
   await enqueueChange(rescheduleVisit, { start: NEW_START, customer_text: customerText });
   await updateOnServer({ status: 'cancelled' });
+
+  await reconnect();
+
+  expect(phone.backend.list('messages')).toEqual([]);
+});
+
+test('the customer is not told of a new time that has passed', async () => {
+  await enqueueChange(rescheduleVisit, { start: Date.now() - DAY_MS, customer_text: customerText });
 
   await reconnect();
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { idSchema, instantSchema } from '@/domain/fields';
-import { customerTextSchema, queueCustomerText } from '@/domain/visits/customerText';
+import { announceVisitTime } from '@/domain/visits/announceVisitTime';
+import { customerTextSchema } from '@/domain/visits/customerText';
 import { recordVisitEvent } from '@/domain/visits/visitHistory';
 import { requireVisitInState } from '@/domain/visits/visitState';
 import { durationSchema } from '@/domain/visits/visitTime';
@@ -33,6 +34,6 @@ export const rescheduleVisit = defineCommand({
       old_duration_min: before.duration_min,
       duration_min: visit.duration_min,
     });
-    await queueCustomerText(context, customer_text);
+    await announceVisitTime(context, visit, customer_text);
   },
 });
