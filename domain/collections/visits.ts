@@ -26,7 +26,7 @@ export const visits = defineCollection({
     outcome: allowNull(outcomeSchema),
     outcome_note: allowNull(z.string()),
     cancel_reason: allowNull(z.string()),
-    /** True once the reminder for the current `start` has been sent or found unsendable. */
+    /** True once the reminder for the current `start` is sent, unsendable or unnecessary. */
     reminder_handled: z.boolean().default(false),
     review_requested_at: allowNull(instantSchema),
   }),

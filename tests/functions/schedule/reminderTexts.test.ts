@@ -3,6 +3,7 @@ import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { getPhoneContactId } from '@/domain/collections/customers';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import { bookVisit } from '@/domain/commands/visits/bookVisit';
 import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import { setUpTestServer } from '@/tests/support/testServer';
 import { parseTime } from '@/tests/support/visitFixtures';
@@ -25,12 +26,17 @@ async function runJobsAt(time: string, day = DAY_BEFORE) {
   return (await backend.list('messages')).filter(({ author }) => author === 'system');
 }
 
-function moveVisit(fromTime: string, toTime: string) {
+function moveVisit(fromTime: string, toTime: string, customerText = null) {
   return backend.execute(company.users.luis, rescheduleVisit, {
     visit_id: visit.id,
     expected_start: parseTime(fromTime),
     start: parseTime(toTime),
+    customer_text: customerText,
   });
+}
+
+function buildCustomerText(line = company.lines.service) {
+  return { line_id: line.id, number: customer.phone, body: 'See you then' };
 }
 
 test('reminders are off by default', async () => {
@@ -109,6 +115,42 @@ describe('with reminders on', () => {
     await moveVisit('09:00', '14:00');
 
     expect((await runJobsAt('10:05'))[1].body).toContain('2:00 PM');
+  });
+
+  test('a confirmation text on the day before replaces the reminder', async () => {
+    backend.setClock(parseTime('10:00', '2027-01-13'));
+    await backend.execute(company.users.luis, bookVisit, {
+      visit_id: 'new-visit',
+      customer_id: customer.id,
+      assignee_id: company.users.luis.id,
+      location: { address: customer.address },
+      start: parseTime('09:00', '2027-01-14'),
+      duration_min: 60,
+      customer_text: buildCustomerText(),
+    });
+
+    expect(await runJobsAt('10:01', '2027-01-13')).toEqual([]);
+  });
+
+  test('a text about a move on the day before replaces the reminder', async () => {
+    backend.setClock(parseTime('10:00', DAY_BEFORE));
+    await moveVisit('09:00', '14:00', buildCustomerText());
+
+    expect(await runJobsAt('10:01')).toEqual([]);
+  });
+
+  test('a text two days before does not replace the reminder', async () => {
+    backend.setClock(parseTime('23:00', '2027-01-10'));
+    await moveVisit('09:00', '14:00', buildCustomerText());
+
+    expect(await runJobsAt('10:00')).toHaveLength(1);
+  });
+
+  test('a text that the member may not send does not replace the reminder', async () => {
+    backend.setClock(parseTime('10:00', DAY_BEFORE));
+    await moveVisit('09:00', '14:00', buildCustomerText(company.lines.main));
+
+    expect(await runJobsAt('10:01')).toHaveLength(1);
   });
 
   test('a visit that is moved away and back gets no second reminder', async () => {
