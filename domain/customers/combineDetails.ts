@@ -30,12 +30,17 @@ export function applyDetailsEdit(
 ): CustomerDetails {
   const wasRemoved = (key: 'phones' | 'aliases', value: string): boolean =>
     expected[key].includes(value) && !current[key].includes(value);
+  const corrections = inferAddressCorrections(expected.sites, current.sites).filter(
+    ({ previous_address }) => findSite(edited.sites, previous_address),
+  );
   const rebasedEdit = {
     name: edited.name === expected.name ? current.name : edited.name,
     email: edited.email === expected.email ? current.email : edited.email,
     phones: edited.phones.filter((number) => !wasRemoved('phones', number)),
-    sites: edited.sites.flatMap((site) =>
-      hasEqualSite(expected.sites, site) ? (findSite(current.sites, site.address) ?? []) : site,
+    sites: applySitesEdit(
+      current.sites,
+      applyAddressChanges(expected, corrections).sites,
+      applyAddressChanges(edited, corrections).sites,
     ),
     aliases: edited.aliases.filter((alias) => !wasRemoved('aliases', alias)),
   };
@@ -43,7 +48,7 @@ export function applyDetailsEdit(
     name: current.name === expected.name ? '' : current.name,
     email: current.email === expected.email ? null : current.email,
     phones: current.phones.filter((number) => !expected.phones.includes(number)),
-    sites: current.sites.filter((site) => !hasEqualSite(expected.sites, site)),
+    sites: [],
     aliases: current.aliases.filter((alias) => !expected.aliases.includes(alias)),
   });
 }
@@ -65,6 +70,33 @@ export function findAddressChange(
   previousAddress: string,
 ): AddressChange | undefined {
   return changes.find((change) => isSameText(change.previous_address, previousAddress));
+}
+
+/** Sites have no id, so one that replaced exactly one other and has its notes counts as a correction. */
+function inferAddressCorrections(previousSites: Site[], sites: Site[]): AddressChange[] {
+  const [removed, ...otherRemoved] = excludeSites(previousSites, sites);
+  const [added, ...otherAdded] = excludeSites(sites, previousSites);
+  const isAmbiguous = otherRemoved.length > 0 || otherAdded.length > 0;
+  if (!removed || !added || isAmbiguous || removed.site_notes !== added.site_notes) return [];
+  const { address, lat, lng } = added;
+  return [{ previous_address: removed.address, location: { address, lat, lng } }];
+}
+
+/** An edited site that a teammate has removed is kept for its notes, but as the last one. */
+function applySitesEdit(current: Site[], expected: Site[], edited: Site[]): Site[] {
+  const sites = [
+    ...edited.flatMap((site) =>
+      hasEqualSite(expected, site) ? (findSite(current, site.address) ?? []) : site,
+    ),
+    ...current.filter((site) => !hasEqualSite(expected, site)),
+  ];
+  const removedSites = excludeSites(expected, current);
+  const restoredSites = sites.filter((site) => findSite(removedSites, site.address));
+  return [...excludeSites(sites, restoredSites), ...restoredSites];
+}
+
+function excludeSites(sites: Site[], excludedSites: Site[]): Site[] {
+  return sites.filter((site) => !findSite(excludedSites, site.address));
 }
 
 /** Ignores coordinates, which the server fills in. */

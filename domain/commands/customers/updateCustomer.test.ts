@@ -172,4 +172,33 @@ describe('an address change', () => {
       additional_addresses: [],
     });
   });
+
+  test('receives the site notes that a teammate then saves at the previous address', async () => {
+    await editCustomer(CORRECTION);
+
+    const customer = await editCustomer({ sites: [{ ...SITE, site_notes: 'Gate code 9000' }] });
+
+    expect(customer).toMatchObject({
+      ...LOCATION,
+      site_notes: 'Gate code 9000',
+      additional_addresses: [],
+    });
+  });
+
+  test('is kept when a teammate then removes the previous address', async () => {
+    await editCustomer(CORRECTION);
+
+    expect(await editCustomer({ sites: [] })).toMatchObject(LOCATION);
+  });
+});
+
+test('notes for a site that a teammate replaced with another are kept as an additional address', async () => {
+  const newSite = { address: '9 Elm St', site_notes: 'Lockbox' };
+  const editedSite = { ...SITE, site_notes: 'Gate code 9000' };
+  await editCustomer({ sites: [newSite] });
+
+  expect(await editCustomer({ sites: [editedSite] })).toMatchObject({
+    ...newSite,
+    additional_addresses: [editedSite],
+  });
 });
