@@ -42,6 +42,16 @@ export async function requireActiveUser(
   return user;
 }
 
+/** Returns `assigneeId`, or the id of `actor` if that user has been deactivated. */
+export async function resolveActiveAssigneeId(
+  transaction: DocumentTransaction,
+  assigneeId: string,
+  actor: User,
+): Promise<string> {
+  const assignee = await transaction.get('users', assigneeId);
+  return assignee?.is_active ? assigneeId : actor.id;
+}
+
 /** The server's counterpart of the read rules in firestore.rules. */
 export async function canReadDocument(
   transaction: DocumentTransaction,

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CommandContext } from '@/domain/commands/defineCommand';
 import type { Visit } from '@/domain/documents';
 import { TITLE_MAX_LENGTH, daySchema } from '@/domain/fields';
+import { resolveActiveAssigneeId } from '@/domain/permissions';
 
 export const followUpSchema = z.object({
   text: z.string().trim().min(1).max(TITLE_MAX_LENGTH),
@@ -23,17 +24,17 @@ export async function saveFollowUpTodo(
   if (!followUp) {
     if (todo && !todo.done) await transaction.delete('todos', todoId);
   } else if (!todo) {
-    const assignee = await transaction.get('users', visit.assignee_id);
     await transaction.create('todos', todoId, {
       ...followUp,
       owner_id: actor.id,
-      assignee_id: assignee?.is_active ? assignee.id : actor.id,
+      assignee_id: await resolveActiveAssigneeId(transaction, visit.assignee_id, actor),
       customer_id: visit.customer_id,
       card_id: visit.card_id,
       visit_id: visit.id,
     });
   } else if (todo.due !== followUp.due) {
     await transaction.update('todos', todoId, {
+      assignee_id: await resolveActiveAssigneeId(transaction, todo.assignee_id, actor),
       due: followUp.due,
       done: false,
       done_at: null,

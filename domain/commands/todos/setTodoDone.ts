@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { defineCommand } from '@/domain/commands/defineCommand';
 import { idSchema } from '@/domain/fields';
+import { resolveActiveAssigneeId } from '@/domain/permissions';
 
 /** Any member may complete or reopen a to-do. The first to complete it is recorded. */
 export const setTodoDone = defineCommand({
@@ -13,6 +14,9 @@ export const setTodoDone = defineCommand({
       done,
       done_at: done ? transaction.nowMs : null,
       done_by_id: done ? actor.id : null,
+      assignee_id: done
+        ? undefined
+        : await resolveActiveAssigneeId(transaction, todo.assignee_id, actor),
     });
   },
 });

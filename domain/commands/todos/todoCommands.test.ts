@@ -96,6 +96,16 @@ test('reopening a to-do clears its completion', async () => {
   });
 });
 
+test("a deactivated member's to-do passes to the member who reopens it", async () => {
+  await phone.outbox.enqueue(setTodoDone, { todo_id: 'graces', done: true });
+  phone.company.seed.add('users', { ...users.luis, is_active: false, version: 2 });
+  await phone.storeSeed();
+
+  await phone.outbox.enqueue(setTodoDone, { todo_id: 'graces', done: false });
+
+  expect(await phone.runQuery(myTodosQuery)).toMatchObject([{ id: 'graces' }]);
+});
+
 test('an edit changes only the named fields', async () => {
   const todoId = await addTodo({ due: '2027-01-12', customer_id: 'dana' });
 

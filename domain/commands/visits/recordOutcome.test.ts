@@ -1,3 +1,5 @@
+import { setTodoDone } from '@/domain/commands/todos/setTodoDone';
+import { getFollowUpTodoId } from '@/domain/visits/followUpTodo';
 import { outboxQuery } from '@/services/outbox/outbox.queries';
 import { outcomeDetailsQuery } from '@/services/schedule/visits.queries';
 import { getSalesStageId, seedCard } from '@/tests/support/boardFixtures';
@@ -157,6 +159,45 @@ test("a teammate's outcome can be corrected on a phone that lacks its history ev
   await reconnect();
 
   expect(phone.backend.list('visits')).toMatchObject([{ outcome: 'lost' }]);
+});
+
+describe("a teammate's visit with a completed follow-up", () => {
+  beforeEach(async () => {
+    company.seed.add('visits', { ...visit, assignee_id: company.users.dev.id, version: 2 });
+    await phone.storeSeed();
+    await enqueueOutcome(FOLLOW_UP);
+    await phone.outbox.enqueue(setTodoDone, { todo_id: getFollowUpTodoId(visit.id), done: true });
+  });
+
+  function deactivateAssignee() {
+    company.seed.add('users', { ...company.users.dev, is_active: false, version: 2 });
+    return phone.storeSeed();
+  }
+
+  test('keeps an active assignee when it is reopened', async () => {
+    await enqueueRemoval();
+
+    expect(await phone.list('visits')).toMatchObject([{ assignee_id: company.users.dev.id }]);
+  });
+
+  test('passes from a deactivated assignee to the member who reopens it', async () => {
+    await deactivateAssignee();
+
+    await enqueueRemoval();
+
+    expect(await phone.list('visits')).toMatchObject([{ assignee_id: company.users.luis.id }]);
+  });
+
+  test('passes its to-do from a deactivated assignee to the member who re-dates it', async () => {
+    await deactivateAssignee();
+
+    await enqueueOutcome({
+      ...FOLLOW_UP,
+      follow_up: { ...FOLLOW_UP.follow_up, due: '2027-01-20' },
+    });
+
+    expect(await phone.list('todos')).toMatchObject([{ assignee_id: company.users.luis.id }]);
+  });
 });
 
 describe('a won outcome with a card move', () => {

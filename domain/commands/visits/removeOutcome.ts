@@ -9,6 +9,7 @@ import {
   outcomeDetailsSchema,
   requireVisitInState,
 } from '@/domain/visits/visitState';
+import { reassignVisit } from './reassignVisit';
 
 /** Puts a completed visit back on the schedule. Its note is kept for the next outcome. */
 export const removeOutcome = defineCommand({
@@ -19,7 +20,7 @@ export const removeOutcome = defineCommand({
     expected_details: allowNull(outcomeDetailsSchema),
   }),
   async run(context, { visit_id, expected_outcome, expected_details }) {
-    const { transaction } = context;
+    const { transaction, actor } = context;
     const visit = await requireVisitInState(transaction, visit_id, {
       status: 'completed',
       outcome: expected_outcome,
@@ -28,5 +29,14 @@ export const removeOutcome = defineCommand({
     await transaction.update('visits', visit_id, { status: 'scheduled', outcome: null });
     await saveFollowUpTodo(context, visit, null);
     await recordVisitEvent(context, visit, 'visit_outcome_removed');
+
+    // Deactivation reassigns only scheduled visits, so a completed one can have an inactive assignee.
+    const assignee = await transaction.get('users', visit.assignee_id);
+    if (assignee?.is_active) return;
+    await reassignVisit.run(context, {
+      visit_id,
+      expected_assignee_id: visit.assignee_id,
+      assignee_id: actor.id,
+    });
   },
 });
