@@ -47,7 +47,7 @@ export function createMapsStandIn(): MapsStandIn {
   return standIn;
 }
 
-function createFeatureCollection(matches: AddressMatch[], properties: object): object {
+export function createFeatureCollection(matches: AddressMatch[], properties: object): object {
   return {
     type: 'FeatureCollection',
     features: matches.map(({ address, lat, lng }) => ({

@@ -4,6 +4,10 @@ import type { Settings } from '@/functions/src/settings';
 import { fetchMapsJson } from './fetchMapsJson';
 
 const MAX_MATCH_COUNT = 5;
+const SERVICE_AREA_RADIUS_KM = 100;
+/** Closer matches are one site, such as a building and a business in it. */
+const SAME_SITE_RADIUS_KM = 0.25;
+const KM_PER_DEGREE_LATITUDE = 111;
 /** The point of a result in any other layer is the centre of a street, a city or a region. */
 const PRECISE_LAYERS = ['address', 'venue'];
 
@@ -22,24 +26,53 @@ const featureCollectionSchema = z.object({
 
 type GeocodingSettings = NonNullable<Settings['geocoding']>;
 
+export interface ServiceArea {
+  /** ISO 3166 code. */
+  country: string;
+  /** Null until the organisation has a visit with coordinates. */
+  focus: Coordinates | null;
+}
+
 export function autocompleteAddress(
   settings: GeocodingSettings,
   text: string,
   focus: Coordinates | null,
 ): Promise<AddressMatch[]> {
-  return fetchMatches(settings, 'autocomplete', {
-    text,
-    ...(focus && { 'focus.point.lat': String(focus.lat), 'focus.point.lon': String(focus.lng) }),
-  });
+  return fetchMatches(settings, 'autocomplete', { text, ...getFocusParameters(focus) });
 }
 
-/** Returns null when `address` has no precise match. */
+/** Returns null unless `address` precisely matches exactly one site in the service area. */
 export async function geocodeAddress(
   settings: GeocodingSettings,
   address: string,
+  { country, focus }: ServiceArea,
 ): Promise<Coordinates | null> {
-  const [match] = await fetchMatches(settings, 'search', { text: address });
-  return match ? { lat: match.lat, lng: match.lng } : null;
+  const matches = await fetchMatches(settings, 'search', {
+    text: address,
+    'boundary.country': country,
+    ...getFocusParameters(focus),
+  });
+  // A focus point only ranks the matches, so distant ones are still returned.
+  const [match, ...otherMatches] = matches.filter(
+    (candidate) => !focus || getDistanceKm(focus, candidate) <= SERVICE_AREA_RADIUS_KM,
+  );
+  if (!match) return null;
+  const isAmbiguous = otherMatches.some(
+    (other) => getDistanceKm(match, other) > SAME_SITE_RADIUS_KM,
+  );
+  return isAmbiguous ? null : { lat: match.lat, lng: match.lng };
+}
+
+function getFocusParameters(focus: Coordinates | null): Record<string, string> {
+  if (!focus) return {};
+  return { 'focus.point.lat': String(focus.lat), 'focus.point.lon': String(focus.lng) };
+}
+
+/** Uses the equirectangular approximation, which is accurate at the scale of a service area. */
+function getDistanceKm(from: Coordinates, to: Coordinates): number {
+  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
+  const degrees = Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale);
+  return degrees * KM_PER_DEGREE_LATITUDE;
 }
 
 /** Calls a Pelias `endpoint`, and returns its precise matches without duplicate labels. */

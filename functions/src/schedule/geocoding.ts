@@ -11,6 +11,7 @@ import { defineEffect } from '@/functions/src/core/effects';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { defineWriteHook } from '@/functions/src/core/writeHooks';
 import { geocodeAddress } from '@/functions/src/maps/geocoder';
+import { findServiceArea } from './serviceArea';
 
 /** A transaction with more writes is an import, whose addresses are geocoded when first booked. */
 const MAX_INTERACTIVE_WRITE_COUNT = 50;
@@ -24,7 +25,9 @@ export const geocodeEffect = defineEffect({
   }),
   async run({ server, orgId }, { collection, id, address }) {
     const { geocoding } = server.settings;
-    const coordinates = geocoding && (await geocodeAddress(geocoding, address));
+    if (!geocoding) return;
+    const serviceArea = await findServiceArea(server, orgId);
+    const coordinates = serviceArea && (await geocodeAddress(geocoding, address, serviceArea));
     if (!coordinates) return;
     const saveCoordinates =
       collection === 'visits' ? saveVisitCoordinates : saveCustomerCoordinates;

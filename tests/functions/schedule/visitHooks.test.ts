@@ -1,5 +1,7 @@
 import { addCustomer } from '@/dev/seed/company';
 import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
+import { addVisit } from '@/dev/seed/sampleVisits';
+import { createFeatureCollection } from '@/dev/standIns/maps';
 import { getPhoneContactId } from '@/domain/collections/customers';
 import { bookVisit } from '@/domain/commands/visits/bookVisit';
 import { cancelVisit } from '@/domain/commands/visits/cancelVisit';
@@ -71,6 +73,54 @@ describe('geocoding', () => {
     await backend.runEffects();
 
     expect((await backend.get('visits', 'visit')).lat).toBe(marcus.lat);
+  });
+});
+
+describe('geocoding an address without a city', () => {
+  const AUSTIN = { address: '214 Oak St, Austin, TX', lat: 30.27, lng: -97.74 };
+  const ROUND_ROCK = { address: '214 Oak St, Round Rock, TX', lat: 30.51, lng: -97.68 };
+  const TULSA = { address: '214 Oak St, Tulsa, OK', lat: 36.15, lng: -95.99 };
+
+  function storeVisitsAt(...points) {
+    for (const { lat, lng } of points) {
+      const fields = { start: START, address: '1 Elm St', lat, lng };
+      addVisit(backend.company.seed, customer, users.luis, fields);
+    }
+    return backend.writeSeed();
+  }
+
+  /** Books a visit for which the geocoder returns `matches`, and returns its stored latitude. */
+  async function geocodeVisit(matches) {
+    backend.standIns.maps.overrideHandler = (_request, response) =>
+      response.json(createFeatureCollection(matches, { layer: 'address', match_type: 'exact' }));
+    await bookTestVisit({ address: '214 Oak St' });
+    await backend.runEffects();
+    return (await backend.get('visits', 'visit')).lat;
+  }
+
+  test('searches the organisation’s country, around its median visit', async () => {
+    await storeVisitsAt(TULSA, AUSTIN, ROUND_ROCK);
+
+    await geocodeVisit([]);
+
+    expect(backend.standIns.maps.requestUrls).toContain(
+      '/v1/search?text=214+Oak+St&boundary.country=US&focus.point.lat=30.51&focus.point.lon=-97.68',
+    );
+  });
+
+  test.each([
+    ['saves the only nearby match', [TULSA, AUSTIN], AUSTIN.lat],
+    ['saves a site that has two labels', [AUSTIN, { ...AUSTIN, address: 'Oak Cafe' }], AUSTIN.lat],
+    ['saves no distant match', [TULSA], null],
+    ['saves neither of two nearby matches', [AUSTIN, ROUND_ROCK], null],
+  ])('%s', async (_title, matches, expectedLatitude) => {
+    await storeVisitsAt(dana);
+
+    expect(await geocodeVisit(matches)).toBe(expectedLatitude);
+  });
+
+  test('saves neither of two matches for an organisation’s first visit', async () => {
+    expect(await geocodeVisit([TULSA, AUSTIN])).toBeNull();
   });
 });
 
