@@ -9,8 +9,9 @@ import type { Coordinates, SiteLocation } from '@/domain/visits/locations';
 import type { ServerTransaction } from '@/functions/src/core/ServerTransaction';
 import { defineEffect } from '@/functions/src/core/effects';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
-import { defineWriteHook } from '@/functions/src/core/writeHooks';
+import { defineWriteHook, type WriteHookContext } from '@/functions/src/core/writeHooks';
 import { geocodeAddress } from '@/functions/src/maps/geocoder';
+import { reserveGeocodingRequest } from './geocodingLimit';
 import { findServiceArea } from './serviceArea';
 
 /** A transaction with more writes is an import, whose addresses are geocoded when first booked. */
@@ -37,27 +38,33 @@ export const geocodeEffect = defineEffect({
   },
 });
 
-export const geocodeVisitHook = defineWriteHook(
-  'visits',
-  ({ server, transaction }, { before, after }) => {
-    if (!server.settings.geocoding || !after) return;
-    for (const address of listNewTypedAddresses(before ? [before] : [], [after])) {
-      transaction.recordEffect(geocodeEffect, { collection: 'visits', id: after.id, address });
+export const geocodeVisitHook = defineWriteHook('visits', async (context, { before, after }) => {
+  if (!context.server.settings.geocoding || !after) return;
+  for (const address of listNewTypedAddresses(before ? [before] : [], [after])) {
+    await queueGeocoding(context, { collection: 'visits', id: after.id, address });
+  }
+});
+
+export const geocodeCustomerHook = defineWriteHook(
+  'customers',
+  async (context, { before, after }) => {
+    if (!context.server.settings.geocoding || !after) return;
+    if (context.transaction.writes.length > MAX_INTERACTIVE_WRITE_COUNT) return;
+    const previousSites = before ? listCustomerSites(before) : [];
+    for (const address of listNewTypedAddresses(previousSites, listCustomerSites(after))) {
+      await queueGeocoding(context, { collection: 'customers', id: after.id, address });
     }
   },
 );
 
-export const geocodeCustomerHook = defineWriteHook(
-  'customers',
-  ({ server, transaction }, { before, after }) => {
-    if (!server.settings.geocoding || !after) return;
-    if (transaction.writes.length > MAX_INTERACTIVE_WRITE_COUNT) return;
-    const previousSites = before ? listCustomerSites(before) : [];
-    for (const address of listNewTypedAddresses(previousSites, listCustomerSites(after))) {
-      transaction.recordEffect(geocodeEffect, { collection: 'customers', id: after.id, address });
-    }
-  },
-);
+/** Writes that no member caused, such as quote requests, share one rate limit per organisation. */
+async function queueGeocoding(
+  { transaction, actor }: WriteHookContext,
+  payload: z.input<typeof geocodeEffect.payload>,
+): Promise<void> {
+  const delayMs = await reserveGeocodingRequest(transaction, actor?.id ?? transaction.orgId);
+  transaction.recordEffect(geocodeEffect, payload, delayMs);
+}
 
 function listNewTypedAddresses(previousSites: SiteLocation[], sites: SiteLocation[]): string[] {
   return sites

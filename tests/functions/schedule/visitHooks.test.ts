@@ -3,12 +3,14 @@ import { SAMPLE_CUSTOMERS } from '@/dev/seed/sampleCustomers';
 import { addVisit } from '@/dev/seed/sampleVisits';
 import { createFeatureCollection } from '@/dev/standIns/maps';
 import { getPhoneContactId } from '@/domain/collections/customers';
+import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import { bookVisit } from '@/domain/commands/visits/bookVisit';
 import { cancelVisit } from '@/domain/commands/visits/cancelVisit';
 import { editVisit } from '@/domain/commands/visits/editVisit';
 import { reassignVisit } from '@/domain/commands/visits/reassignVisit';
 import { DAY_MS, MINUTE_MS } from '@/domain/time';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
+import { GEOCODING_LIMIT } from '@/functions/src/schedule/geocodingLimit';
 import { setUpTestServer } from '@/tests/support/testServer';
 
 const backend = setUpTestServer();
@@ -121,6 +123,44 @@ describe('geocoding an address without a city', () => {
 
   test('saves neither of two matches for an organisation’s first visit', async () => {
     expect(await geocodeVisit([TULSA, AUSTIN])).toBeNull();
+  });
+});
+
+describe('the geocoding rate limit', () => {
+  const { maxCount, windowMs } = GEOCODING_LIMIT;
+
+  function addUnknownAddresses(user, count: number) {
+    const sites = Array.from({ length: count }, (_, index) => ({ address: `Barn ${index}` }));
+    return backend.execute(user, updateCustomer, { customer_id: customer.id, sites });
+  }
+
+  test('caps a user’s requests in one window', async () => {
+    await addUnknownAddresses(users.grace, maxCount + 1);
+
+    await backend.runEffects();
+
+    expect(backend.standIns.maps.requestUrls).toHaveLength(maxCount);
+  });
+
+  test('defers an excess address to the next window', async () => {
+    await addUnknownAddresses(users.grace, maxCount);
+    await bookTestVisit();
+    await backend.runEffects();
+    expect((await backend.get('visits', 'visit')).lat).toBeNull();
+
+    backend.advanceClock(windowMs);
+    await backend.runEffects();
+
+    expect((await backend.get('visits', 'visit')).lat).toBe(dana.lat);
+  });
+
+  test('does not delay another user', async () => {
+    await addUnknownAddresses(users.maya, maxCount);
+    await bookTestVisit();
+
+    await backend.runEffects();
+
+    expect((await backend.get('visits', 'visit')).lat).toBe(dana.lat);
   });
 });
 
