@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
 import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { SurfaceCard } from '@/components/common/SurfaceCard';
 import { Badge } from '@/components/common/indicators/Badge';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
+import { getRefusedBookingParams } from '@/components/schedule/getRebookParams';
 import { useSession, useWorkspace } from '@/components/session/contexts';
 import { copyText } from '@/components/session/copyText';
 import { showErrorToast } from '@/components/session/errorText';
@@ -24,7 +26,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   const navigation = useNavigation();
   const { myLines } = useWorkspace();
   const isOnline = useIsOnline();
-  const { formatListTime, formatCustomerName } = useFormatters();
+  const { formatListTime, formatDayAndTime, formatCustomerName } = useFormatters();
   const confirm = useConfirm();
   const status = getDisplayStatus(item, isOnline);
   const { icon, tone } = STATUS_APPEARANCES[status];
@@ -66,6 +68,14 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
           />
         )}
       </View>
+      {item.visitStart !== null && (
+        <View className="flex-row items-center gap-2">
+          <Icon name="calendar-outline" size={18} color="textSecondary" />
+          <AppText variant="subhead" weight="semibold" className="flex-1">
+            {formatDayAndTime(item.visitStart)}
+          </AppText>
+        </View>
+      )}
       {item.userText !== '' && (
         <View className="rounded-input bg-background px-3.5 py-3">
           <AppText>{item.userText}</AppText>
@@ -112,7 +122,18 @@ function ResolveButton({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'common']);
   const navigation = useNavigation();
   const { outbox } = useSession();
-  const visitId = item.conflictingVisitId;
+  const { conflictingVisitId: visitId, refusedBooking } = item;
+  if (refusedBooking) {
+    return (
+      <Button
+        size="compact"
+        label={t('bookAgain')}
+        onPress={() =>
+          navigation.navigate('NewVisit', getRefusedBookingParams(item.id, refusedBooking))
+        }
+      />
+    );
+  }
   if (visitId) {
     return (
       <Button

@@ -1,3 +1,4 @@
+import type { Booking } from '@/domain/commands/visits/bookVisit';
 import type { Visit } from '@/domain/documents';
 import type { NewVisitParams } from './routes';
 
@@ -11,5 +12,19 @@ export function getRebookParams(visit: Visit): NewVisitParams {
     address: visit.address,
     durationMin: visit.duration_min,
     assigneeId: visit.assignee_id,
+  };
+}
+
+/** Fills New visit in with the refused `booking` of the outbox entry `clientId`. */
+export function getRefusedBookingParams(clientId: string, booking: Booking): NewVisitParams {
+  return {
+    customerId: booking.customer_id,
+    cardId: booking.card_id ?? undefined,
+    title: booking.title,
+    address: booking.location.address,
+    start: booking.start,
+    durationMin: booking.duration_min,
+    assigneeId: booking.assignee_id,
+    replacedBooking: { clientId, visitId: booking.visit_id },
   };
 }

@@ -27,6 +27,8 @@ export type NewVisitParams = {
   start?: number;
   durationMin?: number;
   assigneeId?: string;
+  /** A refused booking, which saving discards. Its `visitId` is reused, as queued changes refer to it. */
+  replacedBooking?: { clientId: string; visitId: string };
 };
 
 export type ScheduleRoutes = {

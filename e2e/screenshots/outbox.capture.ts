@@ -14,7 +14,9 @@ import {
   addTodayVisit,
   getMiddayTimezone,
   getStops,
+  pickStartTime,
   recordStopOutcome,
+  showTeammateDay,
 } from '@/e2e/support/visits';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { captureQueryStates, captureScreen } from './captureScreen';
@@ -84,6 +86,45 @@ test('Waiting to send with a visit conflict', async ({ company, openPhone, serve
   await phone.getButton('Open visit').waitFor();
 
   await captureScreen(phone, 'outbox-visit-conflict');
+});
+
+test('a refused reschedule and booking', async ({ company, openPhone, server }) => {
+  company.organisation.timezone = getMiddayTimezone();
+  const { dev, luis } = company.users;
+  const visit = addTodayVisit(company, 'marcus', 14);
+  const phone = await openPhone(luis);
+  await phone.openTab('Schedule');
+  await getStops(phone, 'Marcus').click();
+  await phone.setOffline(true);
+  await phone.tap('Reschedule');
+  await pickStartTime(phone, '3:00 PM');
+  await phone.tap('Save new time');
+  await phone.getText(/^Visit moved/).waitFor();
+  await phone.tap('Back');
+  await showTeammateDay(phone, dev.name);
+  await phone.openTab('Calendar');
+  await phone.tap('Book a visit at 5:00 PM');
+  await phone.tap(/^Customer/);
+  await phone.page.getByRole('dialog').getByText('Marcus Bell').click();
+  await phone.tap('Book visit');
+  await phone.getText(/^Visit booked:/).waitFor();
+  await runSystemTransaction(server, company.organisation.id, async (transaction) => {
+    await transaction.update('visits', visit.id, { status: 'cancelled', cancel_reason: 'Weather' });
+    await transaction.update('users', dev.id, { is_active: false });
+  });
+  await phone.setOffline(false);
+  await phone.tap(/2 changes weren’t sent/);
+  await phone.getButton('Book again').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'outbox-refused-times');
+
+  await phone.tap('Book again');
+  await phone.getButton('Book visit').waitFor();
+  await captureScreen(phone, 'booking-again');
+
+  await phone.tap('Close');
+  await phone.tap('Open visit');
+  await phone.getText(/^Your new time/).waitFor();
+  await captureScreen(phone, 'visit-refused-time');
 });
 
 test('Waiting to send with texts to a new number', async ({ company, openPhone }) => {

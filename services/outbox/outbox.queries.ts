@@ -1,5 +1,7 @@
 import { getCommand } from '@/domain/commands/registry';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
+import { bookVisit, type Booking } from '@/domain/commands/visits/bookVisit';
+import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import type { Customer } from '@/domain/documents';
 import { VISIT_CONFLICT_CODES } from '@/domain/visits/visitState';
 import type { StoreReader } from '@/services/store/StoreReader';
@@ -16,6 +18,9 @@ const CUSTOMER_LINKED_COLLECTIONS = [
   'reviews',
 ] as const;
 
+/** The booking's assignee or customer is gone, so a retry would be refused again. */
+const BOOKING_REFUSAL_CODES = ['user_inactive', 'not_found'];
+
 export interface OutboxItem extends OutboxEntry {
   id: string;
   userText: string;
@@ -26,6 +31,10 @@ export interface OutboxItem extends OutboxEntry {
   conversation: { lineId: string; number: string } | null;
   /** The visit that a teammate changed first. A retry would carry the same outdated state. */
   conflictingVisitId: string | null;
+  /** The time that a booking or a move gives its visit. */
+  visitStart: number | null;
+  /** The input of a booking that must be edited before the server accepts it. */
+  refusedBooking: Booking | null;
 }
 
 /** The user's unsent work, oldest first. */
@@ -46,6 +55,8 @@ export const outboxQuery = defineQuery({
         customer: (await findEntryCustomer(store, entry)) ?? getTextRecipient(entry),
         conversation: getTextConversation(entry),
         conflictingVisitId: getConflictingVisitId(entry),
+        visitStart: getVisitStart(entry),
+        refusedBooking: getRefusedBooking(entry),
       });
     }
     return items;
@@ -94,4 +105,16 @@ function getTextConversation(entry: OutboxEntry): OutboxItem['conversation'] {
 function getConflictingVisitId({ error_code, written_paths }: OutboxEntry): string | null {
   if (!error_code || !VISIT_CONFLICT_CODES.includes(error_code)) return null;
   return written_paths.find((path) => path.startsWith('visits/'))?.split('/')[1] ?? null;
+}
+
+function getVisitStart({ name, input }: OutboxEntry): number | null {
+  if (name === bookVisit.name) return bookVisit.input.parse(input).start;
+  if (name !== rescheduleVisit.name) return null;
+  const { start, expected_start } = rescheduleVisit.input.parse(input);
+  return start === expected_start ? null : start;
+}
+
+function getRefusedBooking({ name, input, error_code }: OutboxEntry): Booking | null {
+  if (name !== bookVisit.name || !error_code) return null;
+  return BOOKING_REFUSAL_CODES.includes(error_code) ? bookVisit.input.parse(input) : null;
 }

@@ -3,7 +3,9 @@ import { launchApp, type TestApp } from './launchApp';
 import * as homeTiles from '@/components/home/HomeTiles';
 import * as stopMarker from '@/components/schedule/route/StopMarker';
 import { getSampleVisitId } from '@/dev/seed/sampleCompany';
-import { DAY_MS, addDays, formatDay, getDay } from '@/domain/time';
+import { bookVisit } from '@/domain/commands/visits/bookVisit';
+import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
+import { DAY_MS, addDays, formatDay, getDay, getInstant } from '@/domain/time';
 import { pressControl, typeText } from './steps';
 
 const renderHomeTiles = jest.spyOn(homeTiles, 'HomeTiles');
@@ -29,6 +31,11 @@ async function reconnectAfter(teammateChange) {
   app.backend.isReachable = true;
   await app.backend.runTransaction(teammateChange);
   await app.outbox.flush();
+}
+
+function getTomorrowInstant(hour: number) {
+  const { timezone } = app.organisation;
+  return getInstant(addDays(getDay(app.nowMs, timezone), 1), hour * 60, timezone);
 }
 
 /** Matches the week strip's label for the day that is `dayOffset` days after the launch. */
@@ -101,6 +108,70 @@ test('a visit that is deleted offline keeps the outcome that a teammate records 
   );
 
   expect(getServerVisit()).toMatchObject({ outcome: 'won' });
+});
+
+test.each(['Visit', 'Outbox'])('%s shows the time of a refused reschedule', async (name) => {
+  app.backend.isReachable = false;
+  await app.outbox.enqueue(rescheduleVisit, {
+    visit_id: visitId,
+    expected_start: getServerVisit().start,
+    start: getTomorrowInstant(16),
+  });
+  await reconnectAfter((transaction) =>
+    transaction.update('visits', visitId, { status: 'cancelled' }),
+  );
+
+  await app.renderRoutes({ name, params: { visitId } });
+
+  expect(await screen.findByText(/Tomorrow, 4:00 PM/)).toBeOnTheScreen();
+});
+
+describe('a booking that is refused because its assignee was deactivated', () => {
+  let booking;
+  beforeEach(async () => {
+    const { dev } = app.users;
+    booking = {
+      customer_id: app.customers.owen.id,
+      title: 'Boiler',
+      start: getTomorrowInstant(16),
+      duration_min: 45,
+    };
+    app.backend.isReachable = false;
+    await app.outbox.enqueue(bookVisit, {
+      ...booking,
+      visit_id: 'new-visit',
+      assignee_id: dev.id,
+      location: { address: '9 Ranch Rd' },
+    });
+    await reconnectAfter((transaction) =>
+      transaction.update('users', dev.id, { is_active: false }),
+    );
+    await app.renderRoutes({ name: 'Outbox' });
+  });
+
+  test('shows its time', async () => {
+    expect(await screen.findByText('Tomorrow, 4:00 PM')).toBeOnTheScreen();
+  });
+
+  test('is booked again for the user, with the same details', async () => {
+    visitId = 'new-visit';
+
+    await pressControl('Book again');
+    await pressControl('Book visit');
+
+    const expectedVisit = { ...booking, address: '9 Ranch Rd', assignee_id: app.users.maya.id };
+    await waitFor(() => expect(getServerVisit()).toMatchObject(expectedVisit));
+  });
+
+  test('leaves Waiting to send once it is booked again', async () => {
+    await pressControl('Book again');
+    await pressControl('Book visit');
+    await screen.findByText(/^Visit booked/);
+
+    app.navigation.navigate('Outbox');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
 });
 
 test('Schedule moves to the new day when the selected day ends', async () => {

@@ -9,7 +9,8 @@ import { showToast } from '@/components/common/overlays/toast';
 import { useCustomer } from '@/components/customers/useCustomer';
 import { useCustomerText } from '@/components/schedule/customerText/useCustomerText';
 import type { NewVisitParams } from '@/components/schedule/routes';
-import { useServices, useWorkspace } from '@/components/session/contexts';
+import { useServices, useSession, useWorkspace } from '@/components/session/contexts';
+import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { bookVisit } from '@/domain/commands/visits/bookVisit';
@@ -34,11 +35,12 @@ interface NewVisitFormProps {
 export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): ReactElement {
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
-  const { organisation, user } = useWorkspace();
+  const { organisation, user, users } = useWorkspace();
+  const { outbox } = useSession();
   const { devices } = useServices();
   const { formatDayAndTime } = useFormatters();
   const queueBooking = useCommand(bookVisit);
-  const [visitId] = useState(() => devices.createId());
+  const [visitId] = useState(() => params.replacedBooking?.visitId ?? devices.createId());
   const [chosenCustomer, setChosenCustomer] = useState(initialCustomer);
   // The stored row has a name that was added in this form.
   const customer = useCustomer(chosenCustomer?.id ?? null) ?? chosenCustomer;
@@ -51,7 +53,9 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
     },
   });
   const location = useWatch({ control, name: 'location' });
-  const { start, day, assigneeId = user.id, durationMin = DEFAULT_DURATION_MIN } = params;
+  const { start, day, durationMin = DEFAULT_DURATION_MIN } = params;
+  const requestedAssignee = users.find(({ id }) => id === params.assigneeId);
+  const assigneeId = requestedAssignee?.is_active ? requestedAssignee.id : user.id;
   const slotState = useVisitSlot({ start, day, assigneeId, durationMin }, getCoordinates(location));
   const { slot } = slotState;
   const confirmation = useCustomerText('booked', customer, slot.start);
@@ -77,6 +81,9 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
       customer_text: confirmation.text,
     });
     if (!clientId) return;
+    if (params.replacedBooking) {
+      await outbox.discard(params.replacedBooking.clientId).catch(showErrorToast);
+    }
     allowLeaving();
     const selection = {
       day: getDay(slot.start, organisation.timezone),

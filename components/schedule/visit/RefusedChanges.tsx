@@ -9,6 +9,7 @@ import type { VisitProps } from '@/components/schedule/VisitLoader';
 import { useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
+import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { getDocumentPath } from '@/domain/documents';
@@ -29,6 +30,7 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
   const { t } = useTranslation('schedule');
   const navigation = useNavigation();
   const { outbox } = useSession();
+  const { formatDayAndTime } = useFormatters();
   const queueOutcome = useCommand(recordOutcome);
   const outcomeInput = item.name === recordOutcome.name && recordOutcome.input.parse(item.input);
   const cause = translateErrorCode(item.error_code ?? 'unknown');
@@ -43,15 +45,13 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
     if (await queueOutcome(input)) await outbox.discard(item.id).catch(showErrorToast);
   });
 
-  if (!outcomeInput)
-    return (
-      <Banner
-        tone="danger"
-        title={t('conflict.otherTitle')}
-        message={cause}
-        action={reviewAction}
-      />
-    );
+  if (!outcomeInput) {
+    const title =
+      item.visitStart === null
+        ? t('conflict.otherTitle')
+        : t('conflict.timeTitle', { time: formatDayAndTime(item.visitStart) });
+    return <Banner tone="danger" title={title} message={cause} action={reviewAction} />;
+  }
   return (
     <ResultCard
       icon="alert-circle"

@@ -48,3 +48,5 @@ export const bookVisit = defineCommand({
     await announceVisitTime(context, visit, input.customer_text);
   },
 });
+
+export type Booking = z.output<typeof bookVisit.input>;
