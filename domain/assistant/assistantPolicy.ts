@@ -6,7 +6,7 @@ export const ASSISTANT_FEATURE = 'ai_assistant';
 
 const PAUSE_DURATION_MS = DAY_MS;
 
-type AssistantState = Pick<Conversation, 'ai_active' | 'ai_paused_at' | 'handover_reason'>;
+type AssistantState = Pick<Conversation, 'ai_active' | 'ai_paused_at'>;
 
 export function isAssistantEnabled(organisation: Organisation, line: PhoneLine): boolean {
   return line.ai_enabled && organisation.paid_features.includes(ASSISTANT_FEATURE);
@@ -18,5 +18,5 @@ export function isAssistantPaused({ ai_paused_at }: AssistantState, nowMs: numbe
 }
 
 export function getTakeOverChanges(nowMs: number): AssistantState {
-  return { ai_active: false, ai_paused_at: nowMs, handover_reason: null };
+  return { ai_active: false, ai_paused_at: nowMs };
 }

@@ -3,6 +3,7 @@ import { getTakeOverChanges } from '@/domain/assistant/assistantPolicy';
 import { getConversationId } from '@/domain/collections/texting';
 import { findPhoneContact } from '@/domain/customers/phoneContacts';
 import type { Message, NewFieldsOf } from '@/domain/documents';
+import { ANSWERED_FIELDS, hasNewerCustomerText, type LastReadMessageId } from './needsReply';
 import { saveConversation, summarizeMessage } from './saveConversation';
 import { assertCanText } from './sendRestriction';
 
@@ -15,6 +16,7 @@ export interface OutboundMessage extends Pick<
 > {
   id: string;
   number: string;
+  last_read_message_id?: LastReadMessageId;
 }
 
 /**
@@ -23,7 +25,7 @@ export interface OutboundMessage extends Pick<
  */
 export async function queueOutboundMessage(
   transaction: DocumentTransaction,
-  { id, number, ...fields }: OutboundMessage,
+  { id, number, last_read_message_id, ...fields }: OutboundMessage,
 ): Promise<Message> {
   const conversationId = getConversationId(fields.line_id, number);
   // Prefetched together, which saves the next steps two round trips.
@@ -40,9 +42,12 @@ export async function queueOutboundMessage(
     direction: 'out',
     status: 'queued',
   });
+  const conversation = await transaction.get('conversations', conversationId);
+  const isAnswer =
+    message.author !== 'system' && !hasNewerCustomerText(conversation, last_read_message_id);
   await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
-    ...(message.author !== 'system' && { needs_reply: false }),
+    ...(isAnswer && ANSWERED_FIELDS),
     ...(message.author === 'user' && getTakeOverChanges(transaction.nowMs)),
   });
   return message;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { CommandContext } from '@/domain/commands/defineCommand';
 import { allowNull, idSchema, phoneNumberSchema } from '@/domain/fields';
 import { isAssignedToLine } from '@/domain/permissions';
+import { lastReadMessageIdSchema } from '@/domain/texting/needsReply';
 import { MESSAGE_MAX_LENGTH, queueOutboundMessage } from '@/domain/texting/queueOutboundMessage';
 import { findSendRestriction } from '@/domain/texting/sendRestriction';
 
@@ -11,6 +12,7 @@ export const customerTextSchema = allowNull(
     line_id: idSchema,
     number: phoneNumberSchema,
     body: z.string().trim().min(1).max(MESSAGE_MAX_LENGTH),
+    last_read_message_id: lastReadMessageIdSchema,
   }),
 );
 

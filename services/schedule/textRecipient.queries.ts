@@ -1,4 +1,5 @@
 import { getPhoneContactId } from '@/domain/collections/customers';
+import { getConversationId } from '@/domain/collections/texting';
 import { selectContactChannel } from '@/domain/customers/contactChannel';
 import { listCustomerNumbers } from '@/domain/customers/customerDetails';
 import type { Customer, PhoneLine } from '@/domain/documents';
@@ -22,6 +23,13 @@ export const textRecipientQuery = defineQuery({
       'phone_contacts',
       getPhoneContactId(context.orgId, number),
     );
-    return getSendRestriction(number, contact) ? null : { line_id: line.id, number };
+    if (getSendRestriction(number, contact)) return null;
+    const conversationId = getConversationId(line.id, number);
+    const conversation = await context.store.get('conversations', conversationId);
+    return {
+      line_id: line.id,
+      number,
+      last_read_message_id: conversation?.last_inbound_message_id ?? null,
+    };
   },
 });

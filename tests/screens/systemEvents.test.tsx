@@ -24,6 +24,15 @@ function listDraftInputs(text: string) {
   return screen.queryAllByDisplayValue(text, { includeHiddenElements: true });
 }
 
+function getServerConversation({ phone }) {
+  return app.backend.list('conversations').find(({ number }) => number === phone);
+}
+
+function openConversation({ phone }) {
+  const params = { lineId: app.lines.service.id, number: phone };
+  return app.renderRoutes({ name: 'Conversation', params });
+}
+
 function getKeyboardOffset() {
   return screen.container.queryAll(({ props }) => 'bottomOffset' in props)[0].props.bottomOffset;
 }
@@ -60,6 +69,25 @@ test('preloading while idle keeps the parameters of a tab that a link opened', a
   expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Inbox', params });
 });
 
+test('a reply does not answer a customer’s text that the phone has not received', async () => {
+  const { dana } = app.customers;
+  await openConversation(dana);
+  await typeText('Text Dana', 'See you at 3')();
+  await waitFor(() => expect(getServerConversation(dana).unread_count).toBe(0));
+  app.backend.isReachable = false;
+  await app.backend.runTransaction((transaction) =>
+    transaction.update('conversations', getServerConversation(dana).id, {
+      last_inbound_message_id: 'newer',
+    }),
+  );
+  app.backend.isReachable = true;
+
+  await pressControl('Send');
+
+  await waitFor(() => expect(getServerConversation(dana).last_message.body).toBe('See you at 3'));
+  expect(getServerConversation(dana).needs_reply).toBe(true);
+});
+
 test('a reply with a photo stops the assistant before the upload ends', async () => {
   const { media } = app.devices;
   const photo = { uri: media.createTemporaryFile('photo'), name: '', mime: 'image/jpeg' };
@@ -84,12 +112,6 @@ test('a reply with a photo stops the assistant before the upload ends', async ()
 });
 
 describe('a photo that is taken after Android has destroyed the activity', () => {
-  const openConversation = ({ phone }) =>
-    app.renderRoutes({
-      name: 'Conversation',
-      params: { lineId: app.lines.service.id, number: phone },
-    });
-
   beforeEach(async () => {
     const { media } = app.devices;
     await openConversation(app.customers.dana);

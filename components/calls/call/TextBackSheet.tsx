@@ -4,6 +4,7 @@ import { ListRow } from '@/components/common/lists/ListRow';
 import { RowGroup } from '@/components/common/lists/RowGroup';
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { showToast } from '@/components/common/overlays/toast';
+import { useLastReadMessageId } from '@/components/inbox/useLastReadMessageId';
 import { useServices } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
@@ -25,12 +26,19 @@ export function TextBackSheet({ call, number, ...sheetProps }: TextBackSheetProp
   const { controller } = useServices().calls;
   const leaveCallScreen = useLeaveCallScreen();
   const queueMessage = useCommand(sendMessage);
+  const lastReadMessageId = useLastReadMessageId(call.line.id, number);
 
   /** A refused text, as to a customer who opted out, leaves the call ringing. */
   async function declineWithText(body: string): Promise<void> {
     sheetProps.onClose();
-    if (!(await queueMessage({ line_id: call.line.id, number, body, is_time_sensitive: true })))
-      return;
+    const clientId = await queueMessage({
+      line_id: call.line.id,
+      number,
+      body,
+      is_time_sensitive: true,
+      last_read_message_id: lastReadMessageId,
+    });
+    if (!clientId) return;
     controller.endCall(call.id);
     showToast({
       tone: 'success',

@@ -103,6 +103,7 @@ export function ConversationView({
             restriction={restriction}
             isFirstText={!conversation}
             isAssistantActive={conversation?.ai_active ?? false}
+            lastReadMessageId={conversation?.last_inbound_message_id ?? null}
             onSent={scrollToNewest}
           />
         }

@@ -33,6 +33,7 @@ export interface TextComposerProps {
   restriction: SendRestriction | null;
   isFirstText: boolean;
   isAssistantActive: boolean;
+  lastReadMessageId: string | null;
   /** Shown after the draft, and stored only once the user edits it. */
   suggestedText?: string;
   onSuggestionUsed: () => void;
@@ -48,6 +49,7 @@ export const TextComposer = memo(function TextComposer({
   restriction,
   isFirstText,
   isAssistantActive,
+  lastReadMessageId,
   suggestedText,
   onSuggestionUsed,
   onLineChange,
@@ -84,8 +86,13 @@ export const TextComposer = memo(function TextComposer({
     if (isAssistantActive && media.hasAttachments) {
       void takeOver({ conversation_id: getConversationId(line.id, number) });
     }
-    const input = { line_id: line.id, number, body, attachments: media.attachments };
-    const queueing = queueMessage(input);
+    const queueing = queueMessage({
+      line_id: line.id,
+      number,
+      body,
+      attachments: media.attachments,
+      last_read_message_id: lastReadMessageId,
+    });
     // Cleared at once, so that the user can keep typing. SQLite stores the text before the empty draft.
     setBody('');
     if (await queueing) {

@@ -55,7 +55,11 @@ export function useConversationActions(
       label: t('assistant.handBack'),
       icon: 'sparkles',
       tone: 'assistant',
-      onPress: () => handBack({ conversation_id: conversation.id }),
+      onPress: () =>
+        handBack({
+          conversation_id: conversation.id,
+          last_read_message_id: conversation.last_inbound_message_id,
+        }),
     });
   }
   actions.push({

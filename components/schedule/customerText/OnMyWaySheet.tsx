@@ -7,6 +7,7 @@ import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction
 import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { showToast } from '@/components/common/overlays/toast';
 import type { CustomerContact } from '@/components/customers/useCustomerContact';
+import { useLastReadMessageId } from '@/components/inbox/useLastReadMessageId';
 import { formatDuration } from '@/components/schedule/visitText';
 import { useWorkspace } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
@@ -45,6 +46,7 @@ export function OnMyWaySheet({
   const isOnline = useIsOnline();
   const nowMs = useNow();
   const queueMessage = useCommand(sendMessage);
+  const lastReadMessageId = useLastReadMessageId(isVisible && line ? line.id : null, number);
   const [chosenMin, setChosenMin] = useState<number | null>();
   const [editedBody, setEditedBody] = useState<string | null>(null);
 
@@ -67,7 +69,14 @@ export function OnMyWaySheet({
 
   const sendText = useExclusiveAction(async () => {
     if (!line || !number) return;
-    if (!(await queueMessage({ line_id: line.id, number, body, is_time_sensitive: true }))) return;
+    const clientId = await queueMessage({
+      line_id: line.id,
+      number,
+      body,
+      is_time_sensitive: true,
+      last_read_message_id: lastReadMessageId,
+    });
+    if (!clientId) return;
     closeSheet();
     showToast({
       tone: 'success',

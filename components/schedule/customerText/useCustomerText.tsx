@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { SwitchRow } from '@/components/common/lists/SwitchRow';
 import { useCustomerContact } from '@/components/customers/useCustomerContact';
+import { useLastReadMessageId } from '@/components/inbox/useLastReadMessageId';
 import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Customer } from '@/domain/documents';
@@ -37,11 +38,15 @@ export function useCustomerText(
   const { organisation } = useWorkspace();
   const { formatPhone } = useFormatters();
   const { line, number, textDisabledReason } = useCustomerContact(customer);
+  const lastReadMessageId = useLastReadMessageId(line?.id ?? null, number);
   const [isEnabled, setIsEnabled] = useState(false);
 
   const canSend = line !== null && number !== null && textDisabledReason === null;
   const body = composeCustomerText(kind, customer, start, organisation);
-  const text = isEnabled && canSend ? { line_id: line.id, number, body } : null;
+  const text =
+    isEnabled && canSend
+      ? { line_id: line.id, number, body, last_read_message_id: lastReadMessageId }
+      : null;
   const control = customer && (
     <View>
       <SwitchRow

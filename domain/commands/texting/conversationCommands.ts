@@ -5,13 +5,18 @@ import type { Conversation } from '@/domain/documents';
 import { DomainError } from '@/domain/errors';
 import { idSchema } from '@/domain/fields';
 import { assertAssignedToLine } from '@/domain/permissions';
+import {
+  ANSWERED_FIELDS,
+  hasNewerCustomerText,
+  lastReadMessageIdSchema,
+} from '@/domain/texting/needsReply';
 import { assertCanText } from '@/domain/texting/sendRestriction';
 
 const conversationInput = z.object({ conversation_id: idSchema });
 
-/** `last_read_message_id` is the customer's latest text that the user saw. A newer one voids the command. */
+/** A customer's text after `last_read_message_id` voids the command. */
 const readConversationInput = conversationInput.extend({
-  last_read_message_id: idSchema.nullable(),
+  last_read_message_id: lastReadMessageIdSchema,
 });
 
 export const markConversationRead = defineCommand({
@@ -20,7 +25,7 @@ export const markConversationRead = defineCommand({
   isAutomatic: true,
   async run(context, input) {
     const conversation = await requireConversation(context, input.conversation_id);
-    if (conversation.last_inbound_message_id !== input.last_read_message_id) return;
+    if (hasNewerCustomerText(conversation, input.last_read_message_id)) return;
     await context.transaction.update('conversations', conversation.id, { unread_count: 0 });
   },
 });
@@ -41,10 +46,9 @@ export const markNoReplyNeeded = defineCommand({
   input: readConversationInput,
   async run(context, input) {
     const conversation = await requireConversation(context, input.conversation_id);
-    if (conversation.last_inbound_message_id !== input.last_read_message_id) return;
+    if (hasNewerCustomerText(conversation, input.last_read_message_id)) return;
     await context.transaction.update('conversations', conversation.id, {
-      needs_reply: false,
-      handover_reason: null,
+      ...ANSWERED_FIELDS,
       unread_count: 0,
     });
   },
@@ -62,10 +66,11 @@ export const takeOverConversation = defineCommand({
 
 export const handBackConversation = defineCommand({
   name: 'handBackConversation',
-  input: conversationInput,
+  input: readConversationInput,
   async run(context, input) {
     const { transaction } = context;
     const conversation = await requireConversation(context, input.conversation_id);
+    if (hasNewerCustomerText(conversation, input.last_read_message_id)) return;
     const organisation = await transaction.require('organisations', transaction.orgId);
     const line = await transaction.require('phone_lines', conversation.line_id);
     if (!isAssistantEnabled(organisation, line)) {

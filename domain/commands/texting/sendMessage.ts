@@ -3,6 +3,7 @@ import { defineCommand } from '@/domain/commands/defineCommand';
 import { idSchema, phoneNumberSchema } from '@/domain/fields';
 import { attachmentListSchema, createMedia } from '@/domain/media/attachments';
 import { assertAssignedToLine } from '@/domain/permissions';
+import { lastReadMessageIdSchema } from '@/domain/texting/needsReply';
 import { MESSAGE_MAX_LENGTH, queueOutboundMessage } from '@/domain/texting/queueOutboundMessage';
 import { MINUTE_MS } from '@/domain/time';
 
@@ -18,6 +19,7 @@ export const sendMessage = defineCommand({
       attachments: attachmentListSchema,
       /** For texts such as "On my way", which are wrong if they arrive much later. */
       is_time_sensitive: z.boolean().default(false),
+      last_read_message_id: lastReadMessageIdSchema,
     })
     .refine(
       (input) => input.body !== '' || input.attachments.length > 0,
@@ -37,6 +39,7 @@ export const sendMessage = defineCommand({
       user_id: actor.id,
       body: input.body,
       media: input.attachments.map((attachment) => createMedia(attachment, actor)),
+      last_read_message_id: input.last_read_message_id,
     });
   },
 });

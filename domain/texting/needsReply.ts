@@ -1,0 +1,21 @@
+import type { z } from 'zod';
+import type { Conversation } from '@/domain/documents';
+import { idSchema } from '@/domain/fields';
+
+export const ANSWERED_FIELDS = { needs_reply: false, handover_reason: null };
+
+/**
+ * The customer's latest text that the phone had when the user acted; null if it had none.
+ * A command without it counts as up to date.
+ */
+export const lastReadMessageIdSchema = idSchema.nullable().optional();
+
+export type LastReadMessageId = z.output<typeof lastReadMessageIdSchema>;
+
+export function hasNewerCustomerText(
+  conversation: Conversation | null,
+  lastReadMessageId: LastReadMessageId,
+): boolean {
+  if (!conversation || lastReadMessageId === undefined) return false;
+  return conversation.last_inbound_message_id !== lastReadMessageId;
+}
