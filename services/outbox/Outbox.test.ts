@@ -1,7 +1,7 @@
 import { setNumbersBlocked } from '@/domain/commands/customers/setNumbersBlocked';
 import { updatePreferences } from '@/domain/commands/profile/updatePreferences';
 import { DomainError } from '@/domain/errors';
-import { HOUR_MS, MINUTE_MS } from '@/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/time';
 import { ServerError, UnreachableError } from '@/services/api/apiClient';
 import { createTestPhone } from '@/tests/support/createTestPhone';
 import { enqueueText, flushOnline } from '@/tests/support/outboxActions';
@@ -58,6 +58,25 @@ test('three texts queued for an hour are sent in order', async () => {
 
   expect(listServerBodies()).toEqual(['One', 'Two', 'Three']);
 });
+
+test.each([
+  ['a correct clock', 0, 8 * HOUR_MS, 8],
+  ['a clock that is a day ahead', DAY_MS, DAY_MS + 8 * HOUR_MS, 8],
+  ['a clock that was set back by a day', DAY_MS, 0, 0],
+])(
+  'a request says how long its entry was queued, with %s',
+  async (_title, queueOffsetMs, sendOffsetMs, expectedHourCount) => {
+    const interceptRequest = jest.spyOn(phone.backend, 'interceptRequest');
+    phone.clock.setOffsetMs(queueOffsetMs);
+    await enqueueText(phone, 'Hello');
+    phone.clock.setOffsetMs(sendOffsetMs);
+
+    await flushOnline(phone);
+
+    const [, request] = interceptRequest.mock.lastCall;
+    expect(request.queued_duration_ms / HOUR_MS).toBeCloseTo(expectedHourCount, 1);
+  },
+);
 
 test('an entry is sent without a tap once the server is reachable', async () => {
   await enqueueText(phone, 'Hello');

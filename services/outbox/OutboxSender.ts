@@ -119,11 +119,13 @@ export class OutboxSender {
   }
 
   private async sendEntry(entry: OutboxEntry): Promise<void> {
-    const { api, store } = this.dependencies;
+    const { api, store, clock } = this.dependencies;
     const { client_id, name, input } = entry;
+    // The clock may have been set back since the entry was queued.
+    const queued_duration_ms = Math.max(0, clock.getNowMs() - entry.created_at);
     let results;
     try {
-      results = await api.send(executeCommand, { client_id, name, input });
+      results = await api.send(executeCommand, { client_id, name, input, queued_duration_ms });
     } catch (error) {
       if (isConnectionError(error)) throw error;
       return this.recordFailure(entry, error);

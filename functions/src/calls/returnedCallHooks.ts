@@ -24,13 +24,14 @@ export const returnCallsByCall = defineWriteHook(
 /** A member's text counts unless it fails, as a text to a landline does. Automatic and AI texts never count. */
 export const returnCallsByText = defineWriteHook(
   'messages',
-  async ({ transaction }, { before, after: message }) => {
+  async ({ transaction, queuedDurationMs }, { before, after: message }) => {
     if (message?.author !== 'user') return;
     const countedBefore = before !== null && before.status !== 'failed';
     const countsNow = message.status !== 'failed';
     if (countedBefore === countsNow) return;
 
-    if (countsNow) await markCallsReturned(transaction, message);
+    const writtenAtMs = transaction.nowMs - queuedDurationMs;
+    if (countsNow) await markCallsReturned(transaction, message, writtenAtMs);
     else await markCallsUnreturned(transaction, message);
   },
 );
@@ -41,11 +42,16 @@ function isReturningCall({ direction, status, phase }: Call): boolean {
   return status === 'answered' || status === 'unanswered';
 }
 
-async function markCallsReturned(transaction: ServerTransaction, message: Message): Promise<void> {
+async function markCallsReturned(
+  transaction: ServerTransaction,
+  message: Message,
+  writtenAtMs: number,
+): Promise<void> {
   const conversation = await transaction.get('conversations', message.conversation_id);
   if (!conversation) return;
   const calls = await findUnreturnedCalls(transaction, conversation, STATUSES_RETURNED_BY_TEXT);
   for (const call of calls) {
+    if (call.started_at > writtenAtMs) continue;
     await transaction.update('calls', call.id, {
       returned_at: transaction.nowMs,
       returned_by: message.user_id,

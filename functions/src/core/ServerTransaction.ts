@@ -69,7 +69,7 @@ export class ServerTransaction extends DocumentTransaction {
   }
 
   /** Runs the hooks of each write that has not had them yet, including the hooks' own writes. */
-  async runWriteHooks(): Promise<void> {
+  async runWriteHooks(queuedDurationMs = 0): Promise<void> {
     const { server, actor } = this;
     const hooks = server.features.flatMap((feature) => feature.writeHooks ?? []);
     while (this.hookedWriteCount < this.writes.length) {
@@ -77,7 +77,7 @@ export class ServerTransaction extends DocumentTransaction {
       this.hookedWriteCount = this.writes.length;
       for (const write of newWrites) {
         for (const hook of hooks.filter(({ collection }) => collection === write.collection)) {
-          await hook.run({ server, transaction: this, actor }, write);
+          await hook.run({ server, transaction: this, actor, queuedDurationMs }, write);
         }
       }
     }

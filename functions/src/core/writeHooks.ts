@@ -8,6 +8,8 @@ export interface WriteHookContext {
   transaction: ServerTransaction;
   /** Null for a write that no member caused. */
   actor: User | null;
+  /** How long the command that caused the write waited in its phone's outbox; otherwise 0. */
+  queuedDurationMs: number;
 }
 
 export interface DocumentChange<Name extends CollectionName> {

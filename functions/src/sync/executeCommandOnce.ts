@@ -35,7 +35,7 @@ export function executeCommandOnce(
       );
 
     await command.run({ transaction, actor, clientId: request.client_id }, input);
-    await transaction.runWriteHooks();
+    await transaction.runWriteHooks(request.queued_duration_ms);
     const documents = transaction.getDocumentsToCommit(transaction.nowMs);
     transaction.setPrivate(RECEIPTS_COLLECTION, receiptId, {
       org_id: actor.org_id,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
 import { startOutgoingCall, transferCall } from '@/domain/requests/calls';
+import { executeCommand } from '@/domain/requests/sync';
 import { HOUR_MS } from '@/domain/time';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import {
@@ -33,6 +34,22 @@ describe('returning a missed call', () => {
     await backend.execute(luis, sendMessage, { ...destination, body: 'How can we help?' });
 
     expect((await carrier.getCall()).returned_by).toBe(luis.id);
+  });
+
+  test.each([
+    ['after the call returns it', 2 * HOUR_MS, expect.any(Number)],
+    ['before the call leaves it unreturned', 8 * HOUR_MS, null],
+  ])('a late text that was queued %s', async (_title, queuedDurationMs, expectedReturnedAt) => {
+    backend.advanceClock(3 * HOUR_MS);
+
+    await backend.request(luis, executeCommand, {
+      client_id: randomUUID(),
+      name: sendMessage.name,
+      input: { ...destination, body: 'See you at 3' },
+      queued_duration_ms: queuedDurationMs,
+    });
+
+    expect((await carrier.getCall()).returned_at).toEqual(expectedReturnedAt);
   });
 
   test('a text that fails leaves it unreturned again', async () => {
