@@ -26,6 +26,8 @@ export const conversations = defineCollection({
     unread_count: z.int().default(0),
     /** The customer's latest text has no answer from a member or the assistant. */
     needs_reply: z.boolean().default(false),
+    /** The assistant said that the team will follow up, so its replies leave `needs_reply` set. */
+    needs_follow_up: z.boolean().default(false),
     last_inbound_message_id: allowNull(idSchema),
     last_message_at: instantSchema,
     last_message: z.object({

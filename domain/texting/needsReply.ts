@@ -2,7 +2,11 @@ import type { z } from 'zod';
 import type { Conversation } from '@/domain/documents';
 import { idSchema } from '@/domain/fields';
 
-export const ANSWERED_FIELDS = { needs_reply: false, handover_reason: null };
+export const ANSWERED_FIELDS = {
+  needs_reply: false,
+  needs_follow_up: false,
+  handover_reason: null,
+};
 
 /**
  * The customer's latest text that the phone had when the user acted; null if it had none.

@@ -17,6 +17,8 @@ export interface OutboundMessage extends Pick<
   id: string;
   number: string;
   last_read_message_id?: LastReadMessageId;
+  /** For a reply that leaves the answer to a member. */
+  isInterim?: boolean;
 }
 
 /**
@@ -25,7 +27,7 @@ export interface OutboundMessage extends Pick<
  */
 export async function queueOutboundMessage(
   transaction: DocumentTransaction,
-  { id, number, last_read_message_id, ...fields }: OutboundMessage,
+  { id, number, last_read_message_id, isInterim = false, ...fields }: OutboundMessage,
 ): Promise<Message> {
   const conversationId = getConversationId(fields.line_id, number);
   // Prefetched together, which saves the next steps two round trips.
@@ -44,7 +46,9 @@ export async function queueOutboundMessage(
   });
   const conversation = await transaction.get('conversations', conversationId);
   const isAnswer =
-    message.author !== 'system' && !hasNewerCustomerText(conversation, last_read_message_id);
+    message.author !== 'system' &&
+    !isInterim &&
+    !hasNewerCustomerText(conversation, last_read_message_id);
   await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
     ...(isAnswer && ANSWERED_FIELDS),

@@ -32,13 +32,16 @@ export async function applyAnswer(
   const disclosure =
     state.reply_count === 0 ? `This is the automated assistant at ${organisation.name}. ` : '';
   const text = answer.handover === 'none' ? answer.reply : HANDOVER_TEXTS[answer.handover];
+  const needsFollowUp = conversation.needs_follow_up || answer.needs_follow_up;
   await queueOutboundMessage(transaction, {
     id: getReplyId(conversation),
     line_id: conversation.line_id,
     number: conversation.number,
     author: 'ai',
     body: `${disclosure}${text}`,
+    isInterim: needsFollowUp || answer.handover !== 'none',
   });
+  await transaction.update('conversations', conversation.id, { needs_follow_up: needsFollowUp });
 
   // The model repeats the details for as long as they are in its history.
   const hasRecentLead = transaction.nowMs - (state.lead_created_at ?? 0) < HISTORY_DURATION_MS;

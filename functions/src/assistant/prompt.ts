@@ -9,11 +9,12 @@ const MAX_TEXT_LENGTH_IN_PROMPT = 800;
 const WEEKDAYS = ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'];
 const PRICE_PATTERN = /\p{Sc}\s?\d|\d\s?(\p{Sc}|dollars|bucks|usd)/iu;
 
-/** Everything that the model can do: reply, hand over, and report the customer's details. */
+/** Everything that the model can do: reply, ask for the team, and report the customer's details. */
 export const answerSchema = z
   .object({
     reply: z.string().trim().max(REPLY_MAX_LENGTH),
     handover: z.enum(['none', 'person_requested', 'emergency']),
+    needs_follow_up: z.boolean(),
     name: z.string().trim().max(NAME_MAX_LENGTH).nullable(),
     address: z.string().trim().max(ADDRESS_MAX_LENGTH).nullable(),
     need: z.string().trim().max(TITLE_MAX_LENGTH).nullable(),
@@ -75,6 +76,7 @@ Rules:
 Respond with one JSON object and nothing else:
 - "reply": your text to the customer.
 - "handover": "emergency" if there is danger to people or ongoing damage to property, "person_requested" if the customer asks for a person or a call, otherwise "none".
+- "needs_follow_up": true if your reply leaves a question or request for the team to answer, otherwise false.
 - "name", "address": as the customer gave them, or null.
 - "need": the work that they need, in at most ten words, or null.`;
 }

@@ -82,6 +82,41 @@ test('the name, address and need become one lead', async () => {
   ]);
 });
 
+test('a text that the assistant has answered needs no reply', async () => {
+  await exchangeText('My sink leaks');
+
+  expect(await getConversation()).toMatchObject({ needs_reply: false });
+});
+
+describe('a question that the assistant leaves for the team', () => {
+  beforeEach(() => exchangeText('Is my heater under warranty?'));
+
+  test('still needs a reply', async () => {
+    expect(await getConversation()).toMatchObject({
+      needs_reply: true,
+      last_message: { author: 'ai' },
+    });
+  });
+
+  test('still needs a reply after the assistant has answered a later text', async () => {
+    await exchangeText('Ana Ruiz');
+
+    expect(await getConversation()).toMatchObject({
+      needs_reply: true,
+      last_message: { author: 'ai' },
+    });
+  });
+
+  test('does not return once a member has replied', async () => {
+    await texting.queueText('It is, until May');
+    backend.advanceClock(DAY_MS);
+
+    await exchangeText('Thanks');
+
+    expect(await getConversation()).toMatchObject({ needs_reply: false });
+  });
+});
+
 test('a prompt holds only its own conversation', async () => {
   await exchangeText('My gate code is 4471', '+13035550199');
 
