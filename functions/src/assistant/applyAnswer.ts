@@ -56,7 +56,7 @@ export async function applyAnswer(
   }
 }
 
-/** Returns whether the customer now has an open card. It never overwrites what the team has saved. */
+/** Returns whether the customer now has an open Sales card. It never overwrites what the team has saved. */
 async function recordLead(
   transaction: ServerTransaction,
   conversation: Conversation,
@@ -68,21 +68,22 @@ async function recordLead(
     name: savedCustomer.name || name,
     address: savedCustomer.address || address,
   });
-  if (await findOpenCard(transaction, customer.id)) return true;
-
-  const card = await createGeneratedLead(transaction, {
-    id: `${conversation.last_inbound_message_id}_lead`,
-    customer,
-    title: need,
-    description: `Name: ${name}\nAddress: ${address}\nNeed: ${need}`,
-    source: 'assistant',
-  });
+  const openCard = await findOpenCard(transaction, customer.id, 'sales');
+  const card =
+    openCard ??
+    (await createGeneratedLead(transaction, {
+      id: `${conversation.last_inbound_message_id}_lead`,
+      customer,
+      title: need,
+      description: `Name: ${name}\nAddress: ${address}\nNeed: ${need}`,
+      source: 'assistant',
+    }));
   if (!card) return false;
   await notifyLineMembers(transaction, conversation.line_id, {
     kind: 'lead',
     target_type: 'card',
     target_id: card.id,
-    title: `New lead from the AI assistant: ${customer.name}`,
+    title: `New ${openCard ? 'request' : 'lead'} from the AI assistant: ${customer.name}`,
     body: need,
     key: `lead_${card.id}`,
   });

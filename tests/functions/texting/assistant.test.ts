@@ -1,9 +1,11 @@
+import { addCustomer } from '@/dev/seed/company';
 import { createCompletion } from '@/dev/standIns/assistant';
 import { ASSISTANT_FEATURE } from '@/domain/assistant/assistantPolicy';
 import { handBackConversation } from '@/domain/commands/texting/conversationCommands';
 import { DAY_MS } from '@/domain/time';
 import { MAX_DAILY_REPLY_COUNT } from '@/functions/src/assistant/replyToCustomer';
-import { setUpTextingServer } from './textingServer';
+import { seedCard } from '@/tests/support/boardFixtures';
+import { CUSTOMER_NUMBER, setUpTextingServer } from './textingServer';
 
 const {
   backend,
@@ -80,6 +82,40 @@ test('the name, address and need become one lead', async () => {
   expect(await backend.list('customers')).toMatchObject([
     { name: 'Ana Ruiz', address: '12 Elm St' },
   ]);
+});
+
+describe('a returning customer’s need', () => {
+  async function addOpenCard({ board, stages }) {
+    const { company } = backend;
+    const customer = addCustomer(company.seed, { name: 'Ana Ruiz', phone: CUSTOMER_NUMBER });
+    const fields = { customer_id: customer.id, board_id: board.id, stage_id: stages[0].id };
+    const card = seedCard(company, fields);
+    await backend.writeSeed();
+    return card;
+  }
+
+  async function reportNeed() {
+    for (const body of ['My sink leaks', 'Ana Ruiz', '12 Elm St']) await exchangeText(body);
+  }
+
+  test('becomes a lead beside an open Onboarding card', async () => {
+    const { id } = await addOpenCard(backend.company.onboarding);
+
+    await reportNeed();
+
+    const newCards = (await backend.list('cards')).filter((card) => card.id !== id);
+    expect(newCards).toMatchObject([{ title: 'My sink leaks' }]);
+  });
+
+  test('notifies the line with their open Sales card', async () => {
+    const { id } = await addOpenCard(backend.company.sales);
+
+    await reportNeed();
+
+    expect(await backend.list('notifications')).toContainEqual(
+      expect.objectContaining({ kind: 'lead', target_id: id, body: 'My sink leaks' }),
+    );
+  });
 });
 
 test('a text that the assistant has answered needs no reply', async () => {
