@@ -88,27 +88,41 @@ test('a reply does not answer a customer’s text that the phone has not receive
   expect(getServerConversation(dana).needs_reply).toBe(true);
 });
 
-test('a reply with a photo stops the assistant before the upload ends', async () => {
-  const { media } = app.devices;
-  const photo = { uri: media.createTemporaryFile('photo'), name: '', mime: 'image/jpeg' };
-  media.pickFiles.mockResolvedValueOnce([photo]);
-  const { interceptRequest } = app.backend;
-  app.backend.interceptRequest = (name, ...rest) =>
-    name === 'startUpload'
-      ? Promise.reject(new UnreachableError('The upload stalled'))
-      : interceptRequest(name, ...rest);
-  const findConversation = () =>
-    app.backend.list('conversations').find(({ number }) => number === app.customers.dana.phone);
-  const { line_id: lineId, number, ai_active: wasAssistantActive } = findConversation();
-  await app.renderRoutes({ name: 'Conversation', params: { lineId, number } });
-  await pressControl(/^Attach/);
-  await pressControl(/Take a photo/);
-  await screen.findByRole('button', { name: /^Remove Photo/ });
+describe('a text whose photo is still uploading', () => {
+  async function sendPhoto(customer) {
+    const { media } = app.devices;
+    const photo = { uri: media.createTemporaryFile('photo'), name: 'valve', mime: 'image/jpeg' };
+    media.pickFiles.mockResolvedValueOnce([photo]);
+    const { interceptRequest } = app.backend;
+    app.backend.interceptRequest = (name, ...rest) =>
+      name === 'startUpload'
+        ? Promise.reject(new UnreachableError('The upload stalled'))
+        : interceptRequest(name, ...rest);
+    await openConversation(customer);
+    await pressControl(/^Attach/);
+    await pressControl(/Take a photo/);
+    await screen.findByRole('button', { name: /^Remove / });
+    await pressControl('Send');
+  }
 
-  await pressControl('Send');
+  test('stops the assistant', async () => {
+    const { dana } = app.customers;
+    expect(getServerConversation(dana).ai_active).toBe(true);
 
-  expect(wasAssistantActive).toBe(true);
-  await waitFor(() => expect(findConversation().ai_active).toBe(false));
+    await sendPhoto(dana);
+
+    await waitFor(() => expect(getServerConversation(dana).ai_active).toBe(false));
+  });
+
+  test('pauses an assistant that has not started', async () => {
+    const { harold } = app.customers;
+
+    await sendPhoto(harold);
+
+    await waitFor(() =>
+      expect(getServerConversation(harold).ai_paused_at).toBeGreaterThanOrEqual(app.nowMs),
+    );
+  });
 });
 
 describe('a photo that is taken after Android has destroyed the activity', () => {

@@ -7,9 +7,11 @@ import { MessageList, type MessageListHandle } from '@/components/common/messagi
 import { ThreadLayout } from '@/components/common/messaging/ThreadLayout';
 import { ThreadSkeleton } from '@/components/common/messaging/ThreadSkeleton';
 import { EmptyState } from '@/components/common/states/EmptyState';
+import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import type { Paging } from '@/components/session/usePagedQuery';
 import { useIsLoaded } from '@/components/session/useSyncStatus';
+import { isAssistantEnabled } from '@/domain/assistant/assistantPolicy';
 import { getFirstName } from '@/domain/names';
 import type { ConversationDetails, ThreadItem } from '@/services/inbox/thread.queries';
 import { AssistantBanner } from './AssistantBanner';
@@ -42,6 +44,7 @@ export function ConversationView({
   const { conversation, customer, number, restriction } = details;
   const { line } = composerProps;
   const { t } = useTranslation('inbox');
+  const { organisation } = useWorkspace();
   const { formatDayLabel, formatPhone } = useFormatters();
   const isLoaded = useIsLoaded();
   const listRef = useRef<MessageListHandle>(null);
@@ -51,6 +54,7 @@ export function ConversationView({
   const menuItem = items.find(({ id }) => id === menuTextId);
   const customerName = customer?.name ?? '';
   const canSend = restriction === null;
+  const existsOnServer = conversation !== null && conversation.version > 0;
   const openMenu = useCallback(() => setIsMenuVisible(true), []);
   const scrollToNewest = useCallback(() => listRef.current?.scrollToNewest(), []);
   useMarkRead(conversation);
@@ -102,7 +106,7 @@ export function ConversationView({
             customerName={customerName}
             restriction={restriction}
             isFirstText={!conversation}
-            isAssistantActive={conversation?.ai_active ?? false}
+            canAssistantReply={existsOnServer && isAssistantEnabled(organisation, line)}
             lastReadMessageId={conversation?.last_inbound_message_id ?? null}
             onSent={scrollToNewest}
           />

@@ -32,7 +32,8 @@ export interface TextComposerProps {
   customerName: string;
   restriction: SendRestriction | null;
   isFirstText: boolean;
-  isAssistantActive: boolean;
+  /** True if the assistant is handling the conversation, or could start to. */
+  canAssistantReply: boolean;
   lastReadMessageId: string | null;
   /** Shown after the draft, and stored only once the user edits it. */
   suggestedText?: string;
@@ -48,7 +49,7 @@ export const TextComposer = memo(function TextComposer({
   customerName,
   restriction,
   isFirstText,
-  isAssistantActive,
+  canAssistantReply,
   lastReadMessageId,
   suggestedText,
   onSuggestionUsed,
@@ -82,8 +83,8 @@ export const TextComposer = memo(function TextComposer({
     if (media.attachments.length > MAX_ATTACHMENT_COUNT) {
       return showToast({ tone: 'danger', message: translateErrorCode('too_many_attachments') });
     }
-    // The server gets the text only after its upload, and the assistant must stop before that.
-    if (isAssistantActive && media.hasAttachments) {
+    // The server gets the text only after its upload, and the assistant must pause before that.
+    if (canAssistantReply && media.hasAttachments) {
       void takeOver({ conversation_id: getConversationId(line.id, number) });
     }
     const queueing = queueMessage({
