@@ -29,6 +29,8 @@ export const conversations = defineCollection({
     /** The assistant said that the team will follow up, so its replies leave `needs_reply` set. */
     needs_follow_up: z.boolean().default(false),
     last_inbound_message_id: allowNull(idSchema),
+    /** The texts that answer the customer's latest one. If all of them fail, it needs a reply again. */
+    answer_message_ids: z.array(idSchema).default([]),
     last_message_at: instantSchema,
     last_message: z.object({
       id: idSchema,

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Conversation } from '@/domain/documents';
+import type { Conversation, FieldsOf } from '@/domain/documents';
 import { idSchema } from '@/domain/fields';
 
 export const ANSWERED_FIELDS = {
@@ -22,4 +22,16 @@ export function hasNewerCustomerText(
 ): boolean {
   if (!conversation || lastReadMessageId === undefined) return false;
   return conversation.last_inbound_message_id !== lastReadMessageId;
+}
+
+export function getAnswerChanges(
+  conversation: Conversation | null,
+  messageId: string,
+): Partial<FieldsOf<'conversations'>> {
+  const answerIds = conversation?.answer_message_ids ?? [];
+  const wasReplyNeeded = conversation?.needs_reply || answerIds.length > 0;
+  return {
+    ...ANSWERED_FIELDS,
+    answer_message_ids: wasReplyNeeded ? [...answerIds, messageId] : [],
+  };
 }

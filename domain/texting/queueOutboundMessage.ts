@@ -3,7 +3,7 @@ import { getTakeOverChanges } from '@/domain/assistant/assistantPolicy';
 import { getConversationId } from '@/domain/collections/texting';
 import { findPhoneContact } from '@/domain/customers/phoneContacts';
 import type { Message, NewFieldsOf } from '@/domain/documents';
-import { ANSWERED_FIELDS, hasNewerCustomerText, type LastReadMessageId } from './needsReply';
+import { getAnswerChanges, hasNewerCustomerText, type LastReadMessageId } from './needsReply';
 import { saveConversation, summarizeMessage } from './saveConversation';
 import { assertCanText } from './sendRestriction';
 
@@ -51,7 +51,7 @@ export async function queueOutboundMessage(
     !hasNewerCustomerText(conversation, last_read_message_id);
   await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
-    ...(isAnswer && ANSWERED_FIELDS),
+    ...(isAnswer && getAnswerChanges(conversation, id)),
     ...(message.author === 'user' && getTakeOverChanges(transaction.nowMs)),
   });
   return message;

@@ -49,6 +49,7 @@ export const markNoReplyNeeded = defineCommand({
     if (hasNewerCustomerText(conversation, input.last_read_message_id)) return;
     await context.transaction.update('conversations', conversation.id, {
       ...ANSWERED_FIELDS,
+      answer_message_ids: [],
       unread_count: 0,
     });
   },

@@ -59,6 +59,7 @@ export async function receiveText(
   const conversation = await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
     last_inbound_message_id: id,
+    answer_message_ids: [],
     unread_count: isBlocked ? 0 : (previous?.unread_count ?? 0) + 1,
     needs_reply: isTextableNumber(number) && needsReply && !isBlocked,
   });

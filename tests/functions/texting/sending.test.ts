@@ -1,7 +1,9 @@
+import { setNumbersBlocked } from '@/domain/commands/customers/setNumbersBlocked';
+import { markNoReplyNeeded } from '@/domain/commands/texting/conversationCommands';
 import { retryMessage } from '@/domain/commands/texting/retryMessage';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
 import { claimMessage } from '@/functions/src/texting/sendAttempts';
-import { setUpTextingServer } from './textingServer';
+import { CUSTOMER_NUMBER, setUpTextingServer } from './textingServer';
 
 const { backend, queueText, runDelayedWork, listCarrierTexts, listReceivedBodies, ...texting } =
   setUpTextingServer();
@@ -61,6 +63,73 @@ test('a failed delivery notifies only its sender', async () => {
   await postStatuses('undelivered');
 
   expect(await texting.listNotifiedLogins('text_failed')).toEqual(['maya']);
+});
+
+describe('a customer’s text', () => {
+  beforeEach(() => texting.sendCustomerText('Are you open?'));
+
+  async function failSentTexts() {
+    for (const record of listCarrierTexts()) {
+      await backend.standIns.carrier.postStatus(record, 'undelivered');
+    }
+  }
+
+  test('needs a reply again once every reply has failed', async () => {
+    await sendText('Yes');
+    await sendText('Until six');
+
+    await failSentTexts();
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: true });
+  });
+
+  test('stays answered if only one of two replies fails', async () => {
+    await sendText('Yes');
+    failNextSend('landline');
+
+    await sendText('Until six');
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: false });
+  });
+
+  test('is not answered by the reply to an earlier text', async () => {
+    await sendText('Yes');
+    await texting.sendCustomerText('Until when?');
+    failNextSend('landline');
+
+    await sendText('Until six');
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: true });
+  });
+
+  test('is answered again when its failed reply is retried', async () => {
+    const id = await sendText('Yes');
+    await failSentTexts();
+
+    await retryText(id);
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: false });
+  });
+
+  test('that needed no reply needs none after a failed text', async () => {
+    const input = { conversation_id: (await texting.getConversation()).id };
+    await backend.execute(backend.company.users.maya, markNoReplyNeeded, input);
+    await sendText('Hello');
+
+    await failSentTexts();
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: false });
+  });
+
+  test('needs no reply if blocking the number fails the queued one', async () => {
+    await queueText('Yes');
+    const input = { numbers: [CUSTOMER_NUMBER], is_blocked: true };
+    await backend.execute(backend.company.users.maya, setNumbersBlocked, input);
+
+    await backend.runEffects();
+
+    expect(await texting.getConversation()).toMatchObject({ needs_reply: false });
+  });
 });
 
 test('two retries of one failed text send it once', async () => {
