@@ -2,7 +2,7 @@ import { parseCustomerSearchTerms } from './customers/searchTerms';
 import { normalizeSearchText } from './search';
 
 /** What people type between the digits of a phone number. */
-export const NUMBER_SEPARATORS = [' ', '-', '.', '(', ')'];
+export const NUMBER_SEPARATORS = [' ', '-', '–', '.', '/', '(', ')'];
 
 /** A typed country code is ignored, because a number in a text rarely has one. */
 const NATIONAL_NUMBER_LENGTH = 10;

@@ -18,3 +18,10 @@ test('every part of a formatted number matches the stored number', () => {
     { seed: 142, numRuns: 500 },
   );
 });
+
+test.each(['(303) 555-0142', '303.555.0142', '555-0142', '1 303 555 0142', '+44 20 7946 0958'])(
+  'the phone number %s has a single spelling',
+  (text) => {
+    expect(parseCustomerSearchTerms(text).flat()).toHaveLength(1);
+  },
+);

@@ -41,10 +41,12 @@ function createTermCondition({ spellings, digits }: SearchTerm): SqlFragment {
     if (otherParts.length === 0) return { sql, parameters };
     return { sql: `instr(search_text, ?) AND (${sql})`, parameters: [longestPart, ...parameters] };
   }
-  // The last two digits are written together, and rule out most rows before the slower `replace`.
+  // The last digits rule out most rows before the slower `replace`. In "2027-1-5" two are not adjacent.
+  const areAdjacent = spellings.every((spelling) => spelling.includes(digits.slice(-2)));
+  const lastDigits = digits.slice(areAdjacent ? -2 : -1);
   return {
     sql: `instr(search_text, ?) AND (${sql} OR instr(${TEXT_WITHOUT_SEPARATORS}, ?))`,
-    parameters: [digits.slice(-2), ...parameters, digits],
+    parameters: [lastDigits, ...parameters, digits],
   };
 }
 

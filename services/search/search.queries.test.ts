@@ -93,6 +93,33 @@ test.each(['720.555.0188', '+1 720 555 0188'])(
   },
 );
 
+test.each([
+  '1/15/2027',
+  '2027-1-5',
+  '303/555-0142',
+  '303–555–0142',
+  '303—555—0142',
+  '1234-5678-9012-3456',
+])('%s finds a text that has it as typed', async (text) => {
+  addTexts(`It says ${text} here`);
+
+  expect(await searchBodies(text)).toHaveLength(1);
+});
+
+test.each(['720/555-0188', '720–555–0188'])('plain digits find a text with %s', async (number) => {
+  addTexts(`Call my wife on ${number}`);
+
+  expect(await searchBodies('7205550188')).toHaveLength(1);
+});
+
+test('a ZIP+4 code finds the customer at that address', async () => {
+  const { id } = addCustomer(company.seed, { name: 'Ana Ruiz', address: '12 Elm St, 78701-1234' });
+
+  const [customers] = await runSearch('78701-1234');
+
+  expect(customers.results).toMatchObject([{ id }]);
+});
+
 test.each([5, 600])('the newest of %i matching texts come first', async (count) => {
   addTexts(
     ...Array.from({ length: count }, (_, index) => ({ body: `leak ${index}`, created_at: index })),
