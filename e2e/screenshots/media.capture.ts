@@ -6,6 +6,7 @@ import {
   addMainLineConversation,
   createPhotoFile,
   denyPermission,
+  limitUploadSpeed,
   pickFiles,
 } from '@/e2e/support/media';
 import { PDF_BYTES, createVideo } from '@/tests/support/media/mediaFixtures';
@@ -119,4 +120,30 @@ test('attaching, and the page that the customer opens', async ({ company, openPh
   await captureScreen(phone, 'media-customer-page');
   await phone.page.goto(`${linkUrl}0`);
   await captureScreen(phone, 'media-customer-page-expired');
+});
+
+test('discarding a video while it uploads', async ({ company, openPhone }) => {
+  const conversationPath = addMainLineConversation(company, [{ body: 'Which valve do I close?' }]);
+  const phone = await openPhone(company.users.maya);
+  await phone.restart(conversationPath);
+  await phone.tap('Attach');
+  const video = { name: 'Valve.mp4', mimeType: 'video/mp4', buffer: createVideo(10 * MEGABYTE) };
+  await pickFiles(phone, /^Choose from library/, [video]);
+  await phone.getButton('Remove Valve.mp4').waitFor();
+  await limitUploadSpeed(phone);
+  await phone.tap('Send');
+  await phone.page
+    .getByTestId('message')
+    .getByRole('button', { name: 'Video: Valve.mp4' })
+    .click({ delay: 800 });
+  await phone.getButton('Discard').waitFor();
+  await captureScreen(phone, 'media-uploading-menu');
+
+  await phone.tap('Discard');
+  await phone.getText('Discard this text?').waitFor();
+  const customerPhone = new CustomerPhone(company.lines.main);
+  await expect.poll(() => customerPhone.listReceivedBodies(), { timeout: 60_000 }).toHaveLength(1);
+  await phone.tap('Discard');
+  await phone.getText(/sent before it could be discarded/).waitFor();
+  await captureScreen(phone, 'media-discard-too-late');
 });

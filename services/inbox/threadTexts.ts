@@ -23,6 +23,11 @@ export interface ThreadText extends Pick<
   isPossiblySent: boolean;
 }
 
+/** True for a text in the outbox that the server cannot have, as while its attachments upload. */
+export function isCertainlyUnsent({ outboxStatus, isPossiblySent }: ThreadText): boolean {
+  return outboxStatus !== null && !isPossiblySent;
+}
+
 /** Editing creates a new text, so the original must be unsent and its attachments the user's own. */
 export function canEditText(
   text: Pick<ThreadText, 'media' | 'user_id' | 'isPossiblySent'>,

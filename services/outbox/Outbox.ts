@@ -2,7 +2,13 @@ import type { z } from 'zod';
 import type { Command } from '@/domain/commands/defineCommand';
 import { OutboxSender, type OutboxSenderDependencies } from './OutboxSender';
 import { applyCommandLocally } from './applyCommandLocally';
-import { deleteEntry, getEntry, listEntryAttachments, updateEntry } from './outboxEntries';
+import {
+  deleteEntry,
+  getEntry,
+  listEntryAttachments,
+  updateEntry,
+  type OutboxEntry,
+} from './outboxEntries';
 import { reapplyDependentEntries } from './reapplyDependentEntries';
 
 export interface OutboxDependencies extends OutboxSenderDependencies {
@@ -60,16 +66,21 @@ export class Outbox {
     void this.sender.flush();
   }
 
-  /** Removes an entry and its patches. It cannot recall a request that has already left the phone. */
-  async discard(clientId: string): Promise<void> {
+  /**
+   * Removes an entry and its patches. It cannot recall a request that has already left the phone.
+   * Resolves with the entry, or with null if it is no longer queued.
+   */
+  async discard(clientId: string): Promise<OutboxEntry | null> {
     const { store, account } = this.dependencies;
-    await store.write(async (writer) => {
+    const discardedEntry = await store.write(async (writer) => {
       const entry = await getEntry(writer, clientId);
-      if (!entry) return;
+      if (!entry) return null;
       await deleteEntry(writer, clientId);
       await reapplyDependentEntries(writer, account, entry);
+      return entry;
     });
     void this.sender.requestPass();
+    return discardedEntry;
   }
 
   flush(): Promise<void> {

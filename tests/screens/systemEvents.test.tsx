@@ -2,7 +2,6 @@ import { StackActions } from '@react-navigation/native';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { launchApp, type TestApp } from './launchApp';
-import { UnreachableError } from '@/services/api/apiClient';
 import { RING_ID } from '@/tests/support/calls/callFixtures';
 import { connectBluetooth, connectCall, pressControl, switchToCellular, typeText } from './steps';
 
@@ -89,20 +88,37 @@ test('a reply does not answer a customer’s text that the phone has not receive
 });
 
 describe('a text whose photo is still uploading', () => {
+  let upload: { signal: AbortSignal; finish(): void };
+
+  beforeEach(() => {
+    const { interceptRequest } = app.backend;
+    app.backend.interceptRequest = async (name, ...rest) => {
+      if (name === 'startUpload') return { upload_url: 'https://storage.example/upload' };
+      return name === 'completeUpload' ? null : interceptRequest(name, ...rest);
+    };
+    app.devices.media.uploadFile = (_uri, _url, { signal }) =>
+      new Promise((resolve, reject) => {
+        upload = { signal, finish: () => resolve(200) };
+        signal.addEventListener('abort', reject);
+      });
+  });
+
   async function sendPhoto(customer) {
     const { media } = app.devices;
     const photo = { uri: media.createTemporaryFile('photo'), name: 'valve', mime: 'image/jpeg' };
     media.pickFiles.mockResolvedValueOnce([photo]);
-    const { interceptRequest } = app.backend;
-    app.backend.interceptRequest = (name, ...rest) =>
-      name === 'startUpload'
-        ? Promise.reject(new UnreachableError('The upload stalled'))
-        : interceptRequest(name, ...rest);
     await openConversation(customer);
     await pressControl(/^Attach/);
     await pressControl(/Take a photo/);
     await screen.findByRole('button', { name: /^Remove / });
     await pressControl('Send');
+    await waitFor(() => expect(screen.queryByRole('button', { name: /^Remove / })).toBeNull());
+  }
+
+  async function openDiscardConfirmation() {
+    await fireEvent(await screen.findByRole('button', { name: 'Photo: valve.jpg' }), 'longPress');
+    await pressControl(/Discard/);
+    await screen.findByText('Discard this text?');
   }
 
   test('stops the assistant', async () => {
@@ -122,6 +138,29 @@ describe('a text whose photo is still uploading', () => {
     await waitFor(() =>
       expect(getServerConversation(harold).ai_paused_at).toBeGreaterThanOrEqual(app.nowMs),
     );
+  });
+
+  test('aborts its upload when it is discarded', async () => {
+    await sendPhoto(app.customers.harold);
+    await openDiscardConfirmation();
+
+    await pressControl('Discard');
+
+    await waitFor(() => expect(upload.signal.aborted).toBe(true));
+  });
+
+  test('is reported as sent if the upload ends before Discard is confirmed', async () => {
+    const { harold } = app.customers;
+    await sendPhoto(harold);
+    await openDiscardConfirmation();
+    upload.finish();
+    await waitFor(() =>
+      expect(getServerConversation(harold).last_message.media_types).toEqual(['image']),
+    );
+
+    await pressControl('Discard');
+
+    expect(await screen.findByText(/was sent before it could be discarded/)).toBeOnTheScreen();
   });
 });
 

@@ -8,7 +8,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useIsWaitingForSignal } from '@/components/session/useSyncStatus';
 import { translateErrorCode } from '@/i18n/lookups';
-import type { ThreadText } from '@/services/inbox/threadTexts';
+import { isCertainlyUnsent, type ThreadText } from '@/services/inbox/threadTexts';
 import { ConfirmTextPrompt } from './ConfirmTextPrompt';
 import { useRetryText } from './useRetryText';
 
@@ -37,6 +37,7 @@ export const TextBubble = memo(function TextBubble({
   const isFailed = status === 'failed';
   const isWaitingForSignal = useIsWaitingForSignal(text.outboxStatus !== null);
   const needsConfirmation = text.outboxStatus === 'needs_confirmation';
+  const canDiscard = isWaitingForSignal || isCertainlyUnsent(text);
   const openMenu = (): void => onOpenMenu(text.id);
 
   function getStatusLabel(): string | undefined {
@@ -61,13 +62,13 @@ export const TextBubble = memo(function TextBubble({
             <MediaGrid
               media={text.media}
               parent={{ collection: 'messages', id: text.id }}
-              onLongPress={text.body || isFailed || isWaitingForSignal ? openMenu : undefined}
+              onLongPress={text.body || isFailed || canDiscard ? openMenu : undefined}
             />
           )
         }
         isHighlighted={isHighlighted}
         onRetry={isFailed && canSend ? () => retryText(text) : undefined}
-        onPress={text.status === 'failed' || isWaitingForSignal ? openMenu : undefined}
+        onPress={text.status === 'failed' || canDiscard ? openMenu : undefined}
         onLongPress={openMenu}
       />
       {needsConfirmation && <ConfirmTextPrompt text={text} />}

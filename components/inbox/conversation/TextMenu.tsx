@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, type SheetAction } from '@/components/common/overlays/ActionSheet';
 import { useSession } from '@/components/session/contexts';
@@ -10,7 +10,7 @@ import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Attachment } from '@/domain/collections/media';
 import { dismissFailedMessage } from '@/domain/commands/texting/dismissFailedMessage';
 import { translateErrorCode } from '@/i18n/lookups';
-import { canEditText, type ThreadText } from '@/services/inbox/threadTexts';
+import { canEditText, isCertainlyUnsent, type ThreadText } from '@/services/inbox/threadTexts';
 import { useDiscardText } from './useDiscardText';
 import { useRetryText } from './useRetryText';
 
@@ -32,8 +32,9 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
   const discardText = useDiscardText();
   const dismissText = useCommand(dismissFailedMessage);
   const isFailed = text?.status === 'failed';
-  // With a connection, a pending text may already be on its way to the server.
-  const canDiscard = !!text?.outboxStatus && (isFailed || !isOnline);
+  // With a connection, a pending text can leave at any moment, so editing it could send it twice.
+  const isHeldInOutbox = !!text?.outboxStatus && (isFailed || !isOnline);
+  const canDiscard = text !== null && (isHeldInOutbox || isCertainlyUnsent(text));
 
   /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
   async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
@@ -50,7 +51,7 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
       onPress: () => retryText(text),
     });
   }
-  if ((isFailed || canDiscard) && canSend && canEditText(text, userId)) {
+  if ((isFailed || isHeldInOutbox) && canSend && canEditText(text, userId)) {
     const label = isFailed ? t('actions.editText') : t('common:actions.edit');
     actions.push({ label, icon: 'create', onPress: () => editText(text) });
   }
@@ -77,6 +78,12 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
       onPress: () => dismissText({ message_id: text.id }),
     });
   }
+
+  // A text without a body has no actions once its upload ends.
+  const isEmpty = text !== null && actions.length === 0;
+  useEffect(() => {
+    if (isEmpty) onClose();
+  }, [isEmpty, onClose]);
 
   return (
     <ActionSheet

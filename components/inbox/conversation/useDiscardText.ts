@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { showToast } from '@/components/common/overlays/toast';
 import { useConfirm } from '@/components/common/overlays/useConfirm';
 import { useSession } from '@/components/session/contexts';
 import { showErrorToast } from '@/components/session/errorText';
@@ -7,7 +8,7 @@ import { getEntry } from '@/services/outbox/outboxEntries';
 /** Returns a function that removes a text from the outbox after a confirmation. */
 export function useDiscardText(): (clientId: string) => Promise<void> {
   const { t } = useTranslation(['inbox', 'common']);
-  const { outbox, store } = useSession();
+  const { outbox, store, media } = useSession();
   const confirm = useConfirm();
 
   async function discardText(clientId: string): Promise<void> {
@@ -21,7 +22,17 @@ export function useDiscardText(): (clientId: string) => Promise<void> {
       confirmLabel: t('common:actions.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discard(clientId);
+    if (!isConfirmed) return;
+
+    // The outbox keeps sending while the confirmation is open.
+    const discardedEntry = await outbox.discard(clientId);
+    if (!discardedEntry) {
+      showToast({ tone: 'warning', message: t('conversation.alreadySent') });
+    } else if (discardedEntry.is_possibly_sent && !entry.is_possibly_sent) {
+      showToast({ tone: 'warning', message: t('conversation.possiblySent') });
+    }
+    // This also aborts the upload.
+    if (discardedEntry?.needs_upload) await media.deleteUnreferencedFiles();
   }
 
   return (clientId) => discardText(clientId).catch(showErrorToast);
