@@ -1,6 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import * as ImagePicker from 'expo-image-picker';
-import { Platform } from 'react-native';
 import { DomainError } from '@/domain/errors';
 import { BINARY_MIME } from '@/domain/media/mediaTypes';
 import type {
@@ -10,8 +9,11 @@ import type {
   PickerSource,
 } from '@/services/media/mediaDevices';
 
-/** Keeps a recording within the size limit at the bit rates that phones commonly use. */
-const MAX_RECORDING_DURATION_S = Platform.select({ ios: 180, default: 20 });
+/** Keeps a 1080p recording within the size limit, at up to 20 Mbit/s. */
+const MAX_RECORDING_DURATION_S = 20;
+
+/** iOS only. An iPhone's own HEVC does not play on every customer's phone. */
+const VIDEO_EXPORT_PRESET = ImagePicker.VideoExportPreset.H264_1920x1080;
 
 /** Android also reports an expired "Only this time" as denied, but with `canAskAgain`. */
 export async function listDeniedPermissions(): Promise<MediaPermission[]> {
@@ -40,8 +42,7 @@ export async function pickFiles(source: PickerSource, maxCount: number): Promise
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit: maxCount,
-      // An iPhone's own HEVC does not play on every customer's phone.
-      videoExportPreset: ImagePicker.VideoExportPreset.H264_960x540,
+      videoExportPreset: VIDEO_EXPORT_PRESET,
     });
     return (assets ?? []).map((asset) => createPickedFile(asset, asset.fileName ?? ''));
   }
@@ -51,7 +52,8 @@ export async function pickFiles(source: PickerSource, maxCount: number): Promise
   const { assets } = await ImagePicker.launchCameraAsync({
     mediaTypes: source === 'photoCamera' ? 'images' : 'videos',
     videoMaxDuration: MAX_RECORDING_DURATION_S,
-    videoQuality: ImagePicker.UIImagePickerControllerQualityType.Medium,
+    videoQuality: ImagePicker.UIImagePickerControllerQualityType.High,
+    videoExportPreset: VIDEO_EXPORT_PRESET,
   });
   return (assets ?? []).map((asset) => createPickedFile(asset, ''));
 }
