@@ -11,3 +11,14 @@ test('normalizeSearchText gives composed and decomposed text the same result', (
     { seed: 1 },
   );
 });
+
+test.each([
+  ['Đặng', 'dang'],
+  ['Łukasz', 'lukasz'],
+  ['Søren', 'soren'],
+  ['Yıldız', 'yildiz'],
+  ['Straße', 'strasse'],
+  ['Kjær', 'kjaer'],
+])('normalizeSearchText folds %s to %s', (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});

@@ -10,6 +10,10 @@ function markMatches(text: string, query: string) {
 test.each([
   ['🚰 Café Luna', 'CAFE', '🚰 [Café] Luna'],
   ['Cafe\u0301 Luna', 'cafe', '[Cafe\u0301] Luna'],
+  ['Ask Søren', 'soren', 'Ask [Søren]'],
+  ['Große Straße 12', 'strasse', 'Große [Straße] 12'],
+  ['Kjær', 'er', 'Kj[ær]'],
+  ['ΟΔΟΣ 12', 'οδος', '[ΟΔΟΣ] 12'],
   ['Call (303) 555-0142', '555.0142', 'Call (303) [555-0142]'],
   ['abc a.*', 'a.*', 'abc [a.*]'],
 ])('in %j the query %j marks %j', (text, query, expected) => {

@@ -40,7 +40,8 @@ export function splitByMatches(text: string, terms: SearchTerm[]): MatchSegment[
   const segments: MatchSegment[] = [];
   let offset = 0;
   for (const { original, folded } of characters) {
-    const isMatch = matchedOffsets.has(offset);
+    // A match can start within a letter that folds to several, as "æ" does.
+    const isMatch = folded.split('').some((_, index) => matchedOffsets.has(offset + index));
     const previous = segments.at(-1);
     // A combining accent folds to nothing, and stays with its letter.
     if (previous && (previous.isMatch === isMatch || folded === '')) previous.text += original;
