@@ -163,9 +163,8 @@ export class OutboxSender {
     await store.write(async (writer) => {
       await updateEntry(writer, entry.client_id, changes);
       if (changes.status !== 'failed') return;
-      const { isAutomatic, isSkippedOnFailure } = getCommand(entry.name);
-      if (isAutomatic) await deleteEntry(writer, entry.client_id);
-      if (isSkippedOnFailure) await reapplyDependentEntries(writer, account, entry);
+      if (getCommand(entry.name).isAutomatic) await deleteEntry(writer, entry.client_id);
+      await reapplyDependentEntries(writer, account, entry);
     });
   }
 

@@ -148,7 +148,7 @@ describe('with a text that creates the conversation', () => {
     },
   );
 
-  test.each(['reschedule', 'cancellation'])(
+  test.each(['booking', 'reschedule', 'cancellation'])(
     'a refused %s does not hide a later text in the Inbox',
     async (kind) => {
       const clientId = await ENQUEUE_FUNCTIONS[kind]();
