@@ -53,6 +53,8 @@ for (const [titleSuffix, isRestarted] of [
     await sendText(phone, REPLY);
     await expect(getBubble(phone, REPLY)).toContainText('Queued');
     if (isRestarted) {
+      await phone.tap('Back');
+      await phone.getText('1 text will send when you reconnect').waitFor();
       await phone.restart();
       await openConversation(phone, 'Dana');
       await expect(getBubble(phone, REPLY)).toContainText('Queued');
@@ -63,6 +65,35 @@ for (const [titleSuffix, isRestarted] of [
     expect(await dana.listReceivedBodies()).toEqual([REPLY]);
   });
 }
+
+test('a text is shown while its write waits, and removed when the write fails', async ({
+  conversation: { phone },
+}) => {
+  await phone.setDatabaseFault('stalled');
+
+  await sendText(phone, REPLY);
+  await expect(getBubble(phone, REPLY)).toBeVisible();
+  await phone.setDatabaseFault('disk_full');
+
+  await expect(getBubble(phone, REPLY)).toBeHidden();
+});
+
+test('a text that is shown but not yet stored is the draft again after a restart', async ({
+  conversation: { phone },
+}) => {
+  await getComposer(phone).fill(REPLY);
+  await phone.tap('Back');
+  await openConversation(phone, 'Dana');
+  await expect(getComposer(phone)).toHaveValue(REPLY);
+  await phone.setDatabaseFault('stalled');
+  await phone.tap('Send');
+  await getBubble(phone, REPLY).waitFor();
+
+  await phone.restart();
+  await openConversation(phone, 'Dana');
+
+  await expect(getComposer(phone)).toHaveValue(REPLY);
+});
 
 test("acceptance 4: a member's reply removes the AI handling chip", async ({
   company,

@@ -10,11 +10,11 @@ import { showErrorToast } from './errorText';
  */
 export function useCommand<Input extends z.ZodType>(
   command: Command<Input>,
-): (input: z.input<Input>) => Promise<string | null> {
+): (input: z.input<Input>, clientId?: string) => Promise<string | null> {
   const { outbox } = useSession();
   return useCallback(
-    (input) =>
-      outbox.enqueue(command, input).catch((error) => {
+    (input, clientId) =>
+      outbox.enqueue(command, input, clientId).catch((error) => {
         showErrorToast(error);
         return null;
       }),

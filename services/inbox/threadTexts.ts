@@ -68,19 +68,30 @@ export function mergeOutboxTexts(
   return [...storedTexts, ...failedTexts.map((entry) => createFailedText(entry, account))];
 }
 
+export function createQueuedText(
+  fields: Pick<ThreadText, 'id' | 'created_at' | 'user_id' | 'body'>,
+): ThreadText {
+  return {
+    ...fields,
+    kind: 'text',
+    author: 'user',
+    media: [],
+    status: 'queued',
+    error_code: null,
+    is_dismissed: false,
+    outboxStatus: 'pending',
+    isPossiblySent: true,
+  };
+}
+
 function createFailedText(entry: OutboxText, { userId, orgId }: Account): ThreadText {
+  const { client_id, created_at, input } = entry;
   const sender = { id: userId, org_id: orgId };
   return {
-    kind: 'text',
-    id: entry.client_id,
-    created_at: entry.created_at,
-    author: 'user',
-    user_id: userId,
-    body: entry.input.body,
-    media: entry.input.attachments.map((attachment) => createMedia(attachment, sender)),
+    ...createQueuedText({ id: client_id, created_at, user_id: userId, body: input.body }),
+    media: input.attachments.map((attachment) => createMedia(attachment, sender)),
     status: 'failed',
     error_code: entry.error_code,
-    is_dismissed: false,
     outboxStatus: 'failed',
     isPossiblySent: entry.is_possibly_sent ?? false,
   };

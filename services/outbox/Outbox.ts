@@ -30,9 +30,9 @@ export class Outbox {
   async enqueue<Input extends z.ZodType>(
     command: Command<Input>,
     input: z.input<Input>,
+    clientId: string = this.dependencies.createId(),
   ): Promise<string> {
-    const { store, account, clock, createId, hasNetworkLink } = this.dependencies;
-    const clientId = createId();
+    const { store, account, clock, hasNetworkLink } = this.dependencies;
     await store.write((writer) =>
       applyCommandLocally(writer, {
         command,

@@ -22,6 +22,7 @@ import { TextBubble } from './TextBubble';
 import { TextComposer, type TextComposerHandle, type TextComposerProps } from './TextComposer';
 import { TextMenu } from './TextMenu';
 import { useMarkRead } from './useMarkRead';
+import { useOptimisticItems } from './useOptimisticItems';
 
 interface ConversationViewProps extends Pick<
   TextComposerProps,
@@ -36,7 +37,7 @@ interface ConversationViewProps extends Pick<
 
 export function ConversationView({
   details,
-  items,
+  items: storedItems,
   paging,
   messageId,
   ...composerProps
@@ -46,6 +47,7 @@ export function ConversationView({
   const { t } = useTranslation('inbox');
   const { organisation } = useWorkspace();
   const { formatDayLabel, formatPhone } = useFormatters();
+  const [items, showText] = useOptimisticItems(storedItems);
   const isLoaded = useIsLoaded();
   const listRef = useRef<MessageListHandle>(null);
   const composerRef = useRef<TextComposerHandle>(null);
@@ -108,6 +110,7 @@ export function ConversationView({
             isFirstText={!conversation}
             canAssistantReply={existsOnServer && isAssistantEnabled(organisation, line)}
             lastReadMessageId={conversation?.last_inbound_message_id ?? null}
+            onSendStart={showText}
             onSent={scrollToNewest}
           />
         }

@@ -6,6 +6,7 @@ import { Composer } from '@/components/common/messaging/Composer';
 import { showToast } from '@/components/common/overlays/toast';
 import { playHaptic } from '@/components/common/theme/haptics';
 import { useAttachments } from '@/components/media/useAttachments';
+import { useServices } from '@/components/session/contexts';
 import { useCommand } from '@/components/session/useCommand';
 import { useDraft } from '@/components/session/useDraft';
 import { useFormatters } from '@/components/session/useFormatters';
@@ -21,6 +22,7 @@ import type { SendRestriction } from '@/domain/texting/sendRestriction';
 import { translateErrorCode } from '@/i18n/lookups';
 import { LinePicker } from './LinePicker';
 import { SavedReplyPicker } from './SavedReplyPicker';
+import type { SendStartListener } from './useOptimisticItems';
 
 export interface TextComposerHandle {
   addToDraft(body: string, attachments: Attachment[]): Promise<void>;
@@ -39,6 +41,8 @@ export interface TextComposerProps {
   suggestedText?: string;
   onSuggestionUsed: () => void;
   onLineChange: (lineId: string) => void;
+  /** Not called for a text with attachments, which stay in the composer until it is stored. */
+  onSendStart: SendStartListener;
   onSent: () => void;
   ref: Ref<TextComposerHandle>;
 }
@@ -54,10 +58,12 @@ export const TextComposer = memo(function TextComposer({
   suggestedText,
   onSuggestionUsed,
   onLineChange,
+  onSendStart,
   onSent,
   ref,
 }: TextComposerProps): ReactElement {
   const { t } = useTranslation('inbox');
+  const { devices } = useServices();
   const { formatPhone } = useFormatters();
   const queueMessage = useCommand(sendMessage);
   const takeOver = useCommand(takeOverConversation);
@@ -87,13 +93,16 @@ export const TextComposer = memo(function TextComposer({
     if (canAssistantReply && media.hasAttachments) {
       void takeOver({ conversation_id: getConversationId(line.id, number) });
     }
-    const queueing = queueMessage({
+    const clientId = devices.createId();
+    const input = {
       line_id: line.id,
       number,
       body,
       attachments: media.attachments,
       last_read_message_id: lastReadMessageId,
-    });
+    };
+    const queueing = queueMessage(input, clientId);
+    if (!media.hasAttachments) onSendStart(clientId, body.trim(), queueing);
     // Cleared at once, so that the user can keep typing. SQLite stores the text before the empty draft.
     setBody('');
     if (await queueing) {
