@@ -42,6 +42,7 @@ export const MIGRATIONS = [
      PRIMARY KEY (collection, scope_id, filters)
    );
    CREATE TABLE local_values (key TEXT PRIMARY KEY, data TEXT NOT NULL);`,
+  'DROP INDEX IF EXISTS conversations_by_last_message_at;',
 ];
 
 /** Upgrades the stored format, then creates any collection table or index that is missing. */

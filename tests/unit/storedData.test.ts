@@ -3,15 +3,16 @@ import { COLLECTION_NAMES, parseDocument } from '@/domain/documents';
 import { listEntries } from '@/services/outbox/outboxEntries';
 import { LocalStore } from '@/services/store/LocalStore';
 import { MIGRATIONS, migrateDatabase } from '@/services/store/migrations';
-import { openDatabaseFixture } from '@/tests/support/storedData/formatFixtures';
+import { FORMAT_VERSIONS, openDatabaseFixture } from '@/tests/support/storedData/formatFixtures';
 
 const ENTRY_COUNT = 52;
 
 let database, store;
-beforeEach(async () => {
-  database = await openDatabaseFixture(1);
+
+async function openFixture(formatVersion) {
+  database = await openDatabaseFixture(formatVersion);
   store = await LocalStore.open(database);
-});
+}
 
 function listVisibleRows() {
   const selects = COLLECTION_NAMES.map(
@@ -20,7 +21,9 @@ function listVisibleRows() {
   return database.query(`${selects.join(' UNION ALL ')} ORDER BY collection, id`);
 }
 
-describe('a format 1 database', () => {
+describe.each(FORMAT_VERSIONS)('a format %i database', (formatVersion) => {
+  beforeEach(() => openFixture(formatVersion));
+
   test('has rows in all of its 23 collections', async () => {
     const rows = await listVisibleRows();
 
@@ -50,6 +53,8 @@ describe('a format 1 database', () => {
 });
 
 describe('an upgrade to the next format', () => {
+  beforeEach(() => openFixture(MIGRATIONS.length));
+
   test('restores the fields that the stored rows lack', async () => {
     const expectedRows = await listVisibleRows();
     await database.execute(`UPDATE customers SET data = json_remove(data, '$.aliases')`);

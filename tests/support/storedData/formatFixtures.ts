@@ -1,6 +1,9 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+import { MIGRATIONS } from '@/services/store/migrations';
 import { TestDatabaseFiles } from '@/tests/support/testDatabase';
+
+export const FORMAT_VERSIONS = MIGRATIONS.map((_script, index) => index + 1);
 
 const DATABASE_FILE_NAME = 'phone.sqlite';
 const FIRESTORE_FILE_NAME = 'firestore.json';
