@@ -66,18 +66,6 @@ for (const [titleSuffix, isRestarted] of [
   });
 }
 
-test('a text is shown while its write waits, and removed when the write fails', async ({
-  conversation: { phone },
-}) => {
-  await phone.setDatabaseFault('stalled');
-
-  await sendText(phone, REPLY);
-  await expect(getBubble(phone, REPLY)).toBeVisible();
-  await phone.setDatabaseFault('disk_full');
-
-  await expect(getBubble(phone, REPLY)).toBeHidden();
-});
-
 test('a text that is shown but not yet stored is the draft again after a restart', async ({
   conversation: { phone },
 }) => {

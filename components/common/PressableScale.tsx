@@ -11,6 +11,8 @@ const TRANSITION_STYLE: CSSTransitionProperties = {
   transitionDuration: DURATIONS_MS.press,
 };
 const FADED_STYLE = { opacity: 0.8 };
+// On Android, a transition from an undefined transform starts at its end value.
+const UNSCALED_STYLE = { transform: [{ scale: 1 }] };
 const SCALED_STYLE = { transform: [{ scale: PRESSED_SCALE }] };
 
 export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -44,7 +46,7 @@ export function PressableScale({
         style,
         TRANSITION_STYLE,
         isPressed && FADED_STYLE,
-        isPressed && !isMotionReduced && SCALED_STYLE,
+        isPressed && !isMotionReduced ? SCALED_STYLE : UNSCALED_STYLE,
       ]}
     />
   );

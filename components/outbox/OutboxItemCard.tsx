@@ -22,7 +22,7 @@ import { STATUS_APPEARANCES, getDisplayStatus } from './displayStatus';
 
 export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
   const { t } = useTranslation(['outbox', 'common']);
-  const { outbox } = useSession();
+  const { outbox, media } = useSession();
   const navigation = useNavigation();
   const { myLines } = useWorkspace();
   const isOnline = useIsOnline();
@@ -40,7 +40,10 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
       confirmLabel: t('common:actions.discard'),
       isDestructive: true,
     });
-    if (isConfirmed) await outbox.discard(item.id).catch(showErrorToast);
+    if (!isConfirmed) return;
+    const discardedEntry = await outbox.discard(item.id).catch(showErrorToast);
+    // This also aborts the upload.
+    if (discardedEntry?.needs_upload) await media.deleteUnreferencedFiles().catch(showErrorToast);
   }
 
   return (

@@ -21,10 +21,9 @@ export function getRefusedBookingParams(clientId: string, booking: Booking): New
     customerId: booking.customer_id,
     cardId: booking.card_id ?? undefined,
     title: booking.title,
-    address: booking.location.address,
     start: booking.start,
     durationMin: booking.duration_min,
     assigneeId: booking.assignee_id,
-    replacedBooking: { clientId, visitId: booking.visit_id },
+    replacedBooking: { clientId, input: booking },
   };
 }

@@ -1,4 +1,5 @@
 import { MODAL_OPTIONS, defineScreen, type ScreenDefinition } from '@/components/navigation/routes';
+import type { Booking } from '@/domain/commands/visits/bookVisit';
 import { EditVisitScreen } from './booking/EditVisitScreen';
 import { NewVisitScreen } from './booking/NewVisitScreen';
 import { RescheduleScreen } from './booking/RescheduleScreen';
@@ -27,8 +28,8 @@ export type NewVisitParams = {
   start?: number;
   durationMin?: number;
   assigneeId?: string;
-  /** A refused booking, which saving discards. Its `visitId` is reused, as queued changes refer to it. */
-  replacedBooking?: { clientId: string; visitId: string };
+  /** A refused booking, which saving discards. Its `visit_id` is reused, as queued changes refer to it. */
+  replacedBooking?: { clientId: string; input: Booking };
 };
 
 export type ScheduleRoutes = {

@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { startTransition, useCallback, useOptimistic } from 'react';
 import { useAppStore } from './state/reduxStore';
 
@@ -17,7 +18,8 @@ export function useOptimisticResult<Result>(storedResult: Result): [Result, Show
   const showChange = useCallback<ShowChange<Result>>(
     (applyChange, write) =>
       startTransition(async () => {
-        updateResult(applyChange);
+        // React applies the change on every render, and a list treats each new array as new data.
+        updateResult(lruMemoize(applyChange));
         await write;
         await waitForQueries();
       }),

@@ -80,6 +80,7 @@ export function createQueuedText(
     error_code: null,
     is_dismissed: false,
     outboxStatus: 'pending',
+    // Its request can leave as soon as it is stored.
     isPossiblySent: true,
   };
 }

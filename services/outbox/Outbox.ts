@@ -61,7 +61,8 @@ export class Outbox {
         // The server deletes an upload that stays unused, so it is checked again.
         needs_upload: listEntryAttachments(entry).length > 0,
       });
-      if (entry.status !== 'pending') await reapplyDependentEntries(writer, account, entry);
+      if (entry.status !== 'pending')
+        await reapplyDependentEntries(writer, account, entry.created_paths);
     });
     void this.sender.flush();
   }
@@ -76,7 +77,7 @@ export class Outbox {
       const entry = await getEntry(writer, clientId);
       if (!entry) return null;
       await deleteEntry(writer, clientId);
-      await reapplyDependentEntries(writer, account, entry);
+      await reapplyDependentEntries(writer, account, entry.created_paths);
       return entry;
     });
     void this.sender.requestPass();

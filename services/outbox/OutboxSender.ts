@@ -9,7 +9,7 @@ import { SerialQueue } from '@/services/common/SerialQueue';
 import type { Clock } from '@/services/common/ServerClock';
 import { logError } from '@/services/common/logError';
 import type { LocalStore } from '@/services/store/LocalStore';
-import { isEntryBlocked } from './entryDependencies';
+import { isEntryBlocked, listReleasedPaths } from './entryDependencies';
 import {
   deleteEntry,
   listEntries,
@@ -114,7 +114,7 @@ export class OutboxSender {
     const { store, account } = this.dependencies;
     return store.write(async (writer) => {
       await updateEntry(writer, entry.client_id, { status: 'needs_confirmation' });
-      await reapplyDependentEntries(writer, account, entry);
+      await reapplyDependentEntries(writer, account, entry.created_paths);
     });
   }
 
@@ -164,7 +164,7 @@ export class OutboxSender {
       await updateEntry(writer, entry.client_id, changes);
       if (changes.status !== 'failed') return;
       if (getCommand(entry.name).isAutomatic) await deleteEntry(writer, entry.client_id);
-      await reapplyDependentEntries(writer, account, entry);
+      await reapplyDependentEntries(writer, account, listReleasedPaths(entry));
     });
   }
 

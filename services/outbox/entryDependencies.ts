@@ -18,6 +18,13 @@ export function listDependentEntries(entries: OutboxEntry[], paths: string[]): O
   return dependentEntries;
 }
 
+/** Returns the documents of `failedEntry` for which no entry waits. Any text creates its conversation. */
+export function listReleasedPaths(failedEntry: OutboxEntry): string[] {
+  return getCommand(failedEntry.name).isSkippedOnFailure
+    ? failedEntry.created_paths
+    : listCreatedPaths(failedEntry, 'conversations');
+}
+
 function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
   if (earlierEntry.status === 'needs_confirmation') {
     // Any later text creates the same conversation, but a new customer's id derives from this entry.
@@ -33,17 +40,10 @@ function dependsOn(entry: OutboxEntry, earlierEntry: OutboxEntry): boolean {
       hasSameOrderingKey(entry, earlierEntry)
     );
   }
-  // The failed entry is not needed for a document that `entry` creates itself, or for a
-  // conversation, which any text creates.
-  const optionalPaths = [
-    ...entry.created_paths,
-    ...listCreatedPaths(earlierEntry, 'conversations'),
-  ];
+  // An entry that creates the document itself does not need the failed one.
+  const optionalPaths = [...entry.created_paths, ...listReleasedPaths(earlierEntry)];
   const requiredPaths = entry.accessed_paths.filter((path) => !optionalPaths.includes(path));
-  return (
-    !getCommand(earlierEntry.name).isSkippedOnFailure &&
-    hasCommonPath(requiredPaths, earlierEntry.created_paths)
-  );
+  return hasCommonPath(requiredPaths, earlierEntry.created_paths);
 }
 
 function hasSameOrderingKey(entry: OutboxEntry, otherEntry: OutboxEntry): boolean {

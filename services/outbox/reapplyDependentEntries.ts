@@ -8,16 +8,16 @@ import { deletePatches, insertPatches, listPatches, type Patch } from './entryPa
 import { listEntries, updateEntry, type OutboxEntry } from './outboxEntries';
 
 /**
- * Call this after `changedEntry` has been removed or has changed its status. It runs the commands
- * that use the documents that it creates again, in order. For example, once the first text to a new
+ * Call this after an entry has been removed or has changed its status. It runs the commands
+ * that use its `createdPaths` again, in order. For example, once the first text to a new
  * number is discarded, the second one creates the conversation, as it will on the server.
  */
 export async function reapplyDependentEntries(
   store: StoreWriter,
   account: Account,
-  changedEntry: OutboxEntry,
+  createdPaths: string[],
 ): Promise<void> {
-  const entries = listDependentEntries(await listEntries(store), changedEntry.created_paths);
+  const entries = listDependentEntries(await listEntries(store), createdPaths);
   const previousPatchesByEntry = new Map<OutboxEntry, Patch[]>();
   for (const entry of entries) {
     previousPatchesByEntry.set(entry, await listPatches(store, entry.client_id));

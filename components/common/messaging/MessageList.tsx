@@ -64,6 +64,7 @@ export function MessageList<Item>({
   const { t } = useTranslation();
   const listRef = useRef<FlashListRef<Item>>(null);
   const hasLayoutRef = useRef(false);
+  const hasDraggedRef = useRef(false);
   const [isFarFromNewest, setIsFarFromNewest] = useState(false);
 
   function scrollToNewest(): void {
@@ -98,10 +99,13 @@ export function MessageList<Item>({
   const scrollIndex = initialIndex >= 0 ? initialIndex : items.length - 1;
 
   // On its own, FlashList draws only the last row in its first frame. This makes it draw a screenful.
-  function fillFirstFrame(): void {
+  async function fillFirstFrame(): Promise<void> {
     if (hasLayoutRef.current) return;
     hasLayoutRef.current = true;
-    if (!shouldOpenAtHeader && initialIndex === -1) scrollToNewest();
+    if (shouldOpenAtHeader || initialIndex >= 0) return;
+    await listRef.current?.scrollToIndex({ index: scrollIndex, animated: false });
+    // The list does not follow new items until that scroll has settled.
+    if (!hasDraggedRef.current) scrollToNewest();
   }
 
   return (
@@ -120,6 +124,7 @@ export function MessageList<Item>({
         drawDistance={isFarFromNewest ? SCROLLING_DRAW_DISTANCE : OPENING_DRAW_DISTANCE}
         onStartReached={onLoadOlder}
         onStartReachedThreshold={0.5}
+        onScrollBeginDrag={() => (hasDraggedRef.current = true)}
         onScroll={({ nativeEvent }) => setIsFarFromNewest(isOverOnePageFromEnd(nativeEvent))}
         ListHeaderComponent={
           <View className="pt-1">

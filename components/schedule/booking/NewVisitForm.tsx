@@ -40,7 +40,8 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   const { devices } = useServices();
   const { formatDayAndTime } = useFormatters();
   const queueBooking = useCommand(bookVisit);
-  const [visitId] = useState(() => params.replacedBooking?.visitId ?? devices.createId());
+  const refusedInput = params.replacedBooking?.input;
+  const [visitId] = useState(() => refusedInput?.visit_id ?? devices.createId());
   const [chosenCustomer, setChosenCustomer] = useState(initialCustomer);
   // The stored row has a name that was added in this form.
   const customer = useCustomer(chosenCustomer?.id ?? null) ?? chosenCustomer;
@@ -48,7 +49,7 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
     resolver: zodResolver(visitFormSchema),
     defaultValues: {
       customerId: initialCustomer?.id ?? '',
-      location: getCustomerLocation(initialCustomer, params.address),
+      location: refusedInput?.location ?? getCustomerLocation(initialCustomer, params.address),
       title: params.title ?? '',
     },
   });
@@ -58,7 +59,9 @@ export function NewVisitForm({ params, initialCustomer }: NewVisitFormProps): Re
   const assigneeId = requestedAssignee?.is_active ? requestedAssignee.id : user.id;
   const slotState = useVisitSlot({ start, day, assigneeId, durationMin }, getCoordinates(location));
   const { slot } = slotState;
-  const confirmation = useCustomerText('booked', customer, slot.start);
+  const confirmation = useCustomerText('booked', customer, slot.start, {
+    isInitiallyEnabled: !!refusedInput?.customer_text,
+  });
   const { allowLeaving } = useDiscardConfirmation(formState.isDirty);
   const customerErrorCode = formState.errors.customerId?.message;
 

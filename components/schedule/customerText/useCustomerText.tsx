@@ -33,13 +33,14 @@ export function useCustomerText(
   kind: CustomerTextKind,
   customer: Customer | null,
   start: number,
+  { isInitiallyEnabled = false } = {},
 ): CustomerTextOffer {
   const { t } = useTranslation('schedule');
   const { organisation } = useWorkspace();
   const { formatPhone } = useFormatters();
   const { line, number, textDisabledReason } = useCustomerContact(customer);
   const lastReadMessageId = useLastReadMessageId(line?.id ?? null, number);
-  const [isEnabled, setIsEnabled] = useState(false);
+  const [isEnabled, setIsEnabled] = useState(isInitiallyEnabled);
 
   const canSend = line !== null && number !== null && textDisabledReason === null;
   const body = composeCustomerText(kind, customer, start, organisation);

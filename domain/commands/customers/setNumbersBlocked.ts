@@ -4,6 +4,7 @@ import { defineCommand } from '@/domain/commands/defineCommand';
 import { CUSTOMER_LIST_MAX_LENGTH, storedNumberSchema } from '@/domain/customers/customerInput';
 import { savePhoneContact } from '@/domain/customers/phoneContacts';
 import type { DocumentTransaction } from '@/domain/DocumentTransaction';
+import { ANSWERED_FIELDS } from '@/domain/texting/needsReply';
 
 export const setNumbersBlocked = defineCommand({
   name: 'setNumbersBlocked',
@@ -26,9 +27,8 @@ async function clearUnansweredContacts(
 ): Promise<void> {
   for (const { id } of await transaction.find('conversations', { number })) {
     await transaction.update('conversations', id, {
+      ...ANSWERED_FIELDS,
       unread_count: 0,
-      needs_reply: false,
-      handover_reason: null,
     });
   }
   for (const status of MISSED_STATUSES) {

@@ -14,8 +14,6 @@ export const cancelVisit = defineCommand({
     reason: cancelReasonField,
     customer_text: customerTextSchema,
   }),
-  // Its text may be the one that creates the conversation, which a later text then does instead.
-  isSkippedOnFailure: true,
   getUserText: (input) => input.reason,
   async run(context, { visit_id, expected_start, reason, customer_text }) {
     const { transaction } = context;

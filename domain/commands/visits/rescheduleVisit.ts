@@ -16,8 +16,6 @@ export const rescheduleVisit = defineCommand({
     duration_min: durationSchema.optional(),
     customer_text: customerTextSchema,
   }),
-  // Its text may be the one that creates the conversation, which a later text then does instead.
-  isSkippedOnFailure: true,
   async run(context, { visit_id, expected_start, start, duration_min, customer_text }) {
     const { transaction } = context;
     const before = await requireVisitInState(transaction, visit_id, {

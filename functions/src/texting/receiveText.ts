@@ -54,8 +54,8 @@ export async function receiveText(
   });
   const isBlocked = contact?.blocked ?? false;
   const isConsentChange = keyword === 'opt_out' || keyword === 'opt_in';
-  // A handover stays open until a member resolves it.
-  const needsReply = !isConsentChange || !!previous?.handover_reason;
+  // A handover or a promised follow-up stays open until a member resolves it.
+  const needsReply = !isConsentChange || !!previous?.handover_reason || !!previous?.needs_follow_up;
   const conversation = await saveConversation(transaction, message, number, {
     last_message: summarizeMessage(message),
     last_inbound_message_id: id,
