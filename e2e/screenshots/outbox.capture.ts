@@ -19,7 +19,7 @@ import {
   showTeammateDay,
 } from '@/e2e/support/visits';
 import { runSystemTransaction } from '@/functions/src/core/runTransaction';
-import { captureQueryStates, captureScreen } from './captureScreen';
+import { captureQueryStates, captureScreen, disableTabPreloading } from './captureScreen';
 
 const CUSTOMER_NAME = 'Alexandria Featherstonehaugh-Montgomery';
 
@@ -33,6 +33,7 @@ test('Waiting to send', async ({ company, openPhone }) => {
     texts: [{ body: 'Any news on the valve?' }],
   });
   const phone = await openPhone(company.users.luis);
+  await disableTabPreloading(phone);
 
   await phone.setOffline(true);
   const pill = phone.getText('Your work is saved on this phone');

@@ -1,3 +1,4 @@
+import { createLead } from '@/domain/commands/board/createLead';
 import { updateCustomer } from '@/domain/commands/customers/updateCustomer';
 import { markConversationUnread } from '@/domain/commands/texting/conversationCommands';
 import { sendMessage } from '@/domain/commands/texting/sendMessage';
@@ -159,6 +160,22 @@ describe('with a text that creates the conversation', () => {
       expect(await getLastMessageBody()).toBe('Later');
     },
   );
+
+  test('a refused lead holds back a booking that links to it', async () => {
+    const clientId = await phone.outbox.enqueue(createLead, {
+      board_id: phone.company.sales.board.id,
+      name: 'Dana',
+      customer_id: visit.customer_id,
+    });
+    await enqueueBooking();
+
+    await refuseEntry(clientId);
+
+    expect(await phone.listOutboxEntries()).toMatchObject([
+      { status: 'failed' },
+      { status: 'pending' },
+    ]);
+  });
 
   test('a refused booking holds back a change to its visit', async () => {
     const clientId = await ENQUEUE_FUNCTIONS.booking();

@@ -141,7 +141,7 @@ describe('a booking that is refused because its assignee was deactivated', () =>
       ...booking,
       visit_id: 'new-visit',
       assignee_id: dev.id,
-      location: { address: '9 Ranch Rd' },
+      location: { address: '9 Ranch Rd', lat: 30.2, lng: -97.7 },
     });
     await reconnectAfter((transaction) =>
       transaction.update('users', dev.id, { is_active: false }),
@@ -159,7 +159,12 @@ describe('a booking that is refused because its assignee was deactivated', () =>
     await pressControl('Book again');
     await pressControl('Book visit');
 
-    const expectedVisit = { ...booking, address: '9 Ranch Rd', assignee_id: app.users.maya.id };
+    const expectedVisit = {
+      ...booking,
+      address: '9 Ranch Rd',
+      lat: 30.2,
+      assignee_id: app.users.maya.id,
+    };
     await waitFor(() => expect(getServerVisit()).toMatchObject(expectedVisit));
   });
 

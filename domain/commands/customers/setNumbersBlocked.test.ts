@@ -25,6 +25,16 @@ test.each([
   expect(await listConversations({ filter })).toHaveLength(expectedCount);
 });
 
+test('blocking ends a follow-up that the assistant promised', async () => {
+  ({ listConversations, phone } = await createTextingPhone({ needs_follow_up: true }));
+
+  await setBlocked(true);
+
+  expect(await listConversations({ filter: 'blocked' })).toMatchObject([
+    { needs_follow_up: false },
+  ]);
+});
+
 test('unblocking returns the conversation to the Inbox', async () => {
   await setBlocked(true);
 

@@ -143,6 +143,12 @@ describe('a question that the assistant leaves for the team', () => {
     });
   });
 
+  test('still needs a reply after the customer opts out', async () => {
+    await exchangeText('STOP');
+
+    expect(await getConversation()).toMatchObject({ needs_reply: true });
+  });
+
   test('does not return once a member has replied', async () => {
     await texting.queueText('It is, until May');
     backend.advanceClock(DAY_MS);
