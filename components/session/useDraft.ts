@@ -16,6 +16,7 @@ export function useDraft(key: string): [string, (text: string) => void] {
   const [previousStoredText, setPreviousStoredText] = useState(storedText);
   if (storedText !== previousStoredText) {
     setPreviousStoredText(storedText);
+    // The first value after a pause is this screen's own edit, or older if storing that failed.
     if (!isFocused && previousStoredText !== undefined) setEdit(null);
   }
 

@@ -23,9 +23,10 @@ export interface ThreadText extends Pick<
   isPossiblySent: boolean;
 }
 
-/** True for a text in the outbox that the server cannot have, as while its attachments upload. */
-export function isCertainlyUnsent({ outboxStatus, isPossiblySent }: ThreadText): boolean {
-  return outboxStatus !== null && !isPossiblySent;
+/** True for a text in the outbox, unless its request may be in flight. */
+export function canDiscardText(text: ThreadText, isOffline: boolean): boolean {
+  if (text.outboxStatus === null) return false;
+  return text.status === 'failed' || isOffline || !text.isPossiblySent;
 }
 
 /** Editing creates a new text, so the original must be unsent and its attachments the user's own. */

@@ -8,7 +8,7 @@ import { useWorkspace } from '@/components/session/contexts';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useIsWaitingForSignal } from '@/components/session/useSyncStatus';
 import { translateErrorCode } from '@/i18n/lookups';
-import { isCertainlyUnsent, type ThreadText } from '@/services/inbox/threadTexts';
+import { canDiscardText, type ThreadText } from '@/services/inbox/threadTexts';
 import { ConfirmTextPrompt } from './ConfirmTextPrompt';
 import { useRetryText } from './useRetryText';
 
@@ -37,7 +37,7 @@ export const TextBubble = memo(function TextBubble({
   const isFailed = status === 'failed';
   const isWaitingForSignal = useIsWaitingForSignal(text.outboxStatus !== null);
   const needsConfirmation = text.outboxStatus === 'needs_confirmation';
-  const canDiscard = isWaitingForSignal || isCertainlyUnsent(text);
+  const canDiscard = canDiscardText(text, isWaitingForSignal);
   const openMenu = (): void => onOpenMenu(text.id);
 
   function getStatusLabel(): string | undefined {

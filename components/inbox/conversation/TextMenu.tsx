@@ -10,7 +10,7 @@ import { useIsOnline } from '@/components/session/useSyncStatus';
 import type { Attachment } from '@/domain/collections/media';
 import { dismissFailedMessage } from '@/domain/commands/texting/dismissFailedMessage';
 import { translateErrorCode } from '@/i18n/lookups';
-import { canEditText, isCertainlyUnsent, type ThreadText } from '@/services/inbox/threadTexts';
+import { canDiscardText, canEditText, type ThreadText } from '@/services/inbox/threadTexts';
 import { useDiscardText } from './useDiscardText';
 import { useRetryText } from './useRetryText';
 
@@ -33,8 +33,8 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
   const dismissText = useCommand(dismissFailedMessage);
   const isFailed = text?.status === 'failed';
   // With a connection, a pending text can leave at any moment, so editing it could send it twice.
-  const isHeldInOutbox = !!text?.outboxStatus && (isFailed || !isOnline);
-  const canDiscard = text !== null && (isHeldInOutbox || isCertainlyUnsent(text));
+  const isWaitingForSignal = !!text?.outboxStatus && !isOnline;
+  const canDiscard = text !== null && canDiscardText(text, !isOnline);
 
   /** A text in the outbox moves to the composer. One that the server has stays in the team's history. */
   async function editText({ id, body, media, outboxStatus }: ThreadText): Promise<void> {
@@ -51,7 +51,7 @@ export function TextMenu({ text, canSend, onEdit, onClose }: TextMenuProps): Rea
       onPress: () => retryText(text),
     });
   }
-  if ((isFailed || isHeldInOutbox) && canSend && canEditText(text, userId)) {
+  if ((isFailed || isWaitingForSignal) && canSend && canEditText(text, userId)) {
     const label = isFailed ? t('actions.editText') : t('common:actions.edit');
     actions.push({ label, icon: 'create', onPress: () => editText(text) });
   }
