@@ -13,6 +13,9 @@ function createNodeProject(displayName, testMatch) {
   };
 }
 
+/** Jest's sandbox makes each read of a global slow, unless the global is injected into modules. */
+const FREQUENT_GLOBALS = ['Array', 'Error', 'JSON', 'Math', 'Object'];
+
 module.exports = {
   testTimeout: 60_000,
   // The default leaves one core idle, which doubles the run on a machine with two.
@@ -27,5 +30,5 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createNodeProject('indexes', ['<rootDir>/tests/indexes/**/*.test.ts']),
-  ],
+  ].map((project) => ({ ...project, sandboxInjectedGlobals: FREQUENT_GLOBALS })),
 };

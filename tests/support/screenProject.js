@@ -16,7 +16,8 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 function createScreenProject(platform) {
   const presetName = `jest-expo/${platform}`;
   const [babelJestPath, { caller }] = require(`${presetName}/jest-preset`).transform['\\.[jt]sx?$'];
-  const babelTransformer = [babelJestPath, { caller }];
+  // With `engine`, Babel applies the transforms of a phone build, instead of those for legacy Hermes.
+  const babelTransformer = [babelJestPath, { caller: { ...caller, engine: 'hermes' } }];
   return {
     displayName: platform,
     preset: presetName,

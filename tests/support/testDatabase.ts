@@ -41,6 +41,14 @@ function getStatement(database: Database, sql: string) {
   return statementsBySql.get(sql);
 }
 
+/**
+ * Is not inlined in `query`: Babel's Hermes profile adds an `await` to an async function's loop that
+ * holds a closure, and another query would then reset the shared statement.
+ */
+function readRow(statement: Statement, columnNames: string[]) {
+  return Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value]));
+}
+
 function createConnection(database: Database): SqlDatabase {
   let isOpen = true;
   let isInTransaction = false;
@@ -62,11 +70,7 @@ function createConnection(database: Database): SqlDatabase {
         statement.bind(parameters);
         const rows: Row[] = [];
         const columnNames = statement.getColumnNames();
-        while (statement.step()) {
-          const row = {} as Row;
-          statement.get().forEach((value, index) => (row[columnNames[index]] = value));
-          rows.push(row);
-        }
+        while (statement.step()) rows.push(readRow(statement, columnNames) as Row);
         return rows;
       } finally {
         statement.reset();
