@@ -8,8 +8,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 // expo-sqlite loads SQLite as WebAssembly in the browser preview.
 config.resolver.assetExts.push('wasm');
-// Tests and benchmarks wait for the preview's export, and Metro's default minifier is slow.
-config.transformer.minifierPath = require.resolve('./runner/minifyModule');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),

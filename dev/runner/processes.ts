@@ -42,12 +42,28 @@ export async function waitForExitCode(child: ChildProcess): Promise<number> {
   return exitCode ?? 1;
 }
 
+/** Runs a child to its end, and rejects unless its exit code is 0. */
+export async function runProcess(
+  command: string,
+  commandArguments: string[],
+  options: SpawnOptions = {},
+): Promise<void> {
+  const child = startProcess(command, commandArguments, options);
+  const exitCode = await waitForExitCode(child);
+  if (exitCode !== 0)
+    throw new Error(`"${child.spawnargs.join(' ')}" exited with code ${exitCode}`);
+}
+
+export async function isResponding(url: string): Promise<boolean> {
+  const response = await fetch(url).catch(() => null);
+  return response?.ok ?? false;
+}
+
 /** Resolves once `url` responds successfully; rejects if `child`, which serves it, exits first. */
 export async function waitForUrl(url: string, child: ChildProcess): Promise<void> {
   const deadlineMs = Date.now() + START_TIMEOUT_MS;
   while (runningProcesses.has(child) && Date.now() < deadlineMs) {
-    const response = await fetch(url).catch(() => null);
-    if (response?.ok) return;
+    if (await isResponding(url)) return;
     await sleep(POLL_INTERVAL_MS);
   }
   throw new Error(`"${child.spawnargs.join(' ')}" exited or timed out before ${url} responded`);
