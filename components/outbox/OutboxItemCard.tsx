@@ -113,7 +113,7 @@ export function OutboxItemCard({ item }: { item: OutboxItem }): ReactElement {
           variant="outlined"
           tone="danger"
           label={t('common:actions.discard')}
-          onPress={discardItem}
+          onPress={() => void discardItem()}
         />
         {item.status !== 'pending' && <ResolveButton item={item} />}
       </View>

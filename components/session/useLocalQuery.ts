@@ -5,6 +5,7 @@ import type { LocalQuery } from '@/services/store/defineQuery';
 import { createDocumentQuery } from '@/services/store/store.queries';
 import { getQueryKey, localQueryApi } from './state/localQueryApi';
 import { useQuerySubscriber } from './state/useQuerySubscriber';
+import { useRetryOnFocus } from './state/useRetryOnFocus';
 
 export interface LocalQueryState<Result> {
   /** Undefined until the first result. After the argument changes, the previous result stays until the new one is ready. */
@@ -27,7 +28,7 @@ export function useLocalQuery(
 ): LocalQueryState<unknown> {
   const invocation = argument === skipToken ? null : { query, argument };
   useQuerySubscriber(invocation && getQueryKey(invocation));
-  return localQueryApi.useRunQuery(invocation ?? skipToken, {
+  const state = localQueryApi.useRunQuery(invocation ?? skipToken, {
     // Leaving out `isFetching` saves two renders each time a query runs again with the same result.
     selectFromResult: ({ data, currentData, isError }) => ({
       data: data?.result,
@@ -35,6 +36,8 @@ export function useLocalQuery(
       isError,
     }),
   });
+  useRetryOnFocus(state.isError, state.refetch);
+  return state;
 }
 
 /** Returns undefined while loading, and null if the document does not exist or `id` is null. */

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from 'react-native';
 import { launchApp, type TestApp } from './launchApp';
+import * as cardRows from '@/services/board/cardRows';
 import { RING_ID } from '@/tests/support/calls/callFixtures';
 import { connectBluetooth, connectCall, pressControl, switchToCellular, typeText } from './steps';
 
@@ -66,6 +67,18 @@ test('preloading while idle keeps the parameters of a tab that a link opened', a
   await waitFor(() => expect(requestIdleCallback).toHaveBeenCalledTimes(2));
 
   expect(app.navigation.getCurrentRoute()).toMatchObject({ name: 'Inbox', params });
+});
+
+test('fault: a tab whose query failed loads when it is shown again', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(cardRows, 'listStageCards').mockRejectedValueOnce(new Error('disk I/O error'));
+  await app.renderRoutes({ name: 'Tabs', params: { screen: 'Board' } });
+  await screen.findByText('Try again');
+  await pressControl('Schedule');
+
+  await pressControl('Board');
+
+  expect(await screen.findByText('Leaking outdoor faucet')).toBeOnTheScreen();
 });
 
 test('a reply does not answer a customer’s text that the phone has not received', async () => {
@@ -143,6 +156,18 @@ describe('a text whose photo is still uploading', () => {
   test('aborts its upload when it is discarded', async () => {
     await sendPhoto(app.customers.harold);
     await openDiscardConfirmation();
+
+    await pressControl('Discard');
+
+    await waitFor(() => expect(upload.signal.aborted).toBe(true));
+  });
+
+  test('aborts its upload when it is discarded in Waiting to send', async () => {
+    await sendPhoto(app.customers.harold);
+    app.navigation.navigate('Outbox');
+    await waitFor(() => expect(screen.getAllByRole('button', { name: 'Discard' })).toHaveLength(1));
+    await pressControl('Discard');
+    await screen.findByText('Discard this?');
 
     await pressControl('Discard');
 
