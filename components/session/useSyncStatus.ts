@@ -18,6 +18,11 @@ export function useIsStale(): boolean {
   );
 }
 
+/** True while teammates' changes arrive as they happen. False while reconnecting. */
+export function useIsLive(): boolean {
+  return useAppSelector(({ connectivity }) => connectivity.sync.state === 'live');
+}
+
 /** False until the first sync has finished, while an empty list means "loading". */
 export function useIsLoaded(): boolean {
   return useAppSelector(({ connectivity }) => connectivity.sync.lastSyncedAtMs !== null);

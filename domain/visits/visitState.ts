@@ -22,6 +22,8 @@ export const outcomeDetailsSchema = z.object({
 
 export type OutcomeDetails = z.output<typeof outcomeDetailsSchema>;
 
+type VisitState = z.output<typeof visitStateSchema>;
+
 type ExpectedState = Pick<Visit, 'status'> &
   Partial<Pick<Visit, 'outcome' | 'start' | 'assignee_id'>>;
 
@@ -33,6 +35,10 @@ const STATUS_ERROR_CODES = {
 
 /** The codes with which `requireVisitInState` refuses a visit that a teammate has changed. */
 export const VISIT_CONFLICT_CODES = [...Object.values(STATUS_ERROR_CODES), 'visit_rescheduled'];
+
+export function isSameVisitState(state: VisitState, otherState: VisitState): boolean {
+  return visitStateSchema.keyof().options.every((field) => state[field] === otherState[field]);
+}
 
 /** Returns the visit, or refuses with a code that names how it differs from `expected`. */
 export async function requireVisitInState(

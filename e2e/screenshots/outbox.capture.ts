@@ -82,11 +82,17 @@ test('Waiting to send with a visit conflict', async ({ company, openPhone, serve
   await runSystemTransaction(server, company.organisation.id, (transaction) =>
     transaction.update('visits', visit.id, { status: 'cancelled' }),
   );
+  await stallFirestore(phone);
   await phone.setOffline(false);
   await phone.tap(/1 change wasn’t sent/);
   await phone.getButton('Open visit').waitFor();
 
   await captureScreen(phone, 'outbox-visit-conflict');
+
+  await phone.tap('Open visit');
+  await phone.getButton('Record it anyway').waitFor();
+  await phone.getText('Outcome saved: Won').waitFor({ state: 'hidden' });
+  await captureScreen(phone, 'visit-conflict-before-sync');
 });
 
 test('a refused reschedule and booking', async ({ company, openPhone, server }) => {

@@ -50,6 +50,7 @@ export async function launchApp() {
     auth,
     clock,
     outbox: session.outbox,
+    sync: session.sync,
     navigation,
     /** Mounts the app with `routes` as its navigation stack. */
     async renderRoutes(...routes: { name: string; params?: object }[]) {

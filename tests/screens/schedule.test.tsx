@@ -4,6 +4,7 @@ import * as homeTiles from '@/components/home/HomeTiles';
 import * as stopMarker from '@/components/schedule/route/StopMarker';
 import { getSampleVisitId } from '@/dev/seed/sampleCompany';
 import { bookVisit } from '@/domain/commands/visits/bookVisit';
+import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { rescheduleVisit } from '@/domain/commands/visits/rescheduleVisit';
 import { DAY_MS, addDays, formatDay, getDay, getInstant } from '@/domain/time';
 import { pressControl, typeText } from './steps';
@@ -126,6 +127,47 @@ test.each(['Visit', 'Outbox'])('%s shows the time of a refused reschedule', asyn
   expect(await screen.findByText(/Tomorrow, 4:00 PM/)).toBeOnTheScreen();
 });
 
+describe('an outcome that is refused before a teammate’s cancellation has synced', () => {
+  const findOverrideButton = () => screen.findByRole('button', { name: 'Record it anyway' });
+  let resumeSync;
+
+  beforeEach(async () => {
+    const expected = getServerVisit();
+    // A reconnect subscribes only after its first request has returned the server's time.
+    jest
+      .spyOn(app.backend, 'interceptRequest')
+      .mockReturnValueOnce(new Promise((resolve) => (resumeSync = () => resolve(Date.now()))));
+    void app.sync.reconnect();
+    await app.backend.runTransaction((transaction) =>
+      transaction.update('visits', visitId, { status: 'cancelled' }),
+    );
+    await app.outbox.enqueue(recordOutcome, { visit_id: visitId, expected, outcome: 'won' });
+    await app.outbox.flush();
+    await app.renderRoutes({ name: 'Visit', params: { visitId } });
+  });
+
+  test('cannot be recorded anyway yet', async () => {
+    expect(await findOverrideButton()).toBeDisabled();
+  });
+
+  test('is recorded anyway once the cancellation has synced', async () => {
+    resumeSync();
+
+    await pressControl('Record it anyway');
+
+    await waitFor(() => expect(getServerVisit().outcome).toBe('won'));
+  });
+
+  test('can be recorded anyway offline once the cancellation has synced', async () => {
+    resumeSync();
+    await screen.findByText('Cancelled');
+
+    app.devices.networkType.set(null);
+
+    expect(await findOverrideButton()).toBeEnabled();
+  });
+});
+
 describe('a booking that is refused because its assignee was deactivated', () => {
   let booking;
   beforeEach(async () => {
@@ -142,6 +184,11 @@ describe('a booking that is refused because its assignee was deactivated', () =>
       visit_id: 'new-visit',
       assignee_id: dev.id,
       location: { address: '9 Ranch Rd', lat: 30.2, lng: -97.7 },
+      customer_text: {
+        line_id: app.lines.service.id,
+        number: app.customers.owen.phone,
+        body: 'See you then',
+      },
     });
     await reconnectAfter((transaction) =>
       transaction.update('users', dev.id, { is_active: false }),
@@ -166,6 +213,12 @@ describe('a booking that is refused because its assignee was deactivated', () =>
       assignee_id: app.users.maya.id,
     };
     await waitFor(() => expect(getServerVisit()).toMatchObject(expectedVisit));
+  });
+
+  test('keeps its confirmation text switched on for the new booking', async () => {
+    await pressControl('Book again');
+
+    expect(await screen.findByRole('switch', { name: /Text Owen a confirmation/ })).toBeChecked();
   });
 
   test('leaves Waiting to send once it is booked again', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { AppText } from '@/components/common/AppText';
 import { Banner } from '@/components/common/Banner';
 import { Button } from '@/components/common/Button';
 import { useExclusiveAction } from '@/components/common/forms/useExclusiveAction';
@@ -11,8 +12,10 @@ import { showErrorToast } from '@/components/session/errorText';
 import { useCommand } from '@/components/session/useCommand';
 import { useFormatters } from '@/components/session/useFormatters';
 import { useLocalQuery } from '@/components/session/useLocalQuery';
+import { useIsLive } from '@/components/session/useSyncStatus';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { getDocumentPath } from '@/domain/documents';
+import { isSameVisitState } from '@/domain/visits/visitState';
 import { translateErrorCode } from '@/i18n/lookups';
 import { outboxQuery, type OutboxItem } from '@/services/outbox/outbox.queries';
 import { ResultCard } from './ResultCard';
@@ -31,6 +34,7 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
   const navigation = useNavigation();
   const { outbox } = useSession();
   const { formatDayAndTime } = useFormatters();
+  const isLive = useIsLive();
   const queueOutcome = useCommand(recordOutcome);
   const outcomeInput = item.name === recordOutcome.name && recordOutcome.input.parse(item.input);
   const cause = translateErrorCode(item.error_code ?? 'unknown');
@@ -52,6 +56,8 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
         : t('conflict.timeTitle', { time: formatDayAndTime(item.visitStart) });
     return <Banner tone="danger" title={title} message={cause} action={reviewAction} />;
   }
+  // A refusal can arrive before the teammate's change. Overriding the old state would be refused too.
+  const isVisitOutdated = !isLive && isSameVisitState(visit, outcomeInput.expected);
   return (
     <ResultCard
       icon="alert-circle"
@@ -60,11 +66,17 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
       subtitle={cause}
       note={outcomeInput.note}
     >
+      {isVisitOutdated && (
+        <AppText variant="footnote" color="textSecondary">
+          {t('conflict.waitingForSync')}
+        </AppText>
+      )}
       <View className="flex-row gap-2">
         <Button {...reviewAction} size="medium" variant="outlined" className="grow" />
         <Button
           size="medium"
           label={t('conflict.recordAnyway')}
+          isDisabled={isVisitOutdated}
           onPress={overrideOutcome}
           className="shrink grow"
         />
