@@ -27,6 +27,7 @@ test('a review left without JavaScript reaches the team and is handled', async (
   await wes.page.getByLabel('Tell us more').fill('Came <b>late</b>');
   await wes.tap('Send review');
   await expect(wes.page.getByRole('heading', { name: 'Thank you' })).toBeVisible();
+  await wes.page.context().close();
 
   await phone.tap(/^Review from Wes Calloway/);
   await expect(phone.page.getByTestId('review')).toContainText('Came <b>late</b>');
@@ -53,4 +54,5 @@ test('a quote request sent without JavaScript becomes a lead', async ({
 
   await expect(carla.getText('Request sent')).toBeVisible();
   await expect(phone.getButton(/^New leads: 1/)).toBeVisible();
+  await carla.page.context().close();
 });

@@ -149,6 +149,19 @@ test('fault: sync recovers by itself after the server was unreachable', async ()
   expect(await listBodies()).toEqual(['Hello']);
 });
 
+test('a reconnect cancels the retry that is still scheduled', async () => {
+  jest.useFakeTimers();
+  phone.backend.isReachable = false;
+  await startSync('stale');
+  phone.backend.isReachable = true;
+  phone.backend.interceptRequest = jest.fn(() => new Promise(() => {}));
+
+  void phone.sync.reconnect();
+  await jest.advanceTimersByTimeAsync(2 * SECOND_MS);
+
+  expect(phone.backend.interceptRequest).toHaveBeenCalledTimes(1);
+});
+
 test('fault: listeners that get no response mark the data stale', async () => {
   const backend = phone.backend.connect(phone.account.userId);
   backend.remote.watchChanges = () => () => {};

@@ -60,6 +60,15 @@ test('a deferred query is invalidated when a shown screen subscribes to it', () 
   expect(invalidatedKeys).toEqual(['customer']);
 });
 
+test('flushAllQueries invalidates the query of a tab that is still hidden', () => {
+  mountScreen('inbox', { isHidden: true });
+  invalidator.markStale(['inbox']);
+
+  invalidator.flushAllQueries();
+
+  expect(invalidatedKeys).toEqual(['inbox']);
+});
+
 test('a burst of writes invalidates a deferred query once', () => {
   mountScreen('inbox', { isHidden: true });
 

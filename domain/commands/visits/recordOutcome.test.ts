@@ -4,6 +4,7 @@ import { outboxQuery } from '@/services/outbox/outbox.queries';
 import { outcomeDetailsQuery } from '@/services/schedule/visits.queries';
 import { getSalesStageId, seedCard } from '@/tests/support/boardFixtures';
 import { createVisitPhone } from '@/tests/support/visitPhone';
+import { reassignVisit } from './reassignVisit';
 import { recordOutcome } from './recordOutcome';
 import { removeOutcome } from './removeOutcome';
 
@@ -47,6 +48,22 @@ test('an outcome recorded offline is visible at once', async () => {
   await enqueueOutcome({ outcome: 'won' });
 
   expect(await phone.list('visits')).toMatchObject([{ status: 'completed', outcome: 'won' }]);
+});
+
+test('a refused reassignment does not hold back the removal of an outcome', async () => {
+  const { dev, grace } = company.users;
+  await phone.outbox.enqueue(reassignVisit, {
+    visit_id: visit.id,
+    expected_assignee_id: visit.assignee_id,
+    assignee_id: dev.id,
+  });
+  await enqueueOutcome({ outcome: 'won', note: 'Paid' });
+  await enqueueRemoval();
+  await updateOnServer({ assignee_id: grace.id });
+
+  await reconnect();
+
+  expect(phone.backend.list('visits')).toMatchObject([{ outcome: null, outcome_note: 'Paid' }]);
 });
 
 test('an outcome recorded offline syncs after a restart', async () => {
