@@ -1,5 +1,4 @@
 import { readDevAddresses, type DevAddresses } from '@/dev/addresses';
-import { startBackend } from './backend';
 import { isResponding } from './processes';
 
 /** Differs from the base of `npm run dev`, so that tests can run beside it. */
@@ -15,5 +14,8 @@ export function configureTestEnvironment(): DevAddresses {
 }
 
 export async function ensureBackend(addresses: DevAddresses): Promise<void> {
-  if (!(await isResponding(`${addresses.serverUrl}/health`))) await startBackend(addresses);
+  if (await isResponding(`${addresses.serverUrl}/health`)) return;
+  // Loading the server's code takes seconds, and most suites find the backend running.
+  const { startBackend } = await import('./backend');
+  await startBackend(addresses);
 }
