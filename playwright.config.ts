@@ -4,8 +4,8 @@ import { CHROMIUM_ARGUMENTS, findChromiumPath } from './dev/runner/chromium';
 
 const { previewUrl, ports } = readDevAddresses();
 
-/** A test's page closes before optimized code repays its compilation. */
-const NO_OPTIMIZING_COMPILERS = '--js-flags=--no-maglev --no-turbofan --liftoff-only';
+/** A test ends before optimized code repays its compilation, but the next one reuses the bytecode. */
+const V8_FLAGS = '--js-flags=--no-maglev --no-turbofan --liftoff-only --no-flush-bytecode';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,7 +25,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromiumPath(),
-      args: [...CHROMIUM_ARGUMENTS, NO_OPTIMIZING_COMPILERS],
+      args: [...CHROMIUM_ARGUMENTS, V8_FLAGS],
     },
   },
   webServer: {

@@ -46,7 +46,7 @@ test('fault: a text that meets a full disk stays in the composer until there is 
 });
 
 test.describe(() => {
-  test.use({ isProfileReused: false });
+  test.use({ isPhoneReused: false });
 
   test('fault: texts flow both ways, dated today, on a phone whose clock is a day ahead', async () => {
     await phone.page.clock.setSystemTime(Date.now() + DAY_MS);

@@ -7,6 +7,6 @@ export default defineConfig({
   testMatch: '*.capture.ts',
   tsconfig: '../../tsconfig.json',
   timeout: 400_000,
-  use: { ...baseConfig.use, isProfileReused: false },
+  use: { ...baseConfig.use, isPhoneReused: false },
   webServer: { ...baseConfig.webServer, cwd: '../..' },
 });

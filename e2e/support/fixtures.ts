@@ -5,11 +5,11 @@ import type { User } from '@/domain/documents';
 import type { Server } from '@/functions/src/core/server';
 import { createServer } from '@/functions/src/createServer';
 import { Phone } from './Phone';
-import { ProfilePool } from './ProfilePool';
+import { PhonePool } from './PhonePool';
 
 interface TestFixtures {
-  /** Set it to false for a test that changes a phone's clock or permissions, which outlive the page. */
-  isProfileReused: boolean;
+  /** Set it to false for a test that changes a phone's clock or permissions, which a reset keeps. */
+  isPhoneReused: boolean;
   /** This test's own company. Whatever is in `company.seed` is written when a phone opens. */
   company: Company;
   /** Opens the app on a new phone, and signs `user` in unless it is null. */
@@ -19,36 +19,38 @@ interface TestFixtures {
 interface WorkerFixtures {
   /** A server on the emulators' data, for arranging and checking documents. */
   server: Server;
-  profilePool: ProfilePool;
+  phonePool: PhonePool;
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   server: [({}, provide) => provide(createServer(createDevDependencies())), { scope: 'worker' }],
-  profilePool: [
+  phonePool: [
     async ({}, provide) => {
-      const pool = new ProfilePool();
+      const pool = new PhonePool();
       await provide(pool);
       await pool.close();
     },
     { scope: 'worker' },
   ],
-  isProfileReused: [true, { option: true }],
+  isPhoneReused: [true, { option: true }],
   company: ({}, provide) => provide(buildTestCompany()),
-  openPhone: async ({ browser, company, isProfileReused, profilePool, server }, provide) => {
+  openPhone: async ({ browser, company, isPhoneReused, phonePool, server }, provide) => {
     const phones: Phone[] = [];
+    const unpooledPhones: Phone[] = [];
     await provide(async (user, options) => {
       await company.seed.write(server.firestore);
-      const phone = new Phone(
-        await (isProfileReused && !options ? profilePool.openPage() : browser.newPage(options)),
-      );
+      const isPooled = isPhoneReused && !options;
+      const phone = await (isPooled ? phonePool.acquirePhone() : Phone.create(browser, options));
       phones.push(phone);
+      if (!isPooled) unpooledPhones.push(phone);
       await phone.page.goto('/');
       if (user) await phone.signIn(user.email);
       return phone;
     });
-    for (const phone of phones) await phone.page.close();
-    await profilePool.releaseProfiles();
-    expect(phones.flatMap((phone) => phone.uncaughtErrors)).toEqual([]);
+    const uncaughtErrors = phones.flatMap((phone) => phone.uncaughtErrors);
+    for (const { page } of unpooledPhones) await page.context().close();
+    await phonePool.releasePhones();
+    expect(uncaughtErrors).toEqual([]);
   },
 });
 
