@@ -1,5 +1,18 @@
 const { createScreenProject } = require('./tests/support/screenProject');
 
+const SOURCE_DIRECTORIES = [
+  'app',
+  'components',
+  'constants',
+  'dev',
+  'domain',
+  'environment',
+  'functions',
+  'i18n',
+  'scripts',
+  'services',
+];
+
 function createNodeProject(displayName, testMatch) {
   return {
     displayName,
@@ -15,6 +28,8 @@ function createNodeProject(displayName, testMatch) {
 
 /** Jest's sandbox makes each read of a global slow, unless the global is injected into modules. */
 const FREQUENT_GLOBALS = ['Array', 'Error', 'JSON', 'Math', 'Object'];
+/** Jest lists every file under its roots at each start, which by default include node_modules. */
+const ROOTS = [...SOURCE_DIRECTORIES, 'native', 'tests'].map((name) => `<rootDir>/${name}`);
 
 module.exports = {
   testTimeout: 60_000,
@@ -22,7 +37,7 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     createNodeProject('unit', [
-      '<rootDir>/{app,components,constants,dev,domain,environment,functions,i18n,scripts,services}/**/*.test.ts',
+      `<rootDir>/{${SOURCE_DIRECTORIES.join()}}/**/*.test.ts`,
       '<rootDir>/tests/unit/**/*.test.ts',
     ]),
     createScreenProject('ios'),
@@ -30,5 +45,5 @@ module.exports = {
     createNodeProject('rules', ['<rootDir>/tests/rules/**/*.test.ts']),
     createNodeProject('functions', ['<rootDir>/tests/functions/**/*.test.ts']),
     createNodeProject('indexes', ['<rootDir>/tests/indexes/**/*.test.ts']),
-  ].map((project) => ({ ...project, sandboxInjectedGlobals: FREQUENT_GLOBALS })),
+  ].map((project) => ({ ...project, roots: ROOTS, sandboxInjectedGlobals: FREQUENT_GLOBALS })),
 };

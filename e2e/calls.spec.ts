@@ -28,6 +28,9 @@ const test = baseTest.extend({
   },
 });
 
+// These run one at a time, because two calls' real-time audio would compete for the CPU.
+test.describe.configure({ mode: 'default' });
+
 test('acceptance 5: a push rings a locked phone natively, and answering connects audio', async ({
   company,
   openRingingPhone,

@@ -20,7 +20,9 @@ import { createServer } from '@/functions/src/createServer';
  * One for each Jest worker of `test:functions`. The Functions emulator has no triggers for these
  * projects, so effects run when a test says so.
  */
-export const WORKER_PROJECT_IDS = ['demo-porchline-functions-1', 'demo-porchline-functions-2'];
+export const WORKER_PROJECT_IDS = [1, 2, 3].map(
+  (workerId) => `demo-porchline-functions-${workerId}`,
+);
 export const FUNCTIONS_TEST_PROJECT_ID =
   WORKER_PROJECT_IDS[Number(process.env.JEST_WORKER_ID ?? 1) - 1];
 
