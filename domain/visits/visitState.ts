@@ -22,8 +22,6 @@ export const outcomeDetailsSchema = z.object({
 
 export type OutcomeDetails = z.output<typeof outcomeDetailsSchema>;
 
-type VisitState = z.output<typeof visitStateSchema>;
-
 type ExpectedState = Pick<Visit, 'status'> &
   Partial<Pick<Visit, 'outcome' | 'start' | 'assignee_id'>>;
 
@@ -36,8 +34,14 @@ const STATUS_ERROR_CODES = {
 /** The codes with which `requireVisitInState` refuses a visit that a teammate has changed. */
 export const VISIT_CONFLICT_CODES = [...Object.values(STATUS_ERROR_CODES), 'visit_rescheduled'];
 
-export function isSameVisitState(state: VisitState, otherState: VisitState): boolean {
-  return visitStateSchema.keyof().options.every((field) => state[field] === otherState[field]);
+/** True if `visit` is as the user saw it. Does not compare the recorder, which is in its history. */
+export function isVisitUnchanged(
+  visit: Visit,
+  expected: z.output<typeof visitStateSchema>,
+  expectedDetails: OutcomeDetails | null,
+): boolean {
+  if (expectedDetails && expectedDetails.note !== (visit.outcome_note ?? '')) return false;
+  return visitStateSchema.keyof().options.every((field) => visit[field] === expected[field]);
 }
 
 /** Returns the visit, or refuses with a code that names how it differs from `expected`. */

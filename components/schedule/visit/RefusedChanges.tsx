@@ -15,7 +15,7 @@ import { useLocalQuery } from '@/components/session/useLocalQuery';
 import { useIsLive } from '@/components/session/useSyncStatus';
 import { recordOutcome } from '@/domain/commands/visits/recordOutcome';
 import { getDocumentPath } from '@/domain/documents';
-import { isSameVisitState } from '@/domain/visits/visitState';
+import { isVisitUnchanged } from '@/domain/visits/visitState';
 import { translateErrorCode } from '@/i18n/lookups';
 import { outboxQuery, type OutboxItem } from '@/services/outbox/outbox.queries';
 import { ResultCard } from './ResultCard';
@@ -57,7 +57,8 @@ function RefusedChange({ visit, item }: VisitProps & { item: OutboxItem }): Reac
     return <Banner tone="danger" title={title} message={cause} action={reviewAction} />;
   }
   // A refusal can arrive before the teammate's change. Overriding the old state would be refused too.
-  const isVisitOutdated = !isLive && isSameVisitState(visit, outcomeInput.expected);
+  const isVisitOutdated =
+    !isLive && isVisitUnchanged(visit, outcomeInput.expected, outcomeInput.expected_details);
   return (
     <ResultCard
       icon="alert-circle"

@@ -50,7 +50,7 @@ test('an outcome recorded offline is visible at once', async () => {
   expect(await phone.list('visits')).toMatchObject([{ status: 'completed', outcome: 'won' }]);
 });
 
-test('a refused reassignment does not hold back the removal of an outcome', async () => {
+test('a refused reassignment does not block the removal of an outcome', async () => {
   const { dev, grace } = company.users;
   await phone.outbox.enqueue(reassignVisit, {
     visit_id: visit.id,
