@@ -70,12 +70,15 @@ export async function waitForUrl(url: string, child: ChildProcess): Promise<void
 }
 
 async function stopProcesses(): Promise<void> {
-  await Promise.all(
-    [...runningProcesses].map((child) => {
-      if (child.pid) process.kill(-child.pid, 'SIGINT');
-      return waitForExitCode(child);
-    }),
-  );
+  // `main` can start another child while these stop.
+  while (runningProcesses.size > 0) {
+    await Promise.all(
+      [...runningProcesses].map((child) => {
+        if (child.pid) process.kill(-child.pid, 'SIGINT');
+        return waitForExitCode(child);
+      }),
+    );
+  }
 }
 
 /** Runs `main`, then stops every child process and exits. An interrupt does the same at once. */

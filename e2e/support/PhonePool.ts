@@ -2,23 +2,23 @@ import { chromium } from '@playwright/test';
 import { readDevAddresses } from '@/dev/addresses';
 import { Phone } from './Phone';
 
-/** A file of the export. It has the app's origin, so opening it keeps the renderer process. */
-const IDLE_PATH = '/metadata.json';
+/** Has the app's origin, so opening it keeps the renderer process. */
+const IDLE_PATH = '/blank.html';
 
 /** Phones that outlive a test, so that the next one finds the app's code compiled. */
 export class PhonePool {
   private readonly idlePhones: Phone[] = [];
-  private readonly usedPhones: Phone[] = [];
+  private readonly acquiredPhones: Phone[] = [];
 
   /** Returns a phone that has no stored data and no other user. */
   async acquirePhone() {
     const phone = this.idlePhones.shift() ?? (await createPhone());
-    this.usedPhones.push(phone);
+    this.acquiredPhones.push(phone);
     return phone;
   }
 
   async releasePhones() {
-    const phones = this.usedPhones.splice(0);
+    const phones = this.acquiredPhones.splice(0);
     await Promise.all(phones.map(resetPhone));
     this.idlePhones.unshift(...phones);
   }

@@ -8,7 +8,7 @@ import { Phone } from './Phone';
 import { PhonePool } from './PhonePool';
 
 interface TestFixtures {
-  /** Set it to false for a test that changes a phone's clock or permissions, which a reset keeps. */
+  /** Set it to false for a test that changes more than a phone's data, routes and connectivity. */
   isPhoneReused: boolean;
   /** This test's own company. Whatever is in `company.seed` is written when a phone opens. */
   company: Company;

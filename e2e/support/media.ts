@@ -60,5 +60,8 @@ export async function limitUploadSpeed({ page }: Phone) {
     });
   await session.send('Network.enable');
   await setSpeed(500_000);
-  return () => setSpeed(-1);
+  return async () => {
+    await setSpeed(-1);
+    await session.detach();
+  };
 }
